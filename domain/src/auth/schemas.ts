@@ -1,0 +1,22 @@
+import isEmail from "validator/lib/isEmail";
+import { z } from "zod";
+
+import { normalizeDigits } from "../text/normalizeDigits";
+import type { ValidationMessage } from "../text/validationMessages";
+
+export const SIGN_IN_CODE_DIGITS = 6;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .refine(
+    (email) => isEmail(email),
+    "emailInvalid" satisfies ValidationMessage
+  );
+
+export const signInCodeSchema = z
+  .string()
+  .overwrite((code) => normalizeDigits(code).replace(/[\s-]/g, ""))
+  .regex(/^\d{6}$/, "codeInvalid" satisfies ValidationMessage);

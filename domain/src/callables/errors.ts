@@ -1,0 +1,23 @@
+import { z } from "zod";
+
+/** The `details` of every error that a callable throws on purpose. */
+export const callableErrorDetailsSchema = z.discriminatedUnion("code", [
+  z.object({ code: z.literal("invalidInput"), field: z.string() }),
+  z.object({ code: z.literal("rateLimited"), retryAfterSeconds: z.number() }),
+  z.object({ code: z.literal("codeWrong"), remainingAttempts: z.number() }),
+  z.object({
+    code: z.enum([
+      "unauthenticated",
+      "forbidden",
+      "codeExpired",
+      "codeLocked",
+      "accountDisabled",
+      "mailUnavailable",
+      "mediaNotAnImage",
+      "mediaTooLarge",
+      "mediaTooManyPixels",
+      "mediaDailyLimit",
+    ]),
+  }),
+]);
+export type CallableErrorDetails = z.infer<typeof callableErrorDetailsSchema>;

@@ -1,0 +1,14 @@
+import { z } from "zod";
+
+export const LANGUAGES = ["ar", "en"] as const;
+export const languageSchema = z.enum(LANGUAGES);
+export type Language = z.infer<typeof languageSchema>;
+
+/** Reads `<field>Ar` or `<field>En` of a bilingual record. */
+export function getLocalizedField<Field extends string, Value>(
+  record: Record<`${Field}Ar` | `${Field}En`, Value>,
+  field: Field,
+  language: Language
+): Value {
+  return language === "ar" ? record[`${field}Ar`] : record[`${field}En`];
+}

@@ -1,0 +1,15 @@
+const {
+  createNativeProject,
+  createNodeProject,
+} = require("./test/setup/projects");
+
+// A `.test.ts` file runs on plain Node, a `.test.tsx` file on React Native.
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    createNodeProject("node", [
+      "<rootDir>/{content,dev,domain,functions,plugins,scripts,src}/**/*.test.ts",
+    ]),
+    createNativeProject("ios", "ios", ["<rootDir>/src/**/*.test.tsx"]),
+  ],
+};

@@ -1,0 +1,18 @@
+const {
+  createNativeProject,
+  createNodeProject,
+} = require("./test/setup/projects");
+
+// These suites need the Firebase emulators; `test:integration` starts them.
+module.exports = {
+  testTimeout: 90_000,
+  projects: [
+    createNodeProject("rules", ["<rootDir>/firestore-tests/**/*.test.ts"]),
+    createNodeProject("integration", [
+      "<rootDir>/test/integration/**/*.test.ts",
+    ]),
+    createNativeProject("acceptance", "android", [
+      "<rootDir>/test/acceptance/**/*.test.tsx",
+    ]),
+  ],
+};
