@@ -1,0 +1,93 @@
+import {
+  type CallableFunction,
+  type CallableOptions,
+  type CallableRequest,
+  onCall,
+} from "firebase-functions/https";
+import type { z } from "zod";
+
+import {
+  type CallableName,
+  callableRequestSchemas,
+  type CallableResponses,
+} from "@gharsa/domain";
+
+import type { FunctionDependencies } from "../dependencies";
+import { MAX_FUNCTION_INSTANCES } from "../runtimeOptions";
+
+import { createCallableError } from "./createCallableError";
+import { enforceRateLimit, type RequestLimit } from "./enforceRateLimit";
+
+export type Callable<Name extends CallableName> = CallableFunction<
+  unknown,
+  Promise<CallableResponses[Name]>
+>;
+
+interface CallableDefinition<Name extends CallableName> {
+  name: Name;
+  access: "public" | "signedIn";
+  /** Applies to each caller. */
+  limit: RequestLimit;
+  options?: Pick<CallableOptions, "memory" | "concurrency">;
+  /** `callerId` is the uid, or the IP address where `access` is public. */
+  handleRequest(
+    input: z.output<(typeof callableRequestSchemas)[Name]>,
+    callerId: string
+  ): Promise<CallableResponses[Name]>;
+}
+
+function getCallerUid({ auth }: CallableRequest): string {
+  if (!auth) {
+    throw createCallableError(
+      { code: "unauthenticated" },
+      "The request has no valid ID token."
+    );
+  }
+  return auth.uid;
+}
+
+function getCallerIpAddress({ rawRequest }: CallableRequest): string {
+  // Google's front end appends the last entry. The client can forge the
+  // earlier ones, and `rawRequest.ip` is the first.
+  const forwardedFor = rawRequest.get("x-forwarded-for");
+  return forwardedFor?.split(",").at(-1)?.trim() ?? "unknown";
+}
+
+export function parseInput<Schema extends z.ZodType>(
+  schema: Schema,
+  data: unknown
+): z.output<Schema> {
+  const result = schema.safeParse(data);
+  if (result.success) {
+    return result.data;
+  }
+  const [issue] = result.error.issues;
+  const field = issue?.path.join(".") || "data";
+  throw createCallableError(
+    { code: "invalidInput", field },
+    `Invalid ${field}: ${issue?.message}`
+  );
+}
+
+/** Checks the caller, the input and the rate limit before the handler runs. */
+export function defineCallable<Name extends CallableName>(
+  { firestore, getCurrentTime }: FunctionDependencies,
+  { name, access, limit, options, handleRequest }: CallableDefinition<Name>
+): Callable<Name> {
+  return onCall(
+    { maxInstances: MAX_FUNCTION_INSTANCES, ...options },
+    async (request) => {
+      const callerId =
+        access === "public"
+          ? getCallerIpAddress(request)
+          : getCallerUid(request);
+      const input = parseInput(callableRequestSchemas[name], request.data);
+      await enforceRateLimit(firestore, {
+        key: `${name}:${callerId}`,
+        limit,
+        now: getCurrentTime(),
+      });
+      return handleRequest(input, callerId);
+    }
+  );
+}

@@ -1,0 +1,50 @@
+import { createHash } from "node:crypto";
+
+import { FieldValue, type Firestore } from "firebase-admin/firestore";
+import type { HttpsError } from "firebase-functions/https";
+
+import type { CallableErrorDetails } from "@gharsa/domain";
+
+import { MS_PER_SECOND } from "../durations";
+
+import { createCallableError } from "./createCallableError";
+
+export interface RequestLimit {
+  maxRequests: number;
+  windowMs: number;
+  /** Replaces the default `rateLimited` details. */
+  errorDetails?: CallableErrorDetails;
+}
+
+export function createRateLimitError(
+  { maxRequests, windowMs, errorDetails }: RequestLimit,
+  retryAfterMs: number
+): HttpsError {
+  const retryAfterSeconds = Math.ceil(retryAfterMs / MS_PER_SECOND);
+  return createCallableError(
+    errorDetails ?? { code: "rateLimited", retryAfterSeconds },
+    `The limit is ${maxRequests} per ${windowMs / MS_PER_SECOND} s; retry in ${retryAfterSeconds} s.`
+  );
+}
+
+/** Counts one request for `key` in a fixed window, and throws past `limit`. */
+export async function enforceRateLimit(
+  firestore: Firestore,
+  { key, limit, now }: { key: string; limit: RequestLimit; now: number }
+): Promise<void> {
+  const windowEnd = now - (now % limit.windowMs) + limit.windowMs;
+  // `key` can hold an IP address, or characters that a document id forbids.
+  const keyHash = createHash("sha256").update(key).digest("hex");
+  const counterRef = firestore.doc(`rateLimits/${keyHash}_${windowEnd}`);
+
+  // An increment and a read take no lock, unlike a transaction. Parallel
+  // requests can read too high a count, but never too low a one.
+  await counterRef.set(
+    { requestCount: FieldValue.increment(1), expiresAt: new Date(windowEnd) },
+    { merge: true }
+  );
+  const counter = await counterRef.get();
+  if (counter.get("requestCount") > limit.maxRequests) {
+    throw createRateLimitError(limit, windowEnd - now);
+  }
+}

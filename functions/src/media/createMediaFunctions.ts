@@ -1,0 +1,88 @@
+import type { HttpsFunction } from "firebase-functions/https";
+import * as logger from "firebase-functions/logger";
+import {
+  onSchedule,
+  type ScheduleFunction,
+} from "firebase-functions/scheduler";
+
+import { MAX_UPLOADS_PER_DAY } from "@gharsa/domain";
+
+import { createCallableError } from "../callables/createCallableError";
+import { type Callable, defineCallable } from "../callables/defineCallable";
+import type { FunctionDependencies } from "../dependencies";
+import { MS_PER_DAY, MS_PER_HOUR } from "../durations";
+import { SCHEDULED_FUNCTION_OPTIONS } from "../runtimeOptions";
+
+import { encodePhoto } from "./encodePhoto";
+import {
+  deleteMedia,
+  deleteUnreferencedMedia,
+  saveMedia,
+} from "./mediaStorage";
+import { defineServeMedia } from "./serveMedia";
+
+const UNREFERENCED_MEDIA_LIFETIME_MS = 30 * MS_PER_DAY;
+
+interface MediaFunctions {
+  uploadMedia: Callable<"uploadMedia">;
+  removeMedia: Callable<"removeMedia">;
+  serveMedia: HttpsFunction;
+  cleanUpMedia: ScheduleFunction;
+}
+
+export function createMediaFunctions(
+  dependencies: FunctionDependencies
+): MediaFunctions {
+  const { firestore, getCurrentTime } = dependencies;
+
+  return {
+    uploadMedia: defineCallable(dependencies, {
+      name: "uploadMedia",
+      access: "signedIn",
+      limit: {
+        maxRequests: MAX_UPLOADS_PER_DAY,
+        windowMs: MS_PER_DAY,
+        errorDetails: { code: "mediaDailyLimit" },
+      },
+      // Decoding 25 megapixels can take 200 MB.
+      options: { memory: "1GiB", concurrency: 4 },
+      async handleRequest({ base64 }, uid) {
+        const photo = await encodePhoto(Buffer.from(base64, "base64"));
+        const url = await saveMedia(firestore, photo, {
+          ownerUid: uid,
+          documentPath: null,
+          unreferencedSince: getCurrentTime(),
+        });
+        return { url };
+      },
+    }),
+
+    removeMedia: defineCallable(dependencies, {
+      name: "removeMedia",
+      access: "signedIn",
+      limit: { maxRequests: 600, windowMs: MS_PER_HOUR },
+      async handleRequest({ url }, uid) {
+        const result = await deleteMedia(firestore, { url, ownerUid: uid });
+        if (result === "otherOwner") {
+          throw createCallableError(
+            { code: "forbidden" },
+            "The photo at url has another owner."
+          );
+        }
+        return null;
+      },
+    }),
+
+    serveMedia: defineServeMedia(firestore),
+
+    cleanUpMedia: onSchedule(
+      { ...SCHEDULED_FUNCTION_OPTIONS, schedule: "every day 01:00" },
+      async () => {
+        const deletedCount = await deleteUnreferencedMedia(firestore, {
+          uploadedBefore: getCurrentTime() - UNREFERENCED_MEDIA_LIFETIME_MS,
+        });
+        logger.info("Deleted unreferenced media", { deletedCount });
+      }
+    ),
+  };
+}

@@ -1,0 +1,8 @@
+/** Caps the cost of a traffic spike. Every function sets it. */
+export const MAX_FUNCTION_INSTANCES = 10;
+
+export const SCHEDULED_FUNCTION_OPTIONS = {
+  maxInstances: 1,
+  timeZone: "UTC",
+  timeoutSeconds: 1800,
+};
