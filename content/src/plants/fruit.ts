@@ -1,1 +1,3 @@
-export const fruitFiles = [];
+import lemon from "../../plants/fruit/lemon.json";
+
+export const fruitFiles = [lemon];

@@ -1,1 +1,3 @@
-export const succulentFiles = [];
+import aloeVera from "../../plants/succulent/aloe-vera.json";
+
+export const succulentFiles = [aloeVera];
