@@ -1,22 +1,26 @@
 import isEmail from "validator/lib/isEmail";
 import { z } from "zod";
 
+import { cleanText } from "../text/cleanText";
 import { normalizeDigits } from "../text/normalizeDigits";
 import type { ValidationMessage } from "../text/validationMessages";
 
 export const SIGN_IN_CODE_DIGITS = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 
+// `isEmail` throws a URIError on an unpaired surrogate.
+const SURROGATE = /[\uD800-\uDFFF]/;
+
 export const emailSchema = z
   .string()
-  .trim()
+  .overwrite((email) => normalizeDigits(cleanText(email)))
   .toLowerCase()
   .refine(
-    (email) => isEmail(email),
+    (email) => !SURROGATE.test(email) && isEmail(email),
     "emailInvalid" satisfies ValidationMessage
   );
 
 export const signInCodeSchema = z
   .string()
-  .overwrite((code) => normalizeDigits(code).replace(/[\s-]/g, ""))
+  .overwrite((code) => normalizeDigits(cleanText(code)).replace(/[\s-]/g, ""))
   .regex(/^\d{6}$/, "codeInvalid" satisfies ValidationMessage);

@@ -1,0 +1,21 @@
+import { cleanMultilineText, cleanText } from "./cleanText";
+
+describe("cleanText", () => {
+  it("trims and collapses whitespace", () => {
+    expect(cleanText("  Front \n\u00A0 balcony\t")).toBe("Front balcony");
+  });
+
+  it("strips direction marks before it trims", () => {
+    expect(cleanText("\u200F شرفة \u202C")).toBe("شرفة");
+  });
+
+  it("keeps the joiner inside an emoji", () => {
+    expect(cleanText("👩\u200D🌾")).toBe("👩\u200D🌾");
+  });
+});
+
+describe("cleanMultilineText", () => {
+  it("keeps inner line breaks", () => {
+    expect(cleanMultilineText("\u200E One\n\nTwo\n")).toBe("One\n\nTwo");
+  });
+});
