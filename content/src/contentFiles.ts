@@ -26,8 +26,8 @@ interface ContentFiles {
   dailyTips: DailyTip[];
 }
 
-// TypeScript widens the enums of a JSON import to `string`. The type is asserted
-// because parsing would delay every app start; the content tests parse the files.
+// TypeScript widens the enums of a JSON import to `string`. Parsing would delay
+// every app start, so the type is asserted and the tests parse the files.
 export const { plantFiles, plantPairs, dailyTips } = {
   plantFiles: [
     ...vegetableFiles,

@@ -17,7 +17,7 @@ export type PlantFile = z.infer<typeof plantFileSchema>;
 
 /** One entry of `content/pairs/`. It applies to both of its plants. */
 export const plantPairSchema = pairReasonSchema.extend({
-  plantIds: z.tuple([catalogIdSchema, catalogIdSchema]),
+  plantIds: z.array(catalogIdSchema).length(2),
   relation: z.enum(["companion", "antagonist"]),
 });
 export type PlantPair = z.infer<typeof plantPairSchema>;

@@ -1,0 +1,37 @@
+import { z } from "zod";
+
+import { catalogPlantSchema, dailyTipSchema } from "@gharsa/domain";
+
+import { dailyTips, plantFiles, plantPairs } from "./contentFiles";
+import { plantFileSchema, type PlantPair, plantPairSchema } from "./schemas";
+
+import { catalogPlants } from "./index";
+
+function listSchemaErrors(
+  schema: z.ZodType,
+  entries: ({ id: string } | PlantPair)[]
+) {
+  return entries.flatMap((entry) => {
+    const { error } = schema.safeParse(entry);
+    const label = "id" in entry ? entry.id : entry.plantIds.join(" + ");
+    return error ? [`${label}: ${z.prettifyError(error)}`] : [];
+  });
+}
+
+describe("content schemas", () => {
+  it("accept every plant file", () => {
+    expect(listSchemaErrors(plantFileSchema, plantFiles)).toEqual([]);
+  });
+
+  it("accept every pair", () => {
+    expect(listSchemaErrors(plantPairSchema, plantPairs)).toEqual([]);
+  });
+
+  it("accept every plant joined with its pairs", () => {
+    expect(listSchemaErrors(catalogPlantSchema, catalogPlants)).toEqual([]);
+  });
+
+  it("accept every tip", () => {
+    expect(listSchemaErrors(dailyTipSchema, dailyTips)).toEqual([]);
+  });
+});
