@@ -1,0 +1,130 @@
+import MiniSearch, { type Query } from "minisearch";
+
+import { tokenizeSearchText } from "../text/searchText";
+
+import type { CatalogPlant } from "./schemas";
+import {
+  buildFuzzyQuery,
+  buildPartialQuery,
+  buildStrictQuery,
+  getWordForms,
+} from "./searchQueries";
+
+/** Text past either limit is ignored, which bounds the cost of a search. */
+export const MAX_CATALOG_QUERY_LENGTH = 80;
+const MAX_QUERY_TOKEN_COUNT = 5;
+
+const FIELD_BOOSTS = { names: 3, synonyms: 2, scientificName: 1 };
+
+type SearchDocument = Record<"id" | keyof typeof FIELD_BOOSTS, string>;
+
+/** `key` is a whole name without spaces, so "egg plant" equals "eggplant". */
+interface NameEntry {
+  key: string;
+  plant: CatalogPlant;
+}
+
+export interface CatalogIndex {
+  plantsById: Map<string, CatalogPlant>;
+  /** Arabic and English names, shortest first. */
+  names: NameEntry[];
+  synonyms: NameEntry[];
+  wordIndex: MiniSearch<SearchDocument>;
+}
+
+function listNameEntries(
+  plants: CatalogPlant[],
+  getNames: (plant: CatalogPlant) => string[]
+): NameEntry[] {
+  return plants.flatMap((plant) =>
+    getNames(plant).map((name) => ({
+      key: tokenizeSearchText(name).join(""),
+      plant,
+    }))
+  );
+}
+
+function getMainNames(plant: CatalogPlant): string[] {
+  return [plant.nameAr, plant.nameEn];
+}
+
+function getSynonyms(plant: CatalogPlant): string[] {
+  return [...plant.synonymsAr, ...plant.synonymsEn];
+}
+
+/** Indexes the published plants in both languages. */
+export function createCatalogIndex(
+  plants: readonly CatalogPlant[]
+): CatalogIndex {
+  const publishedPlants = plants.filter(({ published }) => published);
+  const wordIndex = new MiniSearch<SearchDocument>({
+    fields: Object.keys(FIELD_BOOSTS),
+    tokenize: tokenizeSearchText,
+    // Queries are built from tokens, which need no second pass.
+    searchOptions: { boost: FIELD_BOOSTS, tokenize: (token) => [token] },
+  });
+  wordIndex.addAll(
+    publishedPlants.map((plant) => ({
+      id: plant.id,
+      names: getMainNames(plant).join(" "),
+      synonyms: getSynonyms(plant).join(" "),
+      scientificName: plant.scientificName,
+    }))
+  );
+
+  return {
+    plantsById: new Map(publishedPlants.map((plant) => [plant.id, plant])),
+    names: listNameEntries(publishedPlants, getMainNames).sort(
+      (first, second) => first.key.length - second.key.length
+    ),
+    synonyms: listNameEntries(publishedPlants, getSynonyms),
+    wordIndex,
+  };
+}
+
+/** Exact names, then exact synonyms, then names that start with the query. */
+function findByWholeName(
+  { names, synonyms }: CatalogIndex,
+  tokens: string[]
+): CatalogPlant[] {
+  const queryKey = tokens.join("");
+  const exactKeys = getWordForms(queryKey);
+  return [
+    ...names.filter(({ key }) => exactKeys.includes(key)),
+    ...synonyms.filter(({ key }) => exactKeys.includes(key)),
+    ...names.filter(({ key }) => key.startsWith(queryKey)),
+  ].map(({ plant }) => plant);
+}
+
+function findByWords(
+  { wordIndex, plantsById }: CatalogIndex,
+  query: Query
+): CatalogPlant[] {
+  return wordIndex.search(query).flatMap(({ id }) => plantsById.get(id) ?? []);
+}
+
+/** The matching plants, best first. A query without words matches them all. */
+export function searchCatalog(
+  index: CatalogIndex,
+  query: string
+): CatalogPlant[] {
+  const queryText = query.trimStart().slice(0, MAX_CATALOG_QUERY_LENGTH);
+  const tokens = tokenizeSearchText(queryText).slice(0, MAX_QUERY_TOKEN_COUNT);
+  if (tokens.length === 0) {
+    return [...index.plantsById.values()];
+  }
+
+  const strictMatches = new Set([
+    ...findByWholeName(index, tokens),
+    ...findByWords(index, buildStrictQuery(tokens)),
+  ]);
+  if (strictMatches.size > 0) {
+    return [...strictMatches];
+  }
+
+  // Typos are a fallback because many short Arabic names are one edit apart.
+  const fuzzyMatches = findByWords(index, buildFuzzyQuery(tokens));
+  return fuzzyMatches.length > 0
+    ? fuzzyMatches
+    : findByWords(index, buildPartialQuery(tokens));
+}
