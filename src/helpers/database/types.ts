@@ -1,11 +1,17 @@
+import type { SqlValue, Unsubscribe } from "@/services/types";
 import type {
   CalendarDate,
+  CallableErrorDetails,
   CareLog,
+  CareType,
+  Coordinates,
   DeletionReason,
+  DocumentFields,
   GrowthEntry,
   Space,
   UserPlant,
   UserProfile,
+  WeatherSnapshot,
 } from "@gharsa/domain";
 
 /** The record type of each synced collection under `users/{uid}`. */
@@ -122,4 +128,91 @@ export interface GardenChange {
 export interface OutboxCounts {
   pendingCount: number;
   rejectedCount: number;
+}
+
+/** The profile is synced as a collection of one document. */
+export type SyncedCollection = GardenCollection | "profile";
+
+export type CatalogCollection = "catalogPlants" | "dailyTips";
+
+export interface DocumentKey {
+  collection: SyncedCollection;
+  id: string;
+}
+
+/** A document as the server returned it, not yet validated. */
+export interface PulledDocument {
+  id: string;
+  fields: DocumentFields;
+}
+
+export interface DocumentWrite extends DocumentKey {
+  kind: "create" | "update" | "delete";
+  /** By `kind`: every field, the changed fields, or the tombstone. */
+  fields: DocumentFields;
+}
+
+export type PhotoRefusalCode = Extract<
+  CallableErrorDetails["code"],
+  `media${string}`
+>;
+
+interface OutboxItemBase {
+  /** Unique among the items. */
+  key: string;
+  state: "pending" | "rejected";
+  /** The plant may have been deleted since. */
+  plantId: string | null;
+}
+
+interface OutboxRecordItem extends OutboxItemBase {
+  collection: SyncedCollection;
+  kind: DocumentWrite["kind"];
+  spaceName: string | null;
+  careType: CareType | null;
+}
+
+interface OutboxPhotoItem extends OutboxItemBase {
+  collection: "photo";
+  kind: "upload";
+  target: PhotoTarget;
+  fileName: string;
+  refusalCode: PhotoRefusalCode | null;
+}
+
+export type OutboxItem = OutboxRecordItem | OutboxPhotoItem;
+
+export interface StoredWeather extends Coordinates {
+  requestedAt: number;
+  snapshots: WeatherSnapshot[];
+}
+
+/** A `local` transaction queues work for the sync; a `sync` one records it. */
+export type TransactionOrigin = "local" | "sync";
+
+export type GardenChangeListener = (
+  change: GardenChange,
+  origin: TransactionOrigin
+) => void;
+
+export interface SqlReader {
+  queryRows<Row>(source: string, params?: SqlValue[]): Promise<Row[]>;
+}
+
+export interface Transaction extends SqlReader {
+  runStatement(source: string, params?: SqlValue[]): Promise<void>;
+  /** Adds to the change that subscribers receive after the commit. */
+  reportChange(change: Partial<GardenChange>): void;
+}
+
+export interface GardenDatabase extends SqlReader {
+  /** `task` holds the mutex, so it must query through its `transaction`. */
+  runTransaction<Result>(
+    origin: TransactionOrigin,
+    task: (transaction: Transaction) => Promise<Result>
+  ): Promise<Result>;
+  /** Calls `listener` after each commit that changed the garden. */
+  subscribe(listener: GardenChangeListener): Unsubscribe;
+  /** Waits for the queued queries, then closes the connection. */
+  close(): Promise<void>;
 }

@@ -1,4 +1,4 @@
-import type { GardenRemote } from "@/helpers/sync/types";
+import type { CatalogRemote, GardenRemote } from "@/helpers/sync/types";
 import type { Unsubscribe } from "@/services/types";
 import type {
   CallableInput,
@@ -30,5 +30,6 @@ export type CallFunction = <Name extends CallableName>(
 export interface Backend {
   auth: AuthClient;
   callFunction: CallFunction;
+  catalogRemote: CatalogRemote;
   createGardenRemote(uid: string): GardenRemote;
 }

@@ -1,0 +1,292 @@
+import { createSqlJsStorage } from "@/test-utils/createSqlJsStorage";
+import type { CareLog } from "@gharsa/domain";
+
+import {
+  buildCareLogCreation,
+  buildDeletion,
+  buildEntryPhotoMutation,
+  buildGrowthEntryCreation,
+  buildPlantCreation,
+  buildPlantUpdate,
+  buildSpaceCreation,
+  getIds,
+} from "../../../test/support/gardenMutations";
+
+import {
+  commitMutations,
+  type GardenDatabase,
+  loadCareDays,
+  loadCareLogs,
+  loadGrowthEntries,
+  loadHarvestTotals,
+  loadLastWateringsBefore,
+  loadPlantSummaries,
+  openGardenDatabase,
+} from ".";
+
+const PHOTO_URL = `/serveMedia/${"a".repeat(32)}`;
+const space = buildSpaceCreation();
+const plant = buildPlantCreation(space.id, { addedAt: 1 });
+const otherPlant = buildPlantCreation(space.id, { addedAt: 2 });
+let database: GardenDatabase;
+
+function buildLogAt(utcDateTime: string, fields?: Partial<CareLog>) {
+  return buildCareLogCreation(plant.id, {
+    at: Date.parse(`${utcDateTime}Z`),
+    ...fields,
+  });
+}
+
+function buildHarvest(
+  plantId: string,
+  quantity: number,
+  unit: CareLog["unit"]
+) {
+  return buildCareLogCreation(plantId, { type: "harvest", quantity, unit });
+}
+
+beforeEach(async () => {
+  database = await openGardenDatabase(createSqlJsStorage(), "alice");
+  await commitMutations(database, [space, otherPlant, plant]);
+});
+
+describe("loadPlantSummaries", () => {
+  test("orders plants by the time they were added", async () => {
+    expect(getIds(await loadPlantSummaries(database))).toEqual([
+      plant.id,
+      otherPlant.id,
+    ]);
+  });
+
+  test("returns only the requested plants", async () => {
+    expect(getIds(await loadPlantSummaries(database, [otherPlant.id]))).toEqual(
+      [otherPlant.id]
+    );
+  });
+
+  test("takes the last watering from the water log with the greatest at", async () => {
+    await commitMutations(database, [
+      buildLogAt("2027-03-09T10:00"),
+      buildLogAt("2027-03-07T10:00"),
+      buildLogAt("2027-03-10T10:00", { type: "fertilize" }),
+    ]);
+
+    expect(await loadPlantSummaries(database)).toMatchObject([
+      {
+        lastWatering: {
+          at: Date.parse("2027-03-09T10:00Z"),
+          date: "2027-03-09",
+        },
+      },
+      { lastWatering: null },
+    ]);
+  });
+
+  test("takes the latest photo from the newest entry that has one", async () => {
+    await commitMutations(database, [
+      buildGrowthEntryCreation(plant.id, {
+        at: "2027-03-01",
+        photoUrl: PHOTO_URL,
+      }),
+      buildGrowthEntryCreation(plant.id, { at: "2027-03-05" }),
+    ]);
+
+    expect(await loadPlantSummaries(database)).toMatchObject([
+      { latestPhoto: { source: "remote", url: PHOTO_URL } },
+      { latestPhoto: null },
+    ]);
+  });
+
+  test("shows a queued photo instead of the one that it replaces", async () => {
+    const entry = buildGrowthEntryCreation(plant.id, { photoUrl: PHOTO_URL });
+    await commitMutations(database, [
+      entry,
+      buildEntryPhotoMutation(entry.id, "new.jpg"),
+    ]);
+
+    expect(await loadPlantSummaries(database, [plant.id])).toMatchObject([
+      {
+        latestPhoto: {
+          source: "local",
+          fileName: "new.jpg",
+          syncState: "pending",
+        },
+      },
+    ]);
+  });
+});
+
+describe("loadCareDays", () => {
+  test("returns each date once, with the value of its first log", async () => {
+    await commitMutations(database, [
+      buildLogAt("2027-03-09T18:00", { earliestDueDate: "2027-03-12" }),
+      buildLogAt("2027-03-09T07:00", { earliestDueDate: "2027-03-08" }),
+      buildLogAt("2027-03-05T07:00"),
+    ]);
+
+    expect(await loadCareDays(database)).toEqual([
+      { date: "2027-03-05", earliestDueDate: null },
+      { date: "2027-03-09", earliestDueDate: "2027-03-08" },
+    ]);
+  });
+
+  test.each(["user", "replaced"] as const)(
+    "ignores a log deleted as %s",
+    async (reason) => {
+      const log = buildLogAt("2027-03-09T07:00");
+      await commitMutations(database, [log, buildDeletion(log, reason)]);
+
+      expect(await loadCareDays(database)).toEqual([]);
+    }
+  );
+
+  test("counts the logs of a deleted plant", async () => {
+    await commitMutations(database, [
+      buildLogAt("2027-03-09T07:00"),
+      buildDeletion(plant),
+    ]);
+
+    expect(await loadCareDays(database)).toMatchObject([
+      { date: "2027-03-09" },
+    ]);
+  });
+});
+
+describe("loadLastWateringsBefore", () => {
+  const excludedLog = buildLogAt("2027-03-05T07:00");
+  const at = Date.parse("2027-03-09T07:00Z");
+
+  beforeEach(() =>
+    commitMutations(database, [
+      buildLogAt("2027-03-01T07:00"),
+      excludedLog,
+      buildLogAt("2027-03-09T07:00"),
+    ])
+  );
+
+  test("ignores waterings at or after the instant", async () => {
+    expect([...(await loadLastWateringsBefore(database, at))]).toEqual([
+      [plant.id, { at: Date.parse("2027-03-05T07:00Z"), date: "2027-03-05" }],
+    ]);
+  });
+
+  test("ignores the excluded log", async () => {
+    const waterings = await loadLastWateringsBefore(
+      database,
+      at,
+      excludedLog.id
+    );
+
+    expect(waterings.get(plant.id)?.date).toBe("2027-03-01");
+  });
+});
+
+describe("loadCareLogs", () => {
+  test("pages newest first through logs that share an instant", async () => {
+    const oldestLog = buildLogAt("2027-03-01T07:00");
+    const tiedLogs = Array.from({ length: 3 }, () =>
+      buildLogAt("2027-03-09T07:00")
+    );
+    await commitMutations(database, [oldestLog, ...tiedLogs]);
+    const query = { plantId: plant.id, limit: 2 };
+
+    const firstPage = await loadCareLogs(database, query);
+    const secondPage = await loadCareLogs(database, {
+      ...query,
+      before: firstPage.at(-1),
+    });
+
+    expect(getIds([...firstPage, ...secondPage])).toEqual([
+      ...getIds(tiedLogs).sort().reverse(),
+      oldestLog.id,
+    ]);
+  });
+
+  test("filters by type", async () => {
+    const harvest = buildHarvest(plant.id, 1.5, "kg");
+    await commitMutations(database, [harvest, buildCareLogCreation(plant.id)]);
+
+    expect(
+      await loadCareLogs(database, {
+        plantId: plant.id,
+        type: "harvest",
+        limit: 10,
+      })
+    ).toEqual([{ ...harvest.record, syncState: "pending" }]);
+  });
+});
+
+describe("loadHarvestTotals", () => {
+  beforeEach(() =>
+    commitMutations(database, [
+      buildHarvest(plant.id, 1.005, "kg"),
+      buildHarvest(plant.id, 3, "pieces"),
+      buildHarvest(otherPlant.id, 250, "g"),
+    ])
+  );
+
+  test("adds grams and kilograms, and keeps pieces apart", async () => {
+    expect(await loadHarvestTotals(database)).toEqual({
+      grams: 1255,
+      pieces: 3,
+    });
+  });
+
+  test("keeps the harvests of an archived plant", async () => {
+    await commitMutations(database, [
+      buildPlantUpdate(plant.id, { archived: true }),
+    ]);
+
+    expect(await loadHarvestTotals(database, plant.id)).toEqual({
+      grams: 1005,
+      pieces: 3,
+    });
+  });
+
+  test("leaves out a deleted plant", async () => {
+    await commitMutations(database, [buildDeletion(plant)]);
+
+    expect(await loadHarvestTotals(database)).toEqual({
+      grams: 250,
+      pieces: 0,
+    });
+  });
+});
+
+test("growth entries are ordered by date, then by the time they were added", async () => {
+  const entries = [
+    buildGrowthEntryCreation(plant.id, { at: "2027-03-05", addedAt: 2 }),
+    buildGrowthEntryCreation(plant.id, { at: "2027-03-05", addedAt: 1 }),
+    buildGrowthEntryCreation(plant.id, { at: "2027-03-01", addedAt: 3 }),
+  ];
+  await commitMutations(database, entries);
+
+  expect(getIds(await loadGrowthEntries(database, plant.id))).toEqual(
+    getIds(entries).reverse()
+  );
+});
+
+test.each<[string, () => Promise<unknown>]>([
+  ["loadPlantSummaries", () => loadPlantSummaries(database)],
+  ["loadCareDays", () => loadCareDays(database)],
+  ["loadLastWateringsBefore", () => loadLastWateringsBefore(database, 0)],
+  [
+    "loadCareLogs",
+    () => loadCareLogs(database, { plantId: plant.id, limit: 1 }),
+  ],
+  ["loadGrowthEntries", () => loadGrowthEntries(database, plant.id)],
+  ["loadHarvestTotals", () => loadHarvestTotals(database)],
+])("%s scans neither the history nor the outbox", async (_name, runQuery) => {
+  const querySpy = jest.spyOn(database, "queryRows");
+  await runQuery();
+  const [source, params] = querySpy.mock.calls[0]!;
+
+  const plan = await database.queryRows<{ detail: string }>(
+    `EXPLAIN QUERY PLAN ${source}`,
+    params
+  );
+
+  expect(plan.map(({ detail }) => detail).join("\n")).not.toMatch(
+    /SCAN (careLogs|log|growthEntries|outbox)|AUTOMATIC/
+  );
+});
