@@ -23,6 +23,9 @@ export type Callable<Name extends CallableName> = CallableFunction<
   Promise<CallableResponses[Name]>
 >;
 
+type RequestSchema<Name extends CallableName> =
+  (typeof callableRequestSchemas)[Name];
+
 interface CallableDefinition<Name extends CallableName> {
   name: Name;
   access: "public" | "signedIn";
@@ -31,7 +34,7 @@ interface CallableDefinition<Name extends CallableName> {
   options?: Pick<CallableOptions, "memory" | "concurrency">;
   /** `callerId` is the uid, or the IP address where `access` is public. */
   handleRequest(
-    input: z.output<(typeof callableRequestSchemas)[Name]>,
+    input: z.output<RequestSchema<Name>>,
     callerId: string
   ): Promise<CallableResponses[Name]>;
 }
@@ -81,7 +84,10 @@ export function defineCallable<Name extends CallableName>(
         access === "public"
           ? getCallerIpAddress(request)
           : getCallerUid(request);
-      const input = parseInput(callableRequestSchemas[name], request.data);
+      const input = parseInput<RequestSchema<Name>>(
+        callableRequestSchemas[name],
+        request.data
+      );
       await enforceRateLimit(firestore, {
         key: `${name}:${callerId}`,
         limit,

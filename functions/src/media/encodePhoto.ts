@@ -35,12 +35,10 @@ function throwNotAnImage(): never {
 }
 
 function shrinkImage(image: Sharp, sidePixels: number): Sharp {
-  return image
-    .clone()
-    .resize(sidePixels, sidePixels, {
-      fit: "inside",
-      withoutEnlargement: true,
-    });
+  return image.clone().resize(sidePixels, sidePixels, {
+    fit: "inside",
+    withoutEnlargement: true,
+  });
 }
 
 /** Returns upright, opaque pixels, which carry none of the file's metadata. */

@@ -1,0 +1,70 @@
+import type { Auth } from "firebase-admin/auth";
+import type { Firestore } from "firebase-admin/firestore";
+import { type HttpsFunction, onCall } from "firebase-functions/https";
+import type { z } from "zod";
+
+import { findOrCreateUser } from "../../functions/src/auth/findOrCreateUser";
+import { parseInput } from "../../functions/src/callables/defineCallable";
+import { getWeatherCellRef } from "../../functions/src/weather/weatherCells";
+import type { FakeMailer } from "../fakes/createFakeMailer";
+import type { FakeWeatherProvider } from "../fakes/createFakeWeatherProvider";
+
+import {
+  type DevCallableName,
+  devCallableRequestSchemas,
+  type DevCallableResponses,
+} from "./contracts";
+
+interface DevFunctionDependencies {
+  firestore: Firestore;
+  auth: Auth;
+  mailer: FakeMailer;
+  weatherProvider: FakeWeatherProvider;
+}
+
+type RequestSchema<Name extends DevCallableName> =
+  (typeof devCallableRequestSchemas)[Name];
+
+function defineDevCallable<Name extends DevCallableName>(
+  name: Name,
+  handleRequest: (
+    input: z.output<RequestSchema<Name>>
+  ) => Promise<DevCallableResponses[Name]>
+): HttpsFunction {
+  return onCall(({ data }) =>
+    handleRequest(
+      parseInput<RequestSchema<Name>>(devCallableRequestSchemas[name], data)
+    )
+  );
+}
+
+export function createDevFunctions({
+  firestore,
+  auth,
+  mailer,
+  weatherProvider,
+}: DevFunctionDependencies): Record<DevCallableName, HttpsFunction> {
+  return {
+    devGetLastCode: defineDevCallable("devGetLastCode", ({ email }) =>
+      mailer.getLastCode(email)
+    ),
+
+    devCreateLoginToken: defineDevCallable(
+      "devCreateLoginToken",
+      async ({ email }) => {
+        const { uid } = await findOrCreateUser(auth, email);
+        return { token: await auth.createCustomToken(uid) };
+      }
+    ),
+
+    devSetWeather: defineDevCallable(
+      "devSetWeather",
+      async ({ weather, ...coordinates }) => {
+        await weatherProvider.setWeather(coordinates, weather);
+        // Without a history, the next `getWeather` asks the provider at once.
+        await getWeatherCellRef(firestore, coordinates).delete();
+        return null;
+      }
+    ),
+  };
+}

@@ -1,0 +1,59 @@
+import { parseArgs } from "node:util";
+
+import { initializeApp } from "firebase-admin/app";
+import { getFirestore } from "firebase-admin/firestore";
+
+import { catalogPlants, dailyTips } from "@gharsa/content";
+
+import { importPlantPhotos } from "./importPlantPhotos";
+import { writeContent } from "./writeContent";
+
+const USAGE =
+  "Usage: npm run admin:import-content -- --project ID --commons-api-url URL --contact EMAIL";
+
+function printList(title: string, items: string[]): void {
+  console.log([`${title}: ${items.length}`, ...items].join("\n  "));
+}
+
+async function importContent(): Promise<void> {
+  const {
+    project,
+    contact,
+    "commons-api-url": apiUrl,
+  } = parseArgs({
+    options: {
+      project: { type: "string" },
+      contact: { type: "string" },
+      "commons-api-url": { type: "string" },
+    },
+  }).values;
+  if (!project || !contact || !apiUrl) {
+    console.error(USAGE);
+    process.exit(2);
+  }
+
+  const firestore = getFirestore(initializeApp({ projectId: project }));
+  const context = { firestore, commons: { apiUrl, contact } };
+  const results = [];
+  for (const [index, plant] of catalogPlants.entries()) {
+    const result = await importPlantPhotos(context, plant);
+    const photoCount = plant.photos.length;
+    console.log(
+      `[${index + 1}/${catalogPlants.length}] ${plant.id}: ${photoCount - result.failures.length} of ${photoCount} photos`
+    );
+    results.push(result);
+  }
+
+  const report = await writeContent(firestore, {
+    catalogPlants: results.map(({ plant }) => plant),
+    dailyTips,
+  });
+  const failures = results.flatMap((result) => result.failures);
+  console.log(`Written: ${report.written.length}`);
+  console.log(`Unchanged: ${report.unchanged.length}`);
+  printList("Kept because they were edited", report.edited);
+  printList("Failed photos, which the next run retries", failures);
+  process.exitCode = failures.length > 0 ? 1 : 0;
+}
+
+void importContent();
