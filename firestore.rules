@@ -1,6 +1,205 @@
 rules_version = '2';
 
+// A path that is not matched here is denied to every client. The limits mirror
+// the schemas in domain/src, and firestore-tests/ checks that they agree.
 service cloud.firestore {
   match /databases/{database}/documents {
+    function isSignedIn() {
+      return request.auth != null;
+    }
+
+    function isText(value, minLength, maxLength) {
+      return value is string && value.size() >= minLength && value.size() <= maxLength;
+    }
+
+    function isNumberBetween(value, min, max) {
+      return value is number && value >= min && value <= max;
+    }
+
+    // Never compared with request.time: a phone's clock may be wrong.
+    function isInstant(value) {
+      return value is int && isNumberBetween(value, 0, 9007199254740991);
+    }
+
+    function isDate(value) {
+      return value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+    }
+
+    function isUuid(value) {
+      return value is string && value.matches('(?i)[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}');
+    }
+
+    function isMediaUrl(value) {
+      return value is string && value.matches('/serveMedia/[0-9a-f]{32}');
+    }
+
+    // Reading a missing field is an error, which denies the request. So each
+    // field that a validator reads directly is required.
+
+    function isLocation(data) {
+      return data.keys().hasOnly(['lat', 'lon', 'cityNameAr', 'cityNameEn'])
+        && isNumberBetween(data.lat, -90, 90)
+        && isNumberBetween(data.lon, -180, 180)
+        && (data.cityNameAr == null || isText(data.cityNameAr, 1, 100))
+        && (data.cityNameEn == null || isText(data.cityNameEn, 1, 100));
+    }
+
+    function isProfile(data) {
+      return data.keys().hasOnly(['displayName', 'avatarUrl', 'language', 'timeZone',
+          'location', 'climate', 'updatedAt'])
+        && (!('displayName' in data) || isText(data.displayName, 2, 30))
+        && (!('language' in data) || data.language in ['ar', 'en'])
+        && (!('timeZone' in data) || isText(data.timeZone, 1, 64))
+        && (data.get('avatarUrl', null) == null || isMediaUrl(data.avatarUrl))
+        && (data.get('location', null) == null || isLocation(data.location))
+        && data.get('climate', null) in [null, 'hotArid', 'mediterranean', 'temperate'];
+    }
+
+    function isSpace(data) {
+      return data.keys().hasOnly(['name', 'type', 'outdoor', 'hasRainCover', 'addedAt',
+          'createdAt', 'updatedAt'])
+        && isText(data.name, 1, 40)
+        && data.type in ['balcony', 'pots', 'rooftop', 'deck', 'farm']
+        && data.outdoor is bool
+        && data.hasRainCover is bool
+        && isInstant(data.addedAt);
+    }
+
+    function isPostponement(data) {
+      return data.keys().hasOnly(['at', 'untilDate'])
+        && isInstant(data.at)
+        && isDate(data.untilDate);
+    }
+
+    function isPlant(data) {
+      return data.keys().hasOnly(['spaceId', 'catalogPlantId', 'nickname', 'plantedAt',
+          'container', 'archived', 'addedAt', 'addedDate', 'initialWateredDate',
+          'baseWaterDaysOverride', 'postponement', 'createdAt', 'updatedAt'])
+        && isUuid(data.spaceId)
+        && data.catalogPlantId.matches('[a-z0-9-]{1,64}')
+        && (data.nickname == null || isText(data.nickname, 1, 40))
+        && isDate(data.plantedAt)
+        && data.container in ['small', 'medium', 'large', 'ground']
+        && data.archived is bool
+        && isInstant(data.addedAt)
+        && isDate(data.addedDate)
+        && (data.initialWateredDate == null || isDate(data.initialWateredDate))
+        && (data.baseWaterDaysOverride == null
+          || (data.baseWaterDaysOverride is int && isNumberBetween(data.baseWaterDaysOverride, 1, 30)))
+        && (data.postponement == null || isPostponement(data.postponement));
+    }
+
+    // The fields that a care log's tombstone keeps.
+    function hasStreakFields(data) {
+      return data.type in ['water', 'fertilize', 'harvest']
+        && isInstant(data.at)
+        && isDate(data.localDate)
+        && (data.earliestDueDate == null || isDate(data.earliestDueDate));
+    }
+
+    function isCareLog(data) {
+      return data.keys().hasOnly(['userPlantId', 'type', 'at', 'localDate', 'earliestDueDate',
+          'quantity', 'unit', 'note', 'createdAt', 'updatedAt'])
+        && isUuid(data.userPlantId)
+        && hasStreakFields(data)
+        && (data.quantity == null || (isNumberBetween(data.quantity, 0, 100000) && data.quantity > 0))
+        && data.unit in [null, 'g', 'kg', 'pieces']
+        && (data.note == null || isText(data.note, 1, 300));
+    }
+
+    function isGrowthEntry(data) {
+      return data.keys().hasOnly(['userPlantId', 'at', 'addedAt', 'heightCm', 'photoUrl', 'note',
+          'createdAt', 'updatedAt'])
+        && isUuid(data.userPlantId)
+        && isDate(data.at)
+        && isInstant(data.addedAt)
+        && (data.heightCm == null || isNumberBetween(data.heightCm, 0, 1000))
+        && (data.photoUrl == null || isMediaUrl(data.photoUrl))
+        && (data.note == null || isText(data.note, 1, 300));
+    }
+
+    function isTombstone(data) {
+      return data.keys().hasOnly(['deleted', 'updatedAt']) && data.deleted == true;
+    }
+
+    // Only the server writes the reason 'parentDeleted'.
+    function isCareLogTombstone(data) {
+      return data.keys().hasOnly(['deleted', 'deletionReason', 'type', 'at', 'localDate',
+          'earliestDueDate', 'updatedAt'])
+        && data.deleted == true
+        && data.deletionReason in ['user', 'replaced']
+        && hasStreakFields(data);
+    }
+
+    // Pulls page on updatedAt, so it must come from the server's clock.
+    function hasServerUpdatedAt() {
+      return request.resource.data.updatedAt == request.time;
+    }
+
+    // A retried create carries a new createdAt, so it cannot undo a later edit.
+    function hasValidCreatedAt() {
+      return request.resource.data.createdAt
+        == (resource == null ? request.time : resource.data.createdAt);
+    }
+
+    // Of two care logs with one id, the greater `at` wins.
+    function isNewOrLaterCareLog(data) {
+      return resource == null
+        || (data.at > resource.data.at && data.userPlantId == resource.data.userPlantId);
+    }
+
+    match /users/{uid} {
+      function isOwner() {
+        return isSignedIn() && request.auth.uid == uid;
+      }
+
+      // A tombstone is final, and no rule allows a hard delete.
+      function canWriteRecord(id) {
+        return isOwner()
+          && isUuid(id)
+          && hasServerUpdatedAt()
+          && (resource == null || !('deleted' in resource.data));
+      }
+
+      allow get: if isOwner();
+      allow create, update: if isOwner() && hasServerUpdatedAt() && isProfile(request.resource.data);
+
+      match /spaces/{id} {
+        allow read: if isOwner();
+        allow create, update: if canWriteRecord(id)
+          && (isTombstone(request.resource.data)
+            || (isSpace(request.resource.data) && hasValidCreatedAt()));
+      }
+
+      match /plants/{id} {
+        allow read: if isOwner();
+        allow create, update: if canWriteRecord(id)
+          && (isTombstone(request.resource.data)
+            || (isPlant(request.resource.data) && hasValidCreatedAt()));
+      }
+
+      match /careLogs/{id} {
+        allow read: if isOwner();
+        allow create, update: if canWriteRecord(id)
+          && (isCareLogTombstone(request.resource.data)
+            || (isCareLog(request.resource.data) && hasValidCreatedAt()
+              && isNewOrLaterCareLog(request.resource.data)));
+      }
+
+      match /growthEntries/{id} {
+        allow read: if isOwner();
+        allow create, update: if canWriteRecord(id)
+          && (isTombstone(request.resource.data)
+            || (isGrowthEntry(request.resource.data) && hasValidCreatedAt()));
+      }
+    }
+
+    match /catalogPlants/{id} {
+      allow read: if isSignedIn();
+    }
+
+    match /dailyTips/{id} {
+      allow read: if isSignedIn();
+    }
   }
 }

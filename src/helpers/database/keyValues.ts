@@ -6,7 +6,11 @@ import type {
 } from "./types";
 
 type ValueKey =
-  "weather" | "hasRestored" | "bundledCatalogVersion" | `cursor/${string}`;
+  | "weather"
+  | "hasRestored"
+  | "bundledCatalogVersion"
+  | `cursor/${string}`
+  | `recheckCursor/${string}`;
 
 export async function loadValue<Value>(
   reader: SqlReader,

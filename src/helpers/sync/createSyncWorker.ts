@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import isEqual from "fast-deep-equal";
 
 import { loadRestoreState } from "@/helpers/database/keyValues";
@@ -14,7 +15,12 @@ import {
   type PhotoQueueOptions,
   uploadPendingPhotos,
 } from "./photoQueue";
-import { pullGarden, restoreGarden } from "./pullGarden";
+import {
+  COMMIT_LAG_SECONDS,
+  pullGarden,
+  recheckGarden,
+  restoreGarden,
+} from "./pullGarden";
 import { pushOutbox } from "./pushOutbox";
 import type { GardenRemote, SyncStatus, SyncWorker } from "./types";
 
@@ -71,7 +77,10 @@ export function createSyncWorker(workerOptions: SyncWorkerOptions): SyncWorker {
   const options = applyGate(workerOptions, gate);
   const { database, remote } = options;
   const listeners = new Set<(status: SyncStatus) => void>();
+  // A page that was fetched during a push could undo the pushed edits locally.
+  const rowMutex = new Mutex();
   let status = INITIAL_SYNC_STATUS;
+  let recheckTimer: ReturnType<typeof setTimeout> | undefined;
 
   function updateStatus(fields: Partial<SyncStatus>): void {
     const nextStatus = { ...status, ...fields };
@@ -87,12 +96,21 @@ export function createSyncWorker(workerOptions: SyncWorkerOptions): SyncWorker {
       : restoreGarden(database, remote, updateStatus);
   }
 
+  /** If it fails, the next sync schedules it again. */
+  function startRecheck(): void {
+    void rowMutex.runExclusive(() =>
+      attemptTask(() => recheckGarden(database, remote))
+    );
+  }
+
   async function syncRows(): Promise<void> {
+    clearTimeout(recheckTimer);
     updateStatus({ hasRestored: await loadRestoreState(database) });
     if (gate.isOpen()) {
       updateStatus({ phase: "syncing" });
       await pushOutbox(database, remote, pullChanges);
       await pullChanges();
+      recheckTimer = setTimeout(startRecheck, COMMIT_LAG_SECONDS * 1000);
     }
   }
 
@@ -103,7 +121,9 @@ export function createSyncWorker(workerOptions: SyncWorkerOptions): SyncWorker {
   }
 
   const rowTask = createRetryingTask(async () => {
-    const hasSucceeded = await attemptTask(syncRows);
+    const hasSucceeded = await rowMutex.runExclusive(() =>
+      attemptTask(syncRows)
+    );
     updateStatus({ phase: hasSucceeded ? "idle" : "failed" });
     return hasSucceeded;
   });
@@ -150,6 +170,8 @@ export function createSyncWorker(workerOptions: SyncWorkerOptions): SyncWorker {
         uploadTask.stop(),
         cleanupTask.stop(),
       ]);
+      clearTimeout(recheckTimer);
+      await rowMutex.waitForUnlock();
     },
   };
 }

@@ -20,7 +20,7 @@ export async function pullCatalog(
       database,
       remote: catalogRemote,
       collection,
-      async savePage(transaction, documents) {
+      async savePage(transaction, { documents }) {
         if (
           await savePulledCatalogDocuments(transaction, collection, documents)
         ) {

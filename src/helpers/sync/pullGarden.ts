@@ -2,18 +2,33 @@ import {
   countStoredDocuments,
   PROFILE_KEY,
 } from "@/helpers/database/documents";
-import { markRestoreFinished } from "@/helpers/database/keyValues";
+import {
+  loadValue,
+  markRestoreFinished,
+  saveValue,
+} from "@/helpers/database/keyValues";
 import { mergePulledDocuments } from "@/helpers/database/mergePulledDocuments";
 import type { GardenDatabase } from "@/helpers/database/types";
 
-import { pullCollection } from "./pullCollection";
-import type { GardenRemote, RestoreProgress } from "./types";
+import { fetchAllPages, pullCollection } from "./pullCollection";
+import type { GardenRemote, PullCursor, RestoreProgress } from "./types";
 
 /**
  * Children first. A plant is visible only once its space is stored, so it never
  * appears without its waterings, and a finished pull has every parent.
  */
 const PULL_ORDER = ["careLogs", "growthEntries", "plants", "spaces"] as const;
+
+/**
+ * Firestore sets `updatedAt` when a request starts, not when it commits, so a
+ * slow write can appear behind a cursor. This bounds how far behind.
+ */
+export const COMMIT_LAG_SECONDS = 15;
+
+function rewindCursor({ updatedAt, id }: PullCursor): PullCursor {
+  const seconds = updatedAt.seconds - COMMIT_LAG_SECONDS;
+  return { updatedAt: { ...updatedAt, seconds }, id };
+}
 
 export async function pullGarden(
   database: GardenDatabase,
@@ -29,14 +44,47 @@ export async function pullGarden(
     );
   }
   for (const collection of PULL_ORDER) {
+    const recheckKey = `recheckCursor/${collection}` as const;
+    const recheckCursor = await loadValue<PullCursor>(database, recheckKey);
     await pullCollection({
       database,
       remote,
       collection,
-      savePage: (transaction, documents) =>
-        mergePulledDocuments(transaction, collection, documents),
+      async savePage(transaction, { documents, endCursor }) {
+        await mergePulledDocuments(transaction, collection, documents);
+        await saveValue(
+          transaction,
+          recheckKey,
+          recheckCursor ?? rewindCursor(endCursor)
+        );
+      },
       onPageCommitted,
     });
+  }
+}
+
+/**
+ * Reads the newest pulled documents once more, and with them any write that
+ * committed behind a cursor. Must run `COMMIT_LAG_SECONDS` or more after the
+ * last pull. Sends no request for a collection whose cursor has not moved.
+ */
+export async function recheckGarden(
+  database: GardenDatabase,
+  remote: GardenRemote
+): Promise<void> {
+  for (const collection of PULL_ORDER) {
+    const recheckKey = `recheckCursor/${collection}` as const;
+    const recheckCursor = await loadValue<PullCursor>(database, recheckKey);
+    if (recheckCursor) {
+      await fetchAllPages(remote, collection, recheckCursor, ({ documents }) =>
+        database.runTransaction("sync", (transaction) =>
+          mergePulledDocuments(transaction, collection, documents)
+        )
+      );
+      await database.runTransaction("sync", (transaction) =>
+        saveValue(transaction, recheckKey, null)
+      );
+    }
   }
 }
 
