@@ -72,6 +72,25 @@ describe("searchCatalog", () => {
     }
   );
 
+  it("ranks a whole word before a longer word that starts with it", () => {
+    expect(searchIds("rose")).toEqual(["rose", "rosemary"]);
+  });
+
+  it("ranks an exact scientific name before its words in other fields", () => {
+    const rosemary = buildCatalogPlant({
+      id: "rosemary",
+      scientificName: "Salvia rosmarinus",
+      synonymsEn: ["Rosmarinus officinalis"],
+    });
+    const sage = buildCatalogPlant({ scientificName: "Salvia officinalis" });
+    expect(
+      searchCatalog(
+        createCatalogIndex([rosemary, sage]),
+        "Salvia officinalis"
+      )[0]
+    ).toBe(sage);
+  });
+
   it("ranks a name before the same word as a synonym", () => {
     expect(searchIds("حبق")).toEqual(["habak-mint", "basil"]);
   });
@@ -83,7 +102,7 @@ describe("searchCatalog", () => {
     expect(searchIds(query)).toEqual([expected]);
   });
 
-  it.each(["", "  ", "ال"])("lists every plant for %j", (query) => {
+  it.each(["", "  ", "ا", "ال"])("lists every plant for %j", (query) => {
     expect(searchCatalog(index, query)).toEqual(PLANTS);
   });
 

@@ -18,8 +18,9 @@ const FIELD_BOOSTS = { names: 3, synonyms: 2, scientificName: 1 };
 
 type SearchDocument = Record<"id" | keyof typeof FIELD_BOOSTS, string>;
 
-/** `key` is a whole name without spaces, so "egg plant" equals "eggplant". */
 interface NameEntry {
+  tokens: string[];
+  /** The joined `tokens`, so that "egg plant" equals "eggplant". */
   key: string;
   plant: CatalogPlant;
 }
@@ -28,6 +29,7 @@ export interface CatalogIndex {
   plantsById: Map<string, CatalogPlant>;
   /** Arabic and English names, shortest first. */
   names: NameEntry[];
+  /** Synonyms and scientific names. */
   synonyms: NameEntry[];
   wordIndex: MiniSearch<SearchDocument>;
 }
@@ -37,10 +39,9 @@ function listNameEntries(
   getNames: (plant: CatalogPlant) => string[]
 ): NameEntry[] {
   return plants.flatMap((plant) =>
-    getNames(plant).map((name) => ({
-      key: tokenizeSearchText(name).join(""),
-      plant,
-    }))
+    getNames(plant)
+      .map(tokenizeSearchText)
+      .map((tokens) => ({ tokens, key: tokens.join(""), plant }))
   );
 }
 
@@ -77,13 +78,19 @@ export function createCatalogIndex(
     names: listNameEntries(publishedPlants, getMainNames).sort(
       (first, second) => first.key.length - second.key.length
     ),
-    synonyms: listNameEntries(publishedPlants, getSynonyms),
+    synonyms: listNameEntries(publishedPlants, (plant) => [
+      ...getSynonyms(plant),
+      plant.scientificName,
+    ]),
     wordIndex,
   };
 }
 
-/** Exact names, then exact synonyms, then names that start with the query. */
-function findByWholeName(
+/**
+ * Exact names, exact synonyms, names with the query as a word, then names that
+ * start with it. MiniSearch's score alone favors rare words over exact ones.
+ */
+function findByName(
   { names, synonyms }: CatalogIndex,
   tokens: string[]
 ): CatalogPlant[] {
@@ -92,6 +99,7 @@ function findByWholeName(
   return [
     ...names.filter(({ key }) => exactKeys.includes(key)),
     ...synonyms.filter(({ key }) => exactKeys.includes(key)),
+    ...names.filter((name) => name.tokens.includes(queryKey)),
     ...names.filter(({ key }) => key.startsWith(queryKey)),
   ].map(({ plant }) => plant);
 }
@@ -103,19 +111,25 @@ function findByWords(
   return wordIndex.search(query).flatMap(({ id }) => plantsById.get(id) ?? []);
 }
 
+function tokenizeQuery(query: string): string[] {
+  const queryText = query.trimStart().slice(0, MAX_CATALOG_QUERY_LENGTH);
+  const tokens = tokenizeSearchText(queryText).slice(0, MAX_QUERY_TOKEN_COUNT);
+  // A final lone alef is usually the first letter of the article ال.
+  return tokens.at(-1) === "ا" ? tokens.slice(0, -1) : tokens;
+}
+
 /** The matching plants, best first. A query without words matches them all. */
 export function searchCatalog(
   index: CatalogIndex,
   query: string
 ): CatalogPlant[] {
-  const queryText = query.trimStart().slice(0, MAX_CATALOG_QUERY_LENGTH);
-  const tokens = tokenizeSearchText(queryText).slice(0, MAX_QUERY_TOKEN_COUNT);
+  const tokens = tokenizeQuery(query);
   if (tokens.length === 0) {
     return [...index.plantsById.values()];
   }
 
   const strictMatches = new Set([
-    ...findByWholeName(index, tokens),
+    ...findByName(index, tokens),
     ...findByWords(index, buildStrictQuery(tokens)),
   ]);
   if (strictMatches.size > 0) {

@@ -20,12 +20,15 @@ const GENERIC_TOKENS = new Set(
   )
 );
 
-/** `word` and each English singular that it could be the plural of. */
-export function getWordForms(word: string): string[] {
-  const singulars = PLURAL_ENDINGS.filter(([plural]) => plural.test(word)).map(
+/** Each English singular that `word` could be the plural of. */
+function getSingulars(word: string): string[] {
+  return PLURAL_ENDINGS.filter(([plural]) => plural.test(word)).map(
     ([plural, singular]) => word.replace(plural, singular)
   );
-  return [word, ...singulars];
+}
+
+export function getWordForms(word: string): string[] {
+  return [word, ...getSingulars(word)];
 }
 
 /** MiniSearch counts two swapped letters as two edits, not as one typo. */
@@ -40,17 +43,19 @@ function getTranspositions(token: string): string[] {
   );
 }
 
-function getMaxEditDistance(token: string): number {
+function buildTypoQueries(token: string): Query[] {
   if (token.length >= MIN_TWO_TYPOS_LENGTH) {
-    return 2;
+    return [{ queries: [token], fuzzy: 2 }];
   }
-  return token.length >= MIN_ONE_TYPO_LENGTH ? 1 : 0;
+  return token.length >= MIN_ONE_TYPO_LENGTH
+    ? [{ queries: [token], fuzzy: 1 }, ...getTranspositions(token)]
+    : [];
 }
 
 function buildTokenQuery(token: string): Query {
   return {
     combineWith: "OR",
-    queries: [{ queries: [token], prefix: true }, ...getWordForms(token)],
+    queries: [{ queries: [token], prefix: true }, ...getSingulars(token)],
   };
 }
 
@@ -65,11 +70,7 @@ export function buildFuzzyQuery(tokens: string[]): Query {
     combineWith: "AND",
     queries: tokens.map((token) => ({
       combineWith: "OR",
-      queries: [
-        buildTokenQuery(token),
-        { queries: [token], fuzzy: getMaxEditDistance(token) },
-        ...getTranspositions(token),
-      ],
+      queries: [buildTokenQuery(token), ...buildTypoQueries(token)],
     })),
   };
 }
