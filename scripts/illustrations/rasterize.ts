@@ -12,8 +12,17 @@ export function rasterizeSvg(svg: string, size: number): Sharp {
   });
 }
 
-export function encodeWebp(svg: string, size: number): Promise<Buffer> {
+export type WebpFormat = {
+  size: number;
+  quality: number;
+  alphaQuality: number;
+};
+
+export function encodeWebp(
+  svg: string,
+  { size, ...quality }: WebpFormat
+): Promise<Buffer> {
   return rasterizeSvg(svg, size)
-    .webp({ quality: 70, alphaQuality: 50, effort: 5, smartSubsample: true })
+    .webp({ ...quality, effort: 5, smartSubsample: true })
     .toBuffer();
 }

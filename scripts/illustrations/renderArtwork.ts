@@ -1,10 +1,10 @@
 import { mkdir, readdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 
-import { encodeWebp, rasterizeSvg } from "./rasterize";
+import { encodeWebp, rasterizeSvg, type WebpFormat } from "./rasterize";
 
 const SOURCE_DIRECTORY = "scripts/illustrations/artwork";
-const ARTWORK_SIZE = 360;
+const ARTWORK_FORMAT: WebpFormat = { size: 360, quality: 85, alphaQuality: 80 };
 
 const APP_ICONS = [
   // The App Store rejects an icon that has an alpha channel.
@@ -33,7 +33,7 @@ export async function renderArtwork(outputDirectory: string): Promise<void> {
     const svg = await readFile(path.join(SOURCE_DIRECTORY, fileName), "utf8");
     await writeFile(
       path.join(outputDirectory, `${path.parse(fileName).name}.webp`),
-      await encodeWebp(svg, ARTWORK_SIZE)
+      await encodeWebp(svg, ARTWORK_FORMAT)
     );
   }
 }
