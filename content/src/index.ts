@@ -14,4 +14,4 @@ export const catalogPlants: CatalogPlant[] = buildCatalogPlants(
  * A hash of `catalogPlants` and `dailyTips`. The app reinstalls its SQLite copy
  * when this differs from the stored value. index.test.ts prints the new hash.
  */
-export const CONTENT_VERSION: string = "ebc8642eff21";
+export const CONTENT_VERSION: string = "ec67fcd48c92";
