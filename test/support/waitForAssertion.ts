@@ -1,0 +1,20 @@
+import { setTimeout as waitForTimeout } from "node:timers/promises";
+
+const POLL_INTERVAL_MS = 25;
+/** A trigger's first run in the emulator includes a cold start. */
+const TIMEOUT_MS = 25_000;
+
+/** Repeats `runAssertion` until it passes, or throws its last error. */
+export async function waitForAssertion(
+  runAssertion: () => void | Promise<void>
+): Promise<void> {
+  const deadline = Date.now() + TIMEOUT_MS;
+  while (Date.now() < deadline) {
+    try {
+      return await runAssertion();
+    } catch {
+      await waitForTimeout(POLL_INTERVAL_MS);
+    }
+  }
+  await runAssertion();
+}
