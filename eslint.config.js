@@ -4,7 +4,7 @@ const jestPlugin = require("eslint-plugin-jest");
 const testingLibraryPlugin = require("eslint-plugin-testing-library");
 
 const JEST_FILES = ["**/*.test.{ts,tsx}", "test/**", "firestore-tests/**"];
-const TEST_FILES = [...JEST_FILES, "src/test-utils/**", "e2e/**"];
+const TEST_FILES = [...JEST_FILES, "**/test-utils/**", "e2e/**"];
 const HERMES_FILES = [
   "index.ts",
   "App.tsx",
@@ -28,7 +28,7 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
 
 const productionZone = {
   target: ".",
-  from: ["dev", "test", "src/test-utils"],
+  from: ["dev", "test", "src/test-utils", "domain/src/test-utils"],
   message: "The dev entry hands stand-ins in; production code imports none.",
 };
 
@@ -152,5 +152,7 @@ module.exports = defineConfig([
   {
     files: ["**/*.test.tsx"],
     ...testingLibraryPlugin.configs["flat/react"],
+    // `renderApp` returns the test's services, not a render result.
+    settings: { "testing-library/custom-renders": "off" },
   },
 ]);

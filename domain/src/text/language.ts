@@ -5,10 +5,14 @@ export const languageSchema = z.enum(LANGUAGES);
 export type Language = z.infer<typeof languageSchema>;
 
 /** Reads `<field>Ar` or `<field>En` of a bilingual record. */
-export function getLocalizedField<Field extends string, Value>(
-  record: Record<`${Field}Ar` | `${Field}En`, Value>,
+export function getLocalizedField<
+  Field extends string,
+  Bilingual extends Record<`${Field}Ar` | `${Field}En`, unknown>,
+>(
+  record: Bilingual,
   field: Field,
   language: Language
-): Value {
-  return language === "ar" ? record[`${field}Ar`] : record[`${field}En`];
+): Bilingual[`${Field}Ar` | `${Field}En`] {
+  const suffix = language === "ar" ? "Ar" : "En";
+  return record[`${field}${suffix}`];
 }

@@ -1,0 +1,67 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, Pressable, ScrollView, View } from "react-native";
+import Animated, { FadeInDown } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppText } from "../AppText";
+import { IconButton } from "../IconButton";
+
+import { useStyles } from "./styles";
+
+interface BottomSheetProps extends PropsWithChildren {
+  title: string;
+  /** Called by the close button, the backdrop and Android's back button. */
+  onClose: () => void;
+}
+
+/**
+ * Open while it is mounted. iOS cannot present one modal while another closes,
+ * so a sheet with two steps changes its children.
+ */
+export function BottomSheet({
+  title,
+  onClose,
+  children,
+}: BottomSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <View style={[styles.container, { paddingTop: insets.top }]}>
+        <Pressable aria-hidden onPress={onClose} style={styles.backdrop} />
+        <Animated.View
+          entering={FadeInDown.duration(200)}
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.header}>
+            <AppText role="heading" variant="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton
+              icon="close"
+              variant="plain"
+              label={t("common.close")}
+              onPress={onClose}
+            />
+          </View>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+import { usePalette } from "@/theme";
+
+import { AppPressable } from "../AppPressable";
+import { AppText } from "../AppText";
+import { Icon, type IconName } from "../Icon";
+import { type Tone, TONE_COLORS } from "../tones";
+
+import { styles } from "./styles";
+
+interface NoticeProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Notice({
+  message,
+  tone = "neutral",
+  icon = tone === "error" ? "alert-circle" : "information-circle",
+  action,
+}: NoticeProps): ReactNode {
+  const palette = usePalette();
+  const { background, content } = TONE_COLORS[tone];
+  useAnnouncement(tone === "error" ? message : undefined);
+
+  return (
+    <View style={[styles.notice, { backgroundColor: palette[background] }]}>
+      <Icon name={icon} size={18} color={content} />
+      <AppText variant="bodySmall" color={content} style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <AppPressable onPress={() => action.onPress()} style={styles.action}>
+          <AppText
+            variant="labelStrong"
+            color={tone === "neutral" ? "primary" : content}
+          >
+            {action.label}
+          </AppText>
+        </AppPressable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { TextInput, View } from "react-native";
+
+import { useLayoutDirection } from "@/hooks/ui/useLayoutDirection";
+import { usePalette } from "@/theme";
+
+import { Icon } from "../Icon";
+import { IconButton } from "../IconButton";
+import { useInputBoxStyles } from "../inputBoxStyles";
+
+const MAX_QUERY_LENGTH = 100;
+
+interface SearchFieldProps {
+  /** The placeholder, and the name that screen readers announce. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+  autoFocus,
+}: SearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useInputBoxStyles();
+  const palette = usePalette();
+  const { inputStartAlign } = useLayoutDirection();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View style={[styles.box, isFocused && styles.focused]}>
+      <Icon name="search" color="textSecondary" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={MAX_QUERY_LENGTH}
+        placeholderTextColor={palette.textSecondary}
+        cursorColor={palette.primary}
+        style={[styles.input, { textAlign: inputStartAlign }]}
+      />
+      {value !== "" && (
+        <View style={styles.trailingButton}>
+          <IconButton
+            icon="close-circle"
+            variant="plain"
+            label={t("common.clearSearch")}
+            onPress={() => onChangeText("")}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { auth } from "./auth";
+import { calendar } from "./calendar";
+import { care } from "./care";
+import { catalog } from "./catalog";
+import { common } from "./common";
+import { errors } from "./errors";
+import { garden } from "./garden";
+import { growth } from "./growth";
+import { photos } from "./photos";
+import { plant } from "./plant";
+import { profile } from "./profile";
+import { space } from "./space";
+import { validation } from "./validation";
+import { watering } from "./watering";
+
+export const ar = {
+  auth,
+  calendar,
+  care,
+  catalog,
+  common,
+  errors,
+  garden,
+  growth,
+  photos,
+  plant,
+  profile,
+  space,
+  validation,
+  watering,
+};

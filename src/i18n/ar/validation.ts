@@ -1,0 +1,30 @@
+import {
+  MAX_ABSENCE_DAYS,
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_HARVEST_QUANTITY,
+  MAX_HEIGHT_CM,
+  MAX_NICKNAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_SPACE_NAME_LENGTH,
+  type ValidationMessage,
+} from "@gharsa/domain";
+
+export const validation: Record<ValidationMessage, string> = {
+  emailInvalid: "اكتب عنوانًا مثل name@example.com",
+  codeInvalid: "اكتب الأرقام الستة الواردة في الرسالة.",
+  displayNameTooShort: "اكتب اسمًا من حرفين على الأقل.",
+  displayNameTooLong: `الحد الأقصى ${MAX_DISPLAY_NAME_LENGTH} حرفًا.`,
+  spaceNameRequired: "اكتب اسمًا لهذه المساحة.",
+  spaceNameTooLong: `الحد الأقصى ${MAX_SPACE_NAME_LENGTH} حرفًا.`,
+  nicknameTooLong: `الحد الأقصى ${MAX_NICKNAME_LENGTH} حرفًا.`,
+  noteTooLong: `الحد الأقصى ${MAX_NOTE_LENGTH} حرف.`,
+  dateInFuture: "لا يمكن اختيار وقت لم يأتِ بعد.",
+  numberInvalid: "اكتب رقمًا، مثل 3 أو 1.5",
+  numberAmbiguous: "هذا الرقم يحتمل قراءتين. اكتبه مثل 1500 أو مثل 1.5",
+  quantityOutOfRange: `اكتب كمية أكبر من 0 ولا تتجاوز ${MAX_HARVEST_QUANTITY}.`,
+  piecesNotWhole: "اكتب عدد الحبات دون كسور.",
+  heightOutOfRange: `اكتب طولًا بين 0 و${MAX_HEIGHT_CM} سم.`,
+  growthEntryEmpty: "أضف طولًا أو صورة أو ملاحظة.",
+  dateRangeReversed: "لا يمكن أن يسبق اليومُ الأخير اليومَ الأول.",
+  dateRangeTooLong: `أقصى مدة للخطة ${MAX_ABSENCE_DAYS} يومًا.`,
+};

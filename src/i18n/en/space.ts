@@ -1,0 +1,35 @@
+export const space = {
+  add: "Add a space",
+  newTitle: "New space",
+  editTitle: "Edit space",
+  options: "Options for {{name}}",
+  addPlantTo: "Add a plant to {{name}}",
+  emptyMessage: "Nothing grows here yet",
+  waterDue: "Water those that are due",
+  waterEvery: "Water every plant here",
+  name: "Name",
+  type: "What kind of space?",
+  types: {
+    balcony: "Balcony",
+    pots: "Pot group",
+    rooftop: "Rooftop",
+    deck: "Deck",
+    farm: "Small farm",
+  },
+  placement: "Where is it?",
+  outdoor: "Outdoors",
+  indoor: "Indoors",
+  outdoorHint: "Watering follows the heat, the humidity and the rain.",
+  indoorHint: "Watering ignores the weather.",
+  rainCover: "Covered",
+  rainCoverHint: "Rain does not reach these plants",
+  delete: {
+    action: "Delete space",
+    title: "Delete {{name}}?",
+    emptyMessage: "This space has no plants.",
+    message_one:
+      "Its plant will be deleted too, with its care log and growth history. This cannot be undone.",
+    message_other:
+      "Its {{count}} plants will be deleted too, with their care logs and growth history. This cannot be undone.",
+  },
+} as const;

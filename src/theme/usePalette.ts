@@ -1,0 +1,7 @@
+import { useColorScheme } from "react-native";
+
+import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "./colors";
+
+export function usePalette(): Palette {
+  return useColorScheme() === "dark" ? DARK_PALETTE : LIGHT_PALETTE;
+}
