@@ -57,6 +57,8 @@ export interface PushService {
 export type LayoutDirection = "ltr" | "rtl";
 
 export interface LayoutDirectionService {
+  /** Whether `left` means the right edge of a right-to-left `Text`. */
+  swapsLeftAndRight: boolean;
   getDirection(): LayoutDirection;
   /** On a phone, a change of direction reloads the app. */
   setDirection(direction: LayoutDirection): Promise<void>;
@@ -109,18 +111,24 @@ export interface DateTimePickerProps {
   onDismiss: () => void;
 }
 
+/** The capabilities that need a phone's native modules. */
+export interface DeviceServices {
+  layoutDirection: LayoutDirectionService;
+  location: LocationService;
+  photoFiles: PhotoFileStore;
+  push: PushService;
+  /** Opens the system's share sheet. */
+  shareText: (text: string) => Promise<unknown>;
+  /** Presents itself when it is mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
+
 /** Everything outside the JavaScript process. An entry point supplies it. */
-export interface Services {
+export interface Services extends DeviceServices {
   backend: Backend;
   clock: Clock;
   createUuid: () => string;
-  layoutDirection: LayoutDirectionService;
-  location: LocationService;
   media: MediaStore;
   network: NetworkService;
   openSqlConnection: OpenSqlConnection;
-  photoFiles: PhotoFileStore;
-  push: PushService;
-  /** Presents itself when it is mounted. */
-  DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -1,0 +1,25 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getReactNativePersistence, type Persistence } from "firebase/auth";
+import { Share } from "react-native";
+
+import { NativeDateTimePicker } from "@/components/ui/NativeDateTimePicker";
+import { phoneLayoutDirection } from "@/services/layoutDirection";
+import { phoneLocation } from "@/services/location";
+import { phonePhotoFiles } from "@/services/photoFiles";
+import { createNotifeePushService } from "@/services/push";
+import type { DeviceServices } from "@/services/types";
+
+export function createPhoneAuthPersistence(): Persistence {
+  return getReactNativePersistence(AsyncStorage);
+}
+
+export function createPhoneServices(): DeviceServices {
+  return {
+    layoutDirection: phoneLayoutDirection,
+    location: phoneLocation,
+    photoFiles: phonePhotoFiles,
+    push: createNotifeePushService(),
+    shareText: (message) => Share.share({ message }),
+    DateTimePicker: NativeDateTimePicker,
+  };
+}

@@ -1,0 +1,15 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { z } from "zod";
+
+/** `schema` receives undefined for a key that was never written. */
+export async function readSetting<Value>(
+  key: string,
+  schema: z.ZodType<Value>
+): Promise<Value> {
+  const json = await AsyncStorage.getItem(key);
+  return schema.parse(json === null ? undefined : JSON.parse(json));
+}
+
+export function writeSetting(key: string, value: unknown): Promise<void> {
+  return AsyncStorage.setItem(key, JSON.stringify(value));
+}

@@ -1,0 +1,27 @@
+import { createApi, fakeBaseQuery } from "@reduxjs/toolkit/query/react";
+
+import type { SessionContext } from "./types";
+
+/** Each area adds its tags and endpoints to this one cache. */
+export const api = createApi({
+  baseQuery: fakeBaseQuery<unknown>(),
+  endpoints: () => ({}),
+});
+
+type QueryFunction<Argument, Result> = (
+  argument: Argument,
+  queryApi: { extra: unknown }
+) => Promise<{ data: Result } | { error: unknown }>;
+
+/** Adapts a request that resolves or rejects to RTK Query's `queryFn`. */
+export function createQueryFunction<Argument, Result>(
+  request: (argument: Argument, context: SessionContext) => Promise<Result>
+): QueryFunction<Argument, Result> {
+  return async (argument, { extra }) => {
+    try {
+      return { data: await request(argument, extra as SessionContext) };
+    } catch (error) {
+      return { error };
+    }
+  };
+}

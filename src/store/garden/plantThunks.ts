@@ -1,0 +1,44 @@
+import {
+  getLocalDate,
+  type PlantFormValues,
+  type UserPlant,
+} from "@gharsa/domain";
+
+import type { AppThunk } from "../types";
+
+export type PlantFields = Partial<Omit<UserPlant, "id">>;
+
+export function createUserPlant(
+  catalogPlantId: string,
+  values: PlantFormValues
+): AppThunk {
+  return (
+    _dispatch,
+    _getState,
+    { saveMutations, services: { clock, createUuid } }
+  ) => {
+    const addedAt = clock.getNow();
+    const record: UserPlant = {
+      ...values,
+      id: createUuid(),
+      catalogPlantId,
+      addedAt,
+      addedDate: getLocalDate(addedAt, clock.getTimeZone()),
+      archived: false,
+      postponement: null,
+    };
+    return saveMutations([{ kind: "create", collection: "plants", record }]);
+  };
+}
+
+export function editUserPlant(id: string, fields: PlantFields): AppThunk {
+  return (_dispatch, _getState, { saveMutations }) =>
+    saveMutations([{ kind: "update", collection: "plants", id, fields }]);
+}
+
+export function deleteUserPlant(id: string): AppThunk {
+  return (_dispatch, _getState, { saveMutations }) =>
+    saveMutations([
+      { kind: "delete", collection: "plants", id, reason: "user" },
+    ]);
+}

@@ -1,0 +1,19 @@
+import { combineSlices } from "@reduxjs/toolkit";
+
+import { api } from "./api";
+import { catalogSlice } from "./catalog/catalogSlice";
+import { deviceSlice } from "./device/deviceSlice";
+import { gardenSlice } from "./garden/gardenSlice";
+import { profileSlice } from "./profile/profileSlice";
+import { syncSlice } from "./sync/syncSlice";
+import { weatherSlice } from "./weather/weatherSlice";
+
+export const rootReducer = combineSlices(
+  api,
+  catalogSlice,
+  deviceSlice,
+  gardenSlice,
+  profileSlice,
+  syncSlice,
+  weatherSlice
+);

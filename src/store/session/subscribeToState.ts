@@ -1,0 +1,51 @@
+import type { SyncWorker } from "@/helpers/sync";
+import type { Unsubscribe } from "@/services/types";
+
+import type { SessionStore } from "../createSessionStore";
+import { selectSortInputs, sortPlantsByDueDate } from "../garden/listThunks";
+import {
+  rebuildReminders,
+  selectReminderInputs,
+} from "../garden/reminderThunks";
+import { selectLocation } from "../profile/profileSlice";
+import { selectCanReachBackend } from "../sync/syncSelectors";
+import { syncWithBackend } from "../sync/syncThunks";
+import type { RootState } from "../types";
+import { refreshWeather } from "../weather/weatherThunks";
+
+/** Calls `listener` with the selected value now, and whenever it changes. */
+function observeStore<Value>(
+  store: SessionStore,
+  selector: (state: RootState) => Value,
+  listener: (value: Value) => void
+): Unsubscribe {
+  let currentValue = selector(store.getState());
+  listener(currentValue);
+
+  return store.subscribe(() => {
+    const nextValue = selector(store.getState());
+    if (nextValue === currentValue) return;
+    currentValue = nextValue;
+    listener(nextValue);
+  });
+}
+
+/** Starts the background work that follows from changes in the store. */
+export function subscribeToState(
+  store: SessionStore,
+  syncWorker: SyncWorker
+): Unsubscribe[] {
+  return [
+    observeStore(store, selectCanReachBackend, (canReachBackend) => {
+      syncWorker.setOnline(canReachBackend);
+      void store.dispatch(syncWithBackend());
+    }),
+    observeStore(store, selectLocation, () => store.dispatch(refreshWeather())),
+    observeStore(store, selectSortInputs, () =>
+      store.dispatch(sortPlantsByDueDate())
+    ),
+    observeStore(store, selectReminderInputs, () =>
+      store.dispatch(rebuildReminders())
+    ),
+  ];
+}
