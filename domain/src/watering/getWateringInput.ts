@@ -17,7 +17,14 @@ export function getWateringInput({
   catalogBaseWaterDays,
   lastWatering,
 }: {
-  plant: UserPlant;
+  plant: Pick<
+    UserPlant,
+    | "addedDate"
+    | "baseWaterDaysOverride"
+    | "container"
+    | "initialWateredDate"
+    | "postponement"
+  >;
   space: Pick<Space, "outdoor" | "hasRainCover">;
   catalogBaseWaterDays: number;
   lastWatering: LastWatering | null;

@@ -1,0 +1,84 @@
+import { useNavigation } from "@react-navigation/native";
+import type { TFunction } from "i18next";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import {
+  AppText,
+  Card,
+  type IconName,
+  ListRow,
+  type Tone,
+} from "@/components/ui";
+import { formatDayHeading, formatTime } from "@/helpers/calendar/formatDate";
+import { formatHarvestAmount } from "@/helpers/garden/formatHarvest";
+import type { CareLogDay } from "@/helpers/garden/groupCareLogs";
+import { useAppSelector } from "@/hooks/useAppStore";
+import { selectTimeZone, selectToday } from "@/store/device/deviceSlice";
+import type { CareLog, CareType } from "@gharsa/domain";
+
+import { SyncMarker } from "../SyncMarker";
+
+import { styles } from "./styles";
+
+const CARE_TYPE_ICONS: Record<CareType, { icon: IconName; tone: Tone }> = {
+  water: { icon: "water", tone: "water" },
+  fertilize: { icon: "leaf", tone: "primary" },
+  harvest: { icon: "basket", tone: "warning" },
+};
+
+function formatLogTitle(
+  t: TFunction,
+  { type, quantity, unit }: CareLog
+): string {
+  const amount = quantity && unit ? formatHarvestAmount(t, quantity, unit) : "";
+  return t(`care.entries.${type}`, { amount });
+}
+
+export function CareLogDayCard({ day }: { day: CareLogDay }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useAppSelector(selectToday);
+  const timeZone = useAppSelector(selectTimeZone);
+
+  return (
+    <View style={styles.day}>
+      <AppText role="heading" variant="label" color="textSecondary">
+        {formatDayHeading(t, day.date, today)}
+      </AppText>
+      <Card isList>
+        {day.logs.map((log) => (
+          <ListRow
+            key={log.id}
+            {...CARE_TYPE_ICONS[log.type]}
+            title={formatLogTitle(t, log)}
+            subtitle={log.note ?? undefined}
+            onPress={() =>
+              navigation.navigate("CareLogEditor", {
+                plantId: log.userPlantId,
+                careLog: log,
+              })
+            }
+            trailing={
+              <View style={styles.time}>
+                <AppText variant="caption" color="textSecondary">
+                  {formatTime(t, log.at, timeZone)}
+                </AppText>
+                <SyncMarker syncState={log.syncState} showsSynced />
+              </View>
+            }
+          />
+        ))}
+        {day.rain && (
+          <ListRow
+            icon="rainy"
+            tone="neutral"
+            title={t("care.entries.rain", { mm: Math.round(day.rain.mm) })}
+            subtitle={t("care.rainHint")}
+          />
+        )}
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppText } from "@/components/ui";
+import { TAB_BAR_HEIGHT } from "@/theme";
+
+import { TabIcon } from "./TabIcon";
+import { TabStackNavigator } from "./TabStackNavigator";
+import type { TabRoutes } from "./types";
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const TABS = [
+  { area: "garden", routeName: "Garden", icon: "leaf" },
+  { area: "catalog", routeName: "Catalog", icon: "book" },
+] as const;
+
+export function BottomTabsNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: "below-icon",
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarIconStyle: { marginVertical: 2 },
+        tabBarLabel: ({ focused, children }) => (
+          <AppText
+            variant="micro"
+            color={focused ? "primary" : "textSecondary"}
+            allowFontScaling={false}
+            isCentered
+          >
+            {children}
+          </AppText>
+        ),
+      }}
+    >
+      {TABS.map(({ area, routeName, icon }) => (
+        <Tabs.Screen
+          key={area}
+          name={`${routeName}Tab`}
+          options={{
+            title: t(`common.tabs.${area}`),
+            tabBarAccessibilityLabel: t(`common.tabs.${area}`),
+            tabBarIcon: ({ focused }) => (
+              <TabIcon
+                name={focused ? icon : `${icon}-outline`}
+                isFocused={focused}
+              />
+            ),
+          }}
+        >
+          {() => <TabStackNavigator initialRouteName={routeName} />}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,52 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+import type { CareLog } from "@gharsa/domain";
+
+/** The screens that show above the tab bar. */
+export type TabStackRoutes = {
+  Garden: undefined;
+  PlantDetail: { plantId: string };
+  ArchivedPlants: undefined;
+  Catalog: undefined;
+  CatalogPlant: { catalogPlantId: string };
+};
+
+export type TabRoutes = Record<
+  "GardenTab" | "CatalogTab",
+  NavigatorScreenParams<TabStackRoutes> | undefined
+>;
+
+export type AddPlantRoutes = {
+  PlantPicker: { spaceId?: string };
+  NewPlant: { catalogPlantId: string; spaceId?: string };
+};
+
+/** The tabs, and the screens that cover them. */
+export type MainRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Profile: undefined;
+  SyncStatus: undefined;
+  NameEditor: undefined;
+  LocationEditor: undefined;
+  SpaceEditor: { spaceId?: string };
+  AddPlant: NavigatorScreenParams<AddPlantRoutes>;
+  PlantEditor: { plantId: string };
+  CareLogEditor: { plantId: string; careLog?: CareLog };
+  GrowthEntryEditor: { plantId: string; entryId?: string };
+  GrowthPhotoViewer: { plantId: string; entryId: string };
+  GoingAway: undefined;
+};
+
+export type MainScreenProps<Name extends keyof MainRoutes> =
+  NativeStackScreenProps<MainRoutes, Name>;
+
+export type TabStackScreenProps<Name extends keyof TabStackRoutes> =
+  NativeStackScreenProps<TabStackRoutes & MainRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    /** Types `useNavigation()`. An action bubbles up to its navigator. */
+    interface RootParamList extends MainRoutes, TabStackRoutes {}
+  }
+}

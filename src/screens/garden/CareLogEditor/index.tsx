@@ -1,0 +1,27 @@
+import { type ReactNode, useState } from "react";
+
+import type { MainScreenProps } from "@/components/navigation/types";
+import { Screen } from "@/components/ui";
+import { useRoutePlant } from "@/hooks/garden/useRoutePlant";
+import { useGoBackWhen } from "@/hooks/ui/useGoBackWhen";
+
+import { CareLogForm } from "./CareLogForm";
+
+export function CareLogEditorScreen({
+  route,
+}: MainScreenProps<"CareLogEditor">): ReactNode {
+  const { plantId, careLog } = route.params;
+  const plant = useRoutePlant(plantId);
+  const [isDeleted, setIsDeleted] = useState(false);
+  useGoBackWhen(isDeleted);
+
+  return plant && !isDeleted ? (
+    <CareLogForm
+      plantId={plantId}
+      careLog={careLog}
+      onDeleted={() => setIsDeleted(true)}
+    />
+  ) : (
+    <Screen />
+  );
+}

@@ -1,0 +1,8 @@
+import { StyleSheet } from "react-native";
+
+import { SPACING } from "@/theme";
+
+export const styles = StyleSheet.create({
+  harvest: { gap: SPACING.sm },
+  dateAndTime: { flexDirection: "row", gap: SPACING.sm },
+});

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { SyncNotice } from "@/components/garden/SyncNotice";
+import { TipCard } from "@/components/garden/TipCard";
+import { TodayCard } from "@/components/garden/TodayCard";
+import { WeatherNotice } from "@/components/garden/WeatherNotice";
+import type { GardenPlant } from "@/helpers/garden/gardenPlant";
+
+import { styles } from "./styles";
+
+interface GardenOverviewProps {
+  onWater: (plants: GardenPlant[]) => void;
+}
+
+export function GardenOverview({ onWater }: GardenOverviewProps): ReactNode {
+  return (
+    <View style={styles.overview}>
+      <TodayCard onWater={onWater} />
+      <SyncNotice />
+      <WeatherNotice />
+      <TipCard />
+    </View>
+  );
+}

@@ -1,0 +1,8 @@
+import { StyleSheet } from "react-native";
+
+import { SCREEN_MARGIN, SPACING } from "@/theme";
+
+export const styles = StyleSheet.create({
+  search: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xs },
+  row: { marginBottom: SPACING.sm, paddingVertical: 0 },
+});

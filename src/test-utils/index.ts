@@ -1,0 +1,4 @@
+export * from "./createTestServices";
+export * from "./gardenFixtures";
+export * from "./interactions";
+export * from "./renderApp";

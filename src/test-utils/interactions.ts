@@ -1,0 +1,61 @@
+import { setImmediate as waitForNextTick } from "node:timers/promises";
+
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
+
+/** Each pass lets effects start the work that the next pass completes. */
+const FLUSH_PASS_COUNT = 4;
+
+/** Lets the in-memory services answer, and React render the results. */
+export async function flushPendingWork(): Promise<void> {
+  for (let pass = 0; pass < FLUSH_PASS_COUNT; pass += 1) {
+    await act(() => waitForNextTick());
+  }
+}
+
+/** Runs something that happens outside the app, such as a network change. */
+export async function runExternalEvent(
+  emitEvent: () => unknown
+): Promise<void> {
+  await act(async () => {
+    await emitEvent();
+  });
+  await flushPendingWork();
+}
+
+export async function pressControl(
+  name: string | RegExp,
+  role = "button"
+): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await flushPendingWork();
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await flushPendingWork();
+}
+
+/** Opens the picker of the button named `name`, and confirms `isoDateTime`. */
+export async function pickDateTime(
+  name: RegExp,
+  isoDateTime: string
+): Promise<void> {
+  await pressControl(name);
+  fireEvent(
+    screen.getByTestId("date-time-picker"),
+    "confirm",
+    Date.parse(isoDateTime)
+  );
+  await flushPendingWork();
+}
+
+export function bringAppToForeground(): Promise<void> {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const activeCalls = calls.filter(
+    (_call, index) => results[index]?.value.remove.mock.calls.length === 0
+  );
+  return runExternalEvent(() =>
+    activeCalls.forEach(([, listener]) => listener("active"))
+  );
+}
