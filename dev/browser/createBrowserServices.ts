@@ -1,0 +1,66 @@
+import type {
+  DeviceServices,
+  LayoutDirectionService,
+  PushService,
+} from "@/services/types";
+
+import { createFakePhotoFileStore } from "../fakes/createFakePhotoFileStore";
+import { createFakePushService } from "../fakes/createFakePushService";
+import { CAIRO_LOCATION } from "../fakes/locations";
+
+import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
+
+const DIRECTION_KEY = "browserDirection";
+const PUSH_GRANTED_KEY = "browserPushGranted";
+
+/** Like a phone, it keeps one direction until the page reloads. */
+function createBrowserLayoutDirection(): LayoutDirectionService {
+  const currentDirection =
+    localStorage.getItem(DIRECTION_KEY) === "rtl" ? "rtl" : "ltr";
+  document.documentElement.dir = currentDirection;
+
+  return {
+    swapsLeftAndRight: false,
+    getDirection: () => currentDirection,
+    async setDirection(direction) {
+      if (direction === currentDirection) return;
+      localStorage.setItem(DIRECTION_KEY, direction);
+      // Never resolves, so nothing is drawn in the old direction meanwhile.
+      await new Promise(() => location.reload());
+    },
+  };
+}
+
+/** The fake, with a permission that survives a reload. */
+function createBrowserPush(): PushService {
+  const push = createFakePushService(
+    localStorage.getItem(PUSH_GRANTED_KEY) ? "granted" : "undetermined"
+  );
+
+  return {
+    ...push,
+    register() {
+      localStorage.setItem(PUSH_GRANTED_KEY, "true");
+      return push.register();
+    },
+  };
+}
+
+/** Stand-ins for what a browser lacks. */
+export function createBrowserServices(): DeviceServices {
+  const { lat, lon } = CAIRO_LOCATION;
+
+  return {
+    layoutDirection: createBrowserLayoutDirection(),
+    location: {
+      requestLocation: async () => ({
+        status: "found",
+        coordinates: { lat, lon },
+      }),
+    },
+    photoFiles: createFakePhotoFileStore(),
+    push: createBrowserPush(),
+    shareText: async (text) => alert(text),
+    DateTimePicker: BrowserDateTimePicker,
+  };
+}

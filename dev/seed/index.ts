@@ -1,0 +1,39 @@
+import { catalogPlants, dailyTips } from "@gharsa/content";
+import type { CatalogPlant } from "@gharsa/domain";
+
+import { writeContent } from "../../scripts/admin/writeContent";
+import { GARDENER_LOGIN, TEST_LOGINS } from "../testLogins";
+
+import { connectAdmin } from "./connectAdmin";
+import { seedAccount } from "./seedAccount";
+import { seedGarden } from "./seedGarden";
+
+/** A real project copies the photos instead, with `admin:import-content`. */
+function linkPhotosToCommons(plant: CatalogPlant): CatalogPlant {
+  const photos = plant.photos.map((photo) => ({
+    ...photo,
+    url: `https://commons.wikimedia.org/wiki/Special:FilePath/${encodeURIComponent(photo.fileName)}?width=960`,
+  }));
+  return { ...plant, photos };
+}
+
+async function seedEmulators(): Promise<void> {
+  const admin = connectAdmin();
+  await writeContent(admin.firestore, {
+    catalogPlants: catalogPlants.map(linkPhotosToCommons),
+    dailyTips,
+  });
+
+  // Data from an earlier run is kept as the developer left it.
+  const { users } = await admin.auth.getUsers([{ uid: GARDENER_LOGIN.uid }]);
+  if (users.length === 0) {
+    await Promise.all(TEST_LOGINS.map((login) => seedAccount(admin, login)));
+    await seedGarden(admin.firestore, GARDENER_LOGIN.uid, "en");
+  }
+
+  console.log("\nTest logins (one tap in the dev menu, at the screen's edge):");
+  for (const { label, email } of TEST_LOGINS)
+    console.log(`  ${label}: ${email}`);
+}
+
+void seedEmulators();

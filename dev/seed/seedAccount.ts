@@ -1,0 +1,33 @@
+import { FieldValue } from "firebase-admin/firestore";
+
+import type { UserProfile } from "@gharsa/domain";
+
+import { CAIRO_LOCATION } from "../fakes/locations";
+import type { TestLogin } from "../testLogins";
+
+import type { AdminClient } from "./connectAdmin";
+
+/** The seed's dates follow the computer's zone, as the browser preview does. */
+export const SEED_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+export async function seedAccount(
+  { auth, firestore }: AdminClient,
+  { uid, email, displayName, role }: Omit<TestLogin, "label">,
+  profileFields: Partial<UserProfile> = {}
+): Promise<void> {
+  await auth.createUser({ uid, email, emailVerified: true });
+  if (role) await auth.setCustomUserClaims(uid, { role });
+
+  const profile: UserProfile = {
+    displayName,
+    avatarUrl: null,
+    language: "en",
+    timeZone: SEED_TIME_ZONE,
+    location: CAIRO_LOCATION,
+    climate: null,
+    ...profileFields,
+  };
+  await firestore
+    .doc(`users/${uid}`)
+    .set({ ...profile, updatedAt: FieldValue.serverTimestamp() });
+}

@@ -1,0 +1,42 @@
+import type { StaffRole } from "@gharsa/domain";
+
+export interface TestLogin {
+  label: string;
+  uid: string;
+  email: string;
+  displayName: string;
+  role: StaffRole | null;
+}
+
+export const GARDENER_LOGIN: TestLogin = {
+  label: "Gardener with a garden",
+  uid: "test-gardener",
+  email: "gardener@gharsa.test",
+  displayName: "Salma",
+  role: null,
+};
+
+export const TEST_LOGINS: TestLogin[] = [
+  GARDENER_LOGIN,
+  {
+    label: "Store operator",
+    uid: "test-store",
+    email: "store@gharsa.test",
+    displayName: "Karim",
+    role: "store",
+  },
+  {
+    label: "Moderator",
+    uid: "test-moderator",
+    email: "moderator@gharsa.test",
+    displayName: "Huda",
+    role: "moderator",
+  },
+  {
+    label: "Editor",
+    uid: "test-editor",
+    email: "editor@gharsa.test",
+    displayName: "Tariq",
+    role: "editor",
+  },
+];
