@@ -1,3 +1,5 @@
+export * from "./assistant/contentSchemas";
+export * from "./assistant/symptoms";
 export * from "./auth/schemas";
 export * from "./calendar/dates";
 export * from "./calendar/schemas";
