@@ -13,6 +13,8 @@ interface BottomSheetProps extends PropsWithChildren {
   title: string;
   /** Called by the close button, the backdrop and Android's back button. */
   onClose: () => void;
+  /** A step that fills the same modal in place of the sheet. */
+  fullScreenContent?: ReactNode;
 }
 
 /**
@@ -22,6 +24,7 @@ interface BottomSheetProps extends PropsWithChildren {
 export function BottomSheet({
   title,
   onClose,
+  fullScreenContent,
   children,
 }: BottomSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -36,32 +39,34 @@ export function BottomSheet({
       animationType="fade"
       onRequestClose={onClose}
     >
-      <View style={[styles.container, { paddingTop: insets.top }]}>
-        <Pressable aria-hidden onPress={onClose} style={styles.backdrop} />
-        <Animated.View
-          entering={FadeInDown.duration(200)}
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: insets.bottom }]}
-        >
-          <View style={styles.header}>
-            <AppText role="heading" variant="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton
-              icon="close"
-              variant="plain"
-              label={t("common.close")}
-              onPress={onClose}
-            />
-          </View>
-          <ScrollView
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
+      {fullScreenContent || (
+        <View style={[styles.container, { paddingTop: insets.top }]}>
+          <Pressable aria-hidden onPress={onClose} style={styles.backdrop} />
+          <Animated.View
+            entering={FadeInDown.duration(200)}
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, { paddingBottom: insets.bottom }]}
           >
-            {children}
-          </ScrollView>
-        </Animated.View>
-      </View>
+            <View style={styles.header}>
+              <AppText role="heading" variant="heading" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton
+                icon="close"
+                variant="plain"
+                label={t("common.close")}
+                onPress={onClose}
+              />
+            </View>
+            <ScrollView
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          </Animated.View>
+        </View>
+      )}
     </Modal>
   );
 }
