@@ -22,18 +22,19 @@ interface DevFunctionDependencies {
   weatherProvider: FakeWeatherProvider;
 }
 
-type RequestSchema<Name extends DevCallableName> =
-  (typeof devCallableRequestSchemas)[Name];
+type ParsedInput<Name extends DevCallableName> = z.output<
+  (typeof devCallableRequestSchemas)[Name]
+>;
 
 function defineDevCallable<Name extends DevCallableName>(
   name: Name,
   handleRequest: (
-    input: z.output<RequestSchema<Name>>
+    input: ParsedInput<Name>
   ) => Promise<DevCallableResponses[Name]>
 ): HttpsFunction {
   return onCall(({ data }) =>
     handleRequest(
-      parseInput<RequestSchema<Name>>(devCallableRequestSchemas[name], data)
+      parseInput(devCallableRequestSchemas[name], data) as ParsedInput<Name>
     )
   );
 }

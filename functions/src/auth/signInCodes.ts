@@ -48,7 +48,7 @@ function hashCode(
   return computeHmac(dependencies, `${email}:${code}`);
 }
 
-export function getAuthCodeRef(
+function getAuthCodeRef(
   dependencies: FunctionDependencies,
   email: string
 ): DocumentReference<AuthCodeDocument> {

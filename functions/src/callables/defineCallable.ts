@@ -23,8 +23,9 @@ export type Callable<Name extends CallableName> = CallableFunction<
   Promise<CallableResponses[Name]>
 >;
 
-type RequestSchema<Name extends CallableName> =
-  (typeof callableRequestSchemas)[Name];
+type ParsedInput<Name extends CallableName> = z.output<
+  (typeof callableRequestSchemas)[Name]
+>;
 
 interface CallableDefinition<Name extends CallableName> {
   name: Name;
@@ -34,7 +35,7 @@ interface CallableDefinition<Name extends CallableName> {
   options?: Pick<CallableOptions, "memory" | "concurrency">;
   /** `callerId` is the uid, or the IP address where `access` is public. */
   handleRequest(
-    input: z.output<RequestSchema<Name>>,
+    input: ParsedInput<Name>,
     callerId: string
   ): Promise<CallableResponses[Name]>;
 }
@@ -56,10 +57,7 @@ function getCallerIpAddress({ rawRequest }: CallableRequest): string {
   return forwardedFor?.split(",").at(-1)?.trim() ?? "unknown";
 }
 
-export function parseInput<Schema extends z.ZodType>(
-  schema: Schema,
-  data: unknown
-): z.output<Schema> {
+export function parseInput(schema: z.ZodType, data: unknown): unknown {
   const result = schema.safeParse(data);
   if (result.success) {
     return result.data;
@@ -84,10 +82,11 @@ export function defineCallable<Name extends CallableName>(
         access === "public"
           ? getCallerIpAddress(request)
           : getCallerUid(request);
-      const input = parseInput<RequestSchema<Name>>(
+      // TypeScript cannot relate a schema chosen by `name` to its output.
+      const input = parseInput(
         callableRequestSchemas[name],
         request.data
-      );
+      ) as ParsedInput<Name>;
       await enforceRateLimit(firestore, {
         key: `${name}:${callerId}`,
         limit,

@@ -82,13 +82,6 @@ const MATCH_RULES: Record<string, MatchRule> = {
       fuzzy: (term) => term.length >= 4 && 1,
     },
   },
-  // For a name with its district or province, as in "Smouha, Alexandria".
-  oneWord: {
-    score: 0,
-    isFallback: true,
-    getTerms: (query) => getSignificantWords(query).flatMap(getPhoneticKeys),
-    options: { fields: ["phoneticKeys"] },
-  },
   twoTypos: {
     score: 0,
     isFallback: true,
@@ -97,6 +90,13 @@ const MATCH_RULES: Record<string, MatchRule> = {
       fields: ["phoneticKeys"],
       fuzzy: (term) => term.length >= 6 && 2,
     },
+  },
+  // For a name with its district or province, as in "Smouha, Alexandria".
+  oneWord: {
+    score: 0,
+    isFallback: true,
+    getTerms: (query) => getSignificantWords(query).flatMap(getPhoneticKeys),
+    options: { fields: ["phoneticKeys"] },
   },
 };
 

@@ -1,4 +1,4 @@
-import type { Sharp } from "sharp";
+import type { Sharp, SharpConstructor } from "sharp";
 
 import {
   MAX_PHOTO_BYTES,
@@ -13,6 +13,8 @@ import type { EncodedPhoto } from "./mediaStorage";
 /** Leaves a margin under Firestore's limit of 1 MiB per document. */
 const MAX_STORED_BYTES = 900_000;
 const ACCEPTED_FORMATS = ["jpeg", "png", "webp"];
+/** Takes under half the time of the default, 4, for a few percent more bytes. */
+const WEBP_EFFORT = 2;
 
 interface Encoding {
   sidePixels: number;
@@ -23,7 +25,7 @@ interface Encoding {
 const FULL_ENCODINGS: Encoding[] = [
   { sidePixels: MAX_PHOTO_SIDE_PIXELS, quality: 80 },
   { sidePixels: MAX_PHOTO_SIDE_PIXELS, quality: 50 },
-  { sidePixels: 1000, quality: 50 },
+  { sidePixels: 800, quality: 50 },
 ];
 const THUMBNAIL_ENCODING: Encoding = { sidePixels: 400, quality: 70 };
 
@@ -43,8 +45,9 @@ function shrinkImage(image: Sharp, sidePixels: number): Sharp {
 
 /** Returns upright, opaque pixels, which carry none of the file's metadata. */
 async function decodePhoto(file: Buffer): Promise<Sharp> {
-  // Imported here so that other functions do not load libvips at a cold start.
-  const { default: sharp } = await import("sharp");
+  // Loaded here so that other functions do not load libvips at a cold start.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Jest cannot run import()
+  const sharp: SharpConstructor = require("sharp");
   // The default `failOn` refuses JPEGs with harmless warnings, which some
   // cameras write. The pixel limit is checked below, with its own error.
   const image = sharp(file, { failOn: "truncated", limitInputPixels: false });
@@ -75,7 +78,9 @@ function encodeWebp(
   image: Sharp,
   { sidePixels, quality }: Encoding
 ): Promise<Buffer> {
-  return shrinkImage(image, sidePixels).webp({ quality }).toBuffer();
+  return shrinkImage(image, sidePixels)
+    .webp({ quality, effort: WEBP_EFFORT })
+    .toBuffer();
 }
 
 async function encodeFullImage(image: Sharp): Promise<Buffer> {

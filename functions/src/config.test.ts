@@ -1,0 +1,31 @@
+import { parseConfig } from "./config";
+
+const SETTINGS = {
+  SMTP_URL: "smtps://user:password@mail.example.com",
+  SIGN_IN_CODE_SECRET: "s".repeat(32),
+  MAIL_FROM: "Gharsa <no-reply@example.com>",
+};
+
+describe("parseConfig", () => {
+  it.each([undefined, ""])("has no weather address when it is %j", (url) => {
+    expect(parseConfig({ ...SETTINGS, WEATHER_API_URL: url })).toEqual(
+      SETTINGS
+    );
+  });
+
+  it.each(Object.keys(SETTINGS))("names a missing %s", (name) => {
+    expect(() => parseConfig({ ...SETTINGS, [name]: undefined })).toThrow(name);
+  });
+
+  it.each([
+    ["SMTP_URL", "https://mail.example.com"],
+    ["SIGN_IN_CODE_SECRET", "too-short"],
+    ["MAIL_FROM", "Gharsa"],
+    ["WEATHER_API_URL", "weather.example.com"],
+  ])("names an invalid %s without quoting its value", (name, value) => {
+    const parseSettings = () => parseConfig({ ...SETTINGS, [name]: value });
+
+    expect(parseSettings).toThrow(name);
+    expect(parseSettings).not.toThrow(value);
+  });
+});
