@@ -17,6 +17,8 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   autoFocus?: boolean;
+  /** An `IconButton` at the end of the field. */
+  trailing?: ReactNode;
 }
 
 export function SearchField({
@@ -24,6 +26,7 @@ export function SearchField({
   value,
   onChangeText,
   autoFocus,
+  trailing,
 }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useInputBoxStyles();
@@ -61,6 +64,7 @@ export function SearchField({
           />
         </View>
       )}
+      {trailing && <View style={styles.trailingButton}>{trailing}</View>}
     </View>
   );
 }
