@@ -5,7 +5,7 @@ import { BackendError } from "./BackendError";
 const SECONDS_PER_MINUTE = 60;
 const SECONDS_PER_HOUR = 3600;
 
-function formatRetryDelay(t: TFunction, seconds: number): string {
+export function formatRetryDelay(t: TFunction, seconds: number): string {
   if (seconds <= SECONDS_PER_MINUTE) {
     return t("errors.seconds", { count: seconds });
   }
