@@ -2,7 +2,7 @@ import type { PhotoFileStore } from "@/services/types";
 
 const DATA_URI_PREFIX = /^data:[^,]*;base64,/;
 
-export interface FakePhotoFileStore extends PhotoFileStore {
+interface FakePhotoFileStore extends PhotoFileStore {
   listFileNames(): string[];
 }
 

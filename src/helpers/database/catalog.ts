@@ -20,7 +20,7 @@ import type {
 
 type CatalogRecord = CatalogPlant | DailyTip;
 
-export interface BundledCatalog {
+interface BundledCatalog {
   version: string;
   plants: readonly CatalogPlant[];
   tips: readonly DailyTip[];

@@ -188,7 +188,7 @@ export interface StoredWeather extends Coordinates {
 }
 
 /** A `local` transaction queues work for the sync; a `sync` one records it. */
-export type TransactionOrigin = "local" | "sync";
+type TransactionOrigin = "local" | "sync";
 
 export type GardenChangeListener = (
   change: GardenChange,

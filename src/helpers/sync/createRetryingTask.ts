@@ -1,7 +1,7 @@
 const INITIAL_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
 
-export interface RetryingTask {
+interface RetryingTask {
   /** Resolves when an attempt that started after this call has ended. */
   requestRun(): Promise<void>;
   /** Cancels later attempts, and waits for the current one. */

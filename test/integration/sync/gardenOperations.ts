@@ -70,6 +70,10 @@ export const GARDEN_OPERATIONS = {
       buildCareLogCreation(userPlantId, { at: stepIndex * DAY_MS }),
     ]),
 
+  undoPendingLogs: ({ careLogs }) =>
+    careLogs
+      .filter(({ syncState }) => syncState === "pending")
+      .map(({ id }) => buildDeletion({ collection: "careLogs", id })),
   deleteRecord: ({ pickOne, ...garden }) =>
     pickOne(
       (["spaces", "plants", "careLogs", "growthEntries"] as const).flatMap(
