@@ -1,7 +1,7 @@
 import { setImmediate as waitForNextTick } from "node:timers/promises";
 
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, RefreshControl } from "react-native";
 
 /** Each pass lets effects start the work that the next pass completes. */
 const FLUSH_PASS_COUNT = 4;
@@ -58,4 +58,10 @@ export function bringAppToForeground(): Promise<void> {
   return runExternalEvent(() =>
     activeCalls.forEach(([, listener]) => listener("active"))
   );
+}
+
+/** Pulls down the scrolling view of the screen on top. */
+export function pullToRefresh(): Promise<void> {
+  const refreshControl = screen.UNSAFE_getAllByType(RefreshControl).at(-1);
+  return runExternalEvent(() => refreshControl?.props.onRefresh());
 }

@@ -1,5 +1,10 @@
 import "react-native-gesture-handler/jestSetup";
 
+import { TextDecoder } from "node:util";
+
+// sql.js decodes every row with this, and Expo's JavaScript polyfill is slow.
+globalThis.TextDecoder = TextDecoder;
+
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/src/mock")
 );

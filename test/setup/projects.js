@@ -51,6 +51,7 @@ function createNativeProject(displayName, platform, testMatch) {
     ...commonOptions,
     displayName,
     testMatch,
+    clearMocks: true,
     preset: `jest-expo/${platform}`,
     transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [
