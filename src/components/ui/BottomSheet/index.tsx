@@ -13,6 +13,8 @@ interface BottomSheetProps extends PropsWithChildren {
   title: string;
   /** Called by the close button, the backdrop and Android's back button. */
   onClose: () => void;
+  /** Actions that stay visible while `children` scroll. */
+  footer?: ReactNode;
   /** A step that fills the same modal in place of the sheet. */
   fullScreenContent?: ReactNode;
 }
@@ -24,6 +26,7 @@ interface BottomSheetProps extends PropsWithChildren {
 export function BottomSheet({
   title,
   onClose,
+  footer,
   fullScreenContent,
   children,
 }: BottomSheetProps): ReactNode {
@@ -64,6 +67,7 @@ export function BottomSheet({
             >
               {children}
             </ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </View>
       )}

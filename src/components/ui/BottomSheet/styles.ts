@@ -18,4 +18,5 @@ export const useStyles = createStylesHook((palette) => ({
   },
   title: { flex: 1 },
   content: { gap: SPACING.md, padding: SCREEN_MARGIN, paddingTop: SPACING.sm },
+  footer: { padding: SCREEN_MARGIN, paddingTop: SPACING.sm },
 }));
