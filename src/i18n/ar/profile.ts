@@ -1,4 +1,117 @@
 import type { profile as english } from "../en/profile";
 import type { ArabicResource } from "../types";
 
-export const profile: ArabicResource<typeof english> = {};
+const UNSYNCED_EXPLANATION =
+  "ما لم يُزامَن يبقى على هذا الهاتف وحده حتى تدخل منه مجددًا بحساب {{email}}";
+
+export const profile: ArabicResource<typeof english> = {
+  sections: { garden: "الحديقة", account: "الحساب" },
+  roles: {
+    store: "مسؤول المتجر",
+    moderator: "مشرف المجتمع",
+    editor: "محرر المحتوى",
+  },
+  name: { title: "الاسم", label: "اسمك" },
+  language: {
+    title: "اللغة",
+    restartNotice: "يُعاد تشغيل غرسة عند تغيير اللغة، ولن يضيع شيء.",
+  },
+  location: {
+    title: "المدينة",
+    notSet: "لم تُحدَّد، فلا يتبع الري الطقس",
+    coordinates: "قرب {{coordinates}}",
+    current: "مواعيد الري تتبع الطقس هنا",
+    useDevice: "استخدم موقعي",
+    failures: {
+      denied: "إذن الموقع متوقف. يمكنك البحث عن مدينتك.",
+      unavailable: "تعذّر تحديد موقعك. يمكنك البحث عن مدينتك.",
+    },
+  },
+  citySearch: {
+    label: "ابحث عن مدينة",
+    promptTitle: "اعثر على مدينتك",
+    promptMessage: "اكتب اسمها بالعربية أو الإنجليزية، وتكفي أقرب بلدة إليك.",
+    noResultsTitle: "لا مدينة تطابق «{{query}}»",
+    noResultsMessage: "راجع الإملاء، أو جرّب أقرب مدينة كبيرة.",
+    startOver: "ابحث من جديد",
+    errorTitle: "تعذّر البحث",
+    offlineTitle: "لا يوجد اتصال",
+    offlineMessage: "اتصل بالإنترنت لتبحث عن مدينة.",
+    credit: "بيانات المدن من GeoNames بترخيص CC BY 4.0",
+  },
+  climate: {
+    title: "المناخ",
+    message: "بحسبه يقترح الدليل أشهر الزراعة.",
+    automatic: "تلقائي",
+    automaticValue: "{{climate}} (تلقائي)",
+    automaticHint: "يتبع مدينتك، وهو الآن {{climate}}",
+    names: { hotArid: "حار جاف", mediterranean: "متوسطي", temperate: "معتدل" },
+    hints: {
+      hotArid: "صيف طويل لاهب، كالقاهرة والرياض",
+      mediterranean: "شتاء لطيف ممطر، كعمّان وتونس",
+      temperate: "شتاء فيه صقيع، كلندن وبرلين",
+    },
+  },
+  reminders: {
+    title: "تذكيرات الري",
+    hint: "في الثامنة صباحًا إذا عطشت نبتة",
+    denied: "الإشعارات متوقفة. ستظل شارة التأخر تظهر في حديقتك.",
+  },
+  sync: {
+    title: "المزامنة",
+    syncedTitle: "تمت مزامنة كل شيء",
+    syncedMessage: "كل ما غيّرته على هذا الهاتف محفوظ في حسابك.",
+    pendingCount_zero: "لا تغييرات بانتظار المزامنة",
+    pendingCount_one: "تغيير واحد بانتظار المزامنة",
+    pendingCount_two: "تغييران بانتظار المزامنة",
+    pendingCount_few: "{{count}} تغييرات بانتظار المزامنة",
+    pendingCount_many: "{{count}} تغييرًا بانتظار المزامنة",
+    pendingCount_other: "{{count}} تغيير بانتظار المزامنة",
+    rejectedCount_zero: "لا تغييرات مرفوضة",
+    rejectedCount_one: "تعذّرت مزامنة تغيير واحد",
+    rejectedCount_two: "تعذّرت مزامنة تغييرين",
+    rejectedCount_few: "تعذّرت مزامنة {{count}} تغييرات",
+    rejectedCount_many: "تعذّرت مزامنة {{count}} تغييرًا",
+    rejectedCount_other: "تعذّرت مزامنة {{count}} تغيير",
+    hints: {
+      pending: "ما تراه هنا محفوظ على هاتفك، وسيُرسل في أقرب فرصة.",
+      rejected: "رفض الخادم ما تراه هنا، لكنه باقٍ على هاتفك.",
+    },
+    failed: "تعذّر الوصول إلى الخادم. سنواصل المحاولة.",
+    unlistedCount_zero: "ولا تغييرات أخرى",
+    unlistedCount_one: "وتغيير آخر",
+    unlistedCount_two: "وتغييران آخران",
+    unlistedCount_few: "و{{count}} تغييرات أخرى",
+    unlistedCount_many: "و{{count}} تغييرًا آخر",
+    unlistedCount_other: "و{{count}} تغيير آخر",
+    collections: {
+      profile: "بيانات حسابك",
+      spaces: "مساحة",
+      plants: "نبتة",
+      careLogs: "سجل عناية",
+      growthEntries: "سجل نمو",
+    },
+    photoTargets: { avatar: "صورة الحساب", growthEntry: "صورة نبتة" },
+    kinds: {
+      create: "إضافة",
+      update: "تعديل",
+      delete: "حذف",
+      upload: "بانتظار الرفع",
+    },
+    remove: "إزالة",
+    removeItem: "إزالة {{title}}",
+  },
+  signOut: {
+    action: "تسجيل الخروج",
+    title: "هل تسجّل الخروج؟",
+    confirm: "نعم، سجّل خروجي",
+    message:
+      "حديقتك محفوظة في حسابك. ستتوقف التذكيرات على هذا الهاتف حتى تدخل مجددًا.",
+    unsyncedMessage_zero: "تمت مزامنة كل التغييرات.",
+    unsyncedMessage_one: `لديك تغيير واحد دون مزامنة. ${UNSYNCED_EXPLANATION}`,
+    unsyncedMessage_two: `لديك تغييران دون مزامنة. ${UNSYNCED_EXPLANATION}`,
+    unsyncedMessage_few: `لديك {{count}} تغييرات دون مزامنة. ${UNSYNCED_EXPLANATION}`,
+    unsyncedMessage_many: `لديك {{count}} تغييرًا دون مزامنة. ${UNSYNCED_EXPLANATION}`,
+    unsyncedMessage_other: `لديك {{count}} تغيير دون مزامنة. ${UNSYNCED_EXPLANATION}`,
+  },
+};

@@ -1,10 +1,13 @@
 import { ignoreBackendError } from "@/helpers/errors/ignoreBackendError";
+import { switchLanguage } from "@/helpers/settings/language";
 import {
   type UserSettings,
   writeUserSettings,
 } from "@/helpers/settings/userSettings";
-import type { UserProfile } from "@gharsa/domain";
+import type { Language, UserProfile } from "@gharsa/domain";
 
+import { selectNotificationPermission } from "../device/deviceSlice";
+import { requestNotificationPermission } from "../device/deviceThunks";
 import type { AppThunk } from "../types";
 
 import { selectSettings, setSettings, setStaffRole } from "./profileSlice";
@@ -24,6 +27,25 @@ export function updateSettings(fields: Partial<UserSettings>): AppThunk {
     const settings = { ...selectSettings(getState()), ...fields };
     dispatch(setSettings(settings));
     return writeUserSettings(account.uid, settings);
+  };
+}
+
+/** A change of direction reloads the app, so await every other write first. */
+export function updateLanguage(language: Language): AppThunk {
+  return async (dispatch, _getState, { services }) => {
+    await dispatch(updateProfile({ language }));
+    await switchLanguage(language, services.layoutDirection);
+  };
+}
+
+/** Enabling also requests the permission, if it was never requested. */
+export function setRemindersEnabled(areRemindersEnabled: boolean): AppThunk {
+  return async (dispatch, getState) => {
+    await dispatch(updateSettings({ areRemindersEnabled }));
+    const permission = selectNotificationPermission(getState());
+    if (areRemindersEnabled && permission === "undetermined") {
+      await dispatch(requestNotificationPermission());
+    }
   };
 }
 

@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText, Button } from "@/components/ui";
+import { formatRetryDelay } from "@/helpers/errors/getErrorMessage";
+import { useCountdown } from "@/hooks/auth/useCountdown";
+
+interface ResendButtonProps {
+  /** Also pass it as `key`, to restart the countdown. */
+  resendAt: number;
+  isLoading: boolean;
+  onPress: () => void;
+}
+
+export function ResendButton({
+  resendAt,
+  ...buttonProps
+}: ResendButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const remainingSeconds = useCountdown(resendAt);
+
+  if (remainingSeconds > 0) {
+    return (
+      <AppText variant="label" color="textSecondary" isCentered>
+        {t("auth.code.resendCountdown", {
+          duration: formatRetryDelay(t, remainingSeconds),
+        })}
+      </AppText>
+    );
+  }
+
+  return (
+    <Button
+      variant="secondary"
+      size="compact"
+      icon="refresh"
+      label={t("auth.code.resend")}
+      {...buttonProps}
+    />
+  );
+}

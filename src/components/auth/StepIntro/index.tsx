@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+
+import {
+  AppText,
+  Artwork,
+  type ArtworkName,
+  Rayhan,
+  type RayhanPose,
+} from "@/components/ui";
+
+import { useStyles } from "./styles";
+
+/** The height that a step needs for everything but its picture. */
+const CONTENT_HEIGHT = 490;
+const CONTENT_HEIGHT_WITH_KEYBOARD = 730;
+const MIN_DISC_SIZE = 72;
+const MAX_DISC_SIZE = 220;
+const PICTURE_TO_DISC_RATIO = 0.78;
+
+interface StepIntroProps {
+  title: string;
+  message: string;
+  pose?: RayhanPose;
+  /** Shown in place of Rayhan. */
+  artwork?: ArtworkName;
+  hasKeyboard?: boolean;
+}
+
+/** The question of a step. Its picture takes only the height that is spare. */
+export function StepIntro({
+  title,
+  message,
+  pose,
+  artwork,
+  hasKeyboard = false,
+}: StepIntroProps): ReactNode {
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const spareHeight =
+    height - (hasKeyboard ? CONTENT_HEIGHT_WITH_KEYBOARD : CONTENT_HEIGHT);
+  const discSize = Math.min(spareHeight, MAX_DISC_SIZE);
+  const pictureSize = Math.round(discSize * PICTURE_TO_DISC_RATIO);
+
+  return (
+    <View style={styles.intro}>
+      {discSize >= MIN_DISC_SIZE && (
+        <View style={[styles.disc, { width: discSize, height: discSize }]}>
+          {artwork ? (
+            <Artwork name={artwork} size={pictureSize} />
+          ) : (
+            <Rayhan pose={pose} size={pictureSize} />
+          )}
+        </View>
+      )}
+      <AppText role="heading" variant="title" isCentered>
+        {title}
+      </AppText>
+      <AppText color="textSecondary" isCentered>
+        {message}
+      </AppText>
+    </View>
+  );
+}

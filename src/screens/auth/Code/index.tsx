@@ -1,0 +1,93 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { CodeField } from "@/components/auth/CodeField";
+import { ResendButton } from "@/components/auth/ResendButton";
+import { SignInNotice } from "@/components/auth/SignInNotice";
+import { StepIntro } from "@/components/auth/StepIntro";
+import { TopBar } from "@/components/navigation/TopBar";
+import { Button, Notice, Screen, ScreenContent } from "@/components/ui";
+import { useServices } from "@/context/ServicesContext";
+import { requestSignInCode } from "@/helpers/auth/requestSignInCode";
+import { isolateLeftToRight } from "@/helpers/text/isolateLeftToRight";
+import { useCodeSignIn } from "@/hooks/auth/useCodeSignIn";
+import { useAsyncAction } from "@/hooks/ui/useAsyncAction";
+import { useLanguage } from "@/hooks/ui/useLanguage";
+
+import type { SignInScreenProps } from "../types";
+
+export function CodeScreen({
+  navigation,
+  route,
+}: SignInScreenProps<"Code">): ReactNode {
+  const { email, resendAt, wasSent, isResend } = route.params;
+  const { t } = useTranslation();
+  const services = useServices();
+  const language = useLanguage();
+  const signIn = useCodeSignIn(email);
+  const resendAction = useAsyncAction(async () => {
+    const result = await requestSignInCode(services, { email, language });
+    navigation.setParams({ ...result, isResend: true });
+    if (result.wasSent) signIn.changeText("");
+  });
+
+  return (
+    <Screen>
+      <TopBar>
+        <Button
+          variant="text"
+          size="compact"
+          label={t("auth.code.changeAddress")}
+          onPress={() => navigation.popTo("Email")}
+        />
+      </TopBar>
+      <ScreenContent
+        footer={
+          <>
+            <SignInNotice
+              errorMessage={
+                signIn.requestErrorMessage ?? resendAction.errorMessage
+              }
+            />
+            <Button
+              label={t("auth.code.action")}
+              isLoading={signIn.isVerifying}
+              onPress={signIn.submitCode}
+            />
+          </>
+        }
+      >
+        <StepIntro
+          pose={signIn.codeErrorMessage ? "concerned" : "thinking"}
+          title={t("auth.code.title")}
+          message={t("auth.code.message", { email: isolateLeftToRight(email) })}
+          hasKeyboard
+        />
+        <CodeField
+          code={signIn.code}
+          errorMessage={signIn.codeErrorMessage}
+          onChangeText={signIn.changeText}
+        />
+        {!wasSent && (
+          <Notice
+            icon="time-outline"
+            message={t("auth.code.deliveries.rateLimited")}
+          />
+        )}
+        {wasSent && isResend && (
+          <Notice
+            tone="primary"
+            icon="mail-outline"
+            message={t("auth.code.deliveries.resent")}
+          />
+        )}
+        <ResendButton
+          key={resendAt}
+          resendAt={resendAt}
+          isLoading={resendAction.isRunning}
+          onPress={resendAction.runAction}
+        />
+      </ScreenContent>
+    </Screen>
+  );
+}

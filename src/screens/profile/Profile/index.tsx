@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { TopBar } from "@/components/navigation/TopBar";
+import { Screen, ScreenContent } from "@/components/ui";
+
+import { AccountSection } from "./AccountSection";
+import { GardenSection } from "./GardenSection";
+import { ProfileHeader } from "./ProfileHeader";
+import { SignOutSection } from "./SignOutSection";
+
+export function ProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Screen>
+      <TopBar title={t("garden.profile")} />
+      <ScreenContent>
+        <ProfileHeader />
+        <GardenSection />
+        <AccountSection />
+        <SignOutSection />
+      </ScreenContent>
+    </Screen>
+  );
+}
