@@ -1,0 +1,64 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { AppText, Button, Card, Icon, Tag } from "@/components/ui";
+import { formatMonth } from "@/helpers/calendar/formatDate";
+import {
+  findUpcomingMonth,
+  formatClimate,
+  formatSowingMonths,
+} from "@/helpers/catalog/formatSowing";
+import { useAppSelector } from "@/hooks/useAppStore";
+import { selectSowingContext } from "@/store/catalog/sowingSelectors";
+import { type CatalogPlant, getSowingMonths } from "@gharsa/domain";
+
+import { MonthStrip } from "./MonthStrip";
+import { useStyles } from "./styles";
+
+export function SowingCalendar({ plant }: { plant: CatalogPlant }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const context = useAppSelector(selectSowingContext);
+  const months = getSowingMonths(
+    plant,
+    context.climate,
+    context.isSouthernHemisphere
+  );
+  const upcomingMonth = findUpcomingMonth(months, context.month);
+  const isSowingMonth = upcomingMonth === context.month;
+
+  return (
+    <Card style={styles.card}>
+      {isSowingMonth && (
+        <Tag tone="primary" icon="leaf" label={t("catalog.sowing.thisMonth")} />
+      )}
+      {!isSowingMonth && upcomingMonth !== undefined && (
+        <Tag
+          icon="time-outline"
+          label={t("catalog.sowing.nextMonth", {
+            month: formatMonth(t, upcomingMonth),
+          })}
+        />
+      )}
+      <AppText variant="bodyStrong">{formatSowingMonths(t, months)}</AppText>
+      <MonthStrip sowingMonths={months} currentMonth={context.month} />
+      <View style={styles.climateRow}>
+        <Icon name="earth-outline" size={16} color="textSecondary" />
+        <AppText variant="caption" color="textSecondary" style={styles.climate}>
+          {formatClimate(t, context)}
+        </AppText>
+        <Button
+          variant="text"
+          size="compact"
+          label={t("catalog.sowing.change")}
+          accessibleName={t("catalog.sowing.changeClimate")}
+          onPress={() => navigation.navigate("Profile")}
+          style={styles.changeButton}
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,155 @@
+import { useScrollToTop } from "@react-navigation/native";
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from "@shopify/flash-list";
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, View } from "react-native";
+
+import {
+  CatalogGridRow,
+  splitIntoGridRows,
+} from "@/components/catalog/CatalogGridRow";
+import { TabHeader } from "@/components/navigation/TabHeader";
+import {
+  IconButton,
+  LIST_PROPS,
+  Notice,
+  PullToRefresh,
+  Screen,
+  SearchField,
+} from "@/components/ui";
+import { useCatalogSearch } from "@/hooks/catalog/useCatalogSearch";
+import { useSearchQuery } from "@/hooks/ui/useSearchQuery";
+import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { selectPublishedPlants } from "@/store/catalog/catalogSlice";
+import { selectSowingContext } from "@/store/catalog/sowingSelectors";
+import { selectIsOnline } from "@/store/device/deviceSlice";
+import { syncWithBackend } from "@/store/sync/syncThunks";
+import {
+  type CatalogFilters,
+  type CatalogPlant,
+  filterCatalog,
+} from "@gharsa/domain";
+
+import { FilterSheet } from "./FilterSheet";
+import { NoCatalogResults } from "./NoCatalogResults";
+import { QuickFilters } from "./QuickFilters";
+import { ResultSummary } from "./ResultSummary";
+import { styles } from "./styles";
+
+function renderGridRow({
+  item,
+}: ListRenderItemInfo<CatalogPlant[]>): ReactElement {
+  return <CatalogGridRow plants={item} />;
+}
+
+export function CatalogScreen(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isOnline = useAppSelector(selectIsOnline);
+  const catalogSize = useAppSelector(selectPublishedPlants).length;
+  const sowingContext = useAppSelector(selectSowingContext);
+  const { text, query, setText } = useSearchQuery();
+  const [filters, setFilters] = useState<CatalogFilters>({});
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const listRef = useRef<FlashListRef<CatalogPlant[]>>(null);
+
+  const searchResults = useCatalogSearch(query);
+  const plants = useMemo(
+    () => filterCatalog(searchResults, filters, sowingContext),
+    [searchResults, filters, sowingContext]
+  );
+  const rows = useMemo(() => splitIntoGridRows(plants), [plants]);
+  const hasFilters = Object.values(filters).some(Boolean);
+  const hasSearchResults = searchResults.length > 0;
+  const filterProps = { filters, onChange: setFilters };
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [query, filters]);
+
+  function openFilterSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
+  /** Keeps a query that has matches. */
+  function widenSearch(): void {
+    setFilters({});
+    if (!hasSearchResults) setText("");
+  }
+
+  return (
+    <Screen>
+      <TabHeader
+        caption={t("catalog.caption", {
+          plants: t("catalog.plantCount", { count: catalogSize }),
+        })}
+        title={t("catalog.title")}
+      />
+      <View style={styles.search}>
+        <SearchField
+          label={t("plant.picker.search")}
+          value={text}
+          onChangeText={setText}
+          trailing={
+            <IconButton
+              icon={hasFilters ? "options" : "options-outline"}
+              variant={hasFilters ? "tonal" : "plain"}
+              label={t("catalog.filters.title")}
+              onPress={openFilterSheet}
+            />
+          }
+        />
+      </View>
+      <FlashList
+        {...LIST_PROPS}
+        ref={listRef}
+        data={rows}
+        renderItem={renderGridRow}
+        refreshControl={
+          <PullToRefresh onRefresh={() => dispatch(syncWithBackend())} />
+        }
+        ListHeaderComponent={
+          <View style={styles.listHeader}>
+            <QuickFilters {...filterProps} />
+            {!isOnline && (
+              <Notice
+                icon="cloud-offline-outline"
+                message={t("catalog.offline")}
+              />
+            )}
+            {(hasFilters || query !== "") && (
+              <ResultSummary {...filterProps} resultCount={plants.length} />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <NoCatalogResults
+            query={query}
+            cause={hasSearchResults ? "filters" : "query"}
+            onClear={widenSearch}
+          />
+        }
+      />
+      {isSheetOpen && (
+        <FilterSheet
+          {...filterProps}
+          resultCount={plants.length}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { CatalogPlantBody } from "@/components/catalog/CatalogPlantBody";
+import { PlantGallery } from "@/components/catalog/PlantGallery";
+import { HeroScreen } from "@/components/navigation/HeroScreen";
+import type { TabStackScreenProps } from "@/components/navigation/types";
+import { Button, Notice, Screen } from "@/components/ui";
+import { useGoBackWhen } from "@/hooks/ui/useGoBackWhen";
+import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { selectCatalogPlantsById } from "@/store/catalog/catalogSlice";
+import { syncWithBackend } from "@/store/sync/syncThunks";
+
+export function CatalogPlantScreen({
+  navigation,
+  route: { params },
+}: TabStackScreenProps<"CatalogPlant">): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const plant = useAppSelector(selectCatalogPlantsById).get(
+    params.catalogPlantId
+  );
+  useGoBackWhen(!plant);
+  if (!plant) return <Screen />;
+
+  return (
+    <HeroScreen
+      hero={<PlantGallery plant={plant} />}
+      onRefresh={() => dispatch(syncWithBackend())}
+      footer={
+        plant.published ? (
+          <Button
+            icon="add"
+            label={t("plant.addToGarden")}
+            onPress={() =>
+              navigation.navigate("AddPlant", { screen: "NewPlant", params })
+            }
+          />
+        ) : (
+          <Notice message={t("catalog.unpublished")} />
+        )
+      }
+    >
+      <CatalogPlantBody plant={plant} />
+    </HeroScreen>
+  );
+}
