@@ -92,7 +92,7 @@ module.exports = defineConfig([
   },
   {
     // Navigators register the screens, so they are the one upward import.
-    files: ["src/components/navigation/*Navigator.tsx"],
+    files: ["src/components/navigation/**/*{Navigator,Screens}.tsx"],
     rules: {
       "import/no-restricted-paths": ["error", { zones: [productionZone] }],
     },

@@ -8,6 +8,10 @@ service cloud.firestore {
       return request.auth != null;
     }
 
+    function hasRole(role) {
+      return isSignedIn() && request.auth.token.get('role', null) == role;
+    }
+
     function isText(value, minLength, maxLength) {
       return value is string && value.size() >= minLength && value.size() <= maxLength;
     }
@@ -186,6 +190,11 @@ service cloud.firestore {
               && isNewOrLaterCareLog(request.resource.data)));
       }
 
+      match /{collection}/{id} {
+        allow read: if isOwner()
+          && collection in ['assistantMessages', 'badges', 'careDays', 'pointEvents', 'serverState'];
+      }
+
       match /growthEntries/{id} {
         allow read: if isOwner();
         allow create, update: if canWriteRecord(id)
@@ -194,12 +203,18 @@ service cloud.firestore {
       }
     }
 
-    match /catalogPlants/{id} {
+    // Written only by the server.
+    match /{collection}/{id} {
+      allow read: if isSignedIn() && collection in ['badges', 'catalogPlants', 'challengeEntries',
+        'challenges', 'dailyTips', 'deliveryCities', 'products', 'profiles'];
+    }
+
+    match /leaderboards/{weekStart}/scores/{uid} {
       allow read: if isSignedIn();
     }
 
-    match /dailyTips/{id} {
-      allow read: if isSignedIn();
+    match /orders/{id} {
+      allow read: if hasRole('store') || (isSignedIn() && resource.data.userId == request.auth.uid);
     }
   }
 }

@@ -6,7 +6,10 @@ import { GARDENER_LOGIN, TEST_LOGINS } from "../testLogins";
 
 import { connectAdmin } from "./connectAdmin";
 import { seedAccount } from "./seedAccount";
+import { seedAchievements } from "./seedAchievements";
+import { seedCommunity } from "./seedCommunity";
 import { seedGarden } from "./seedGarden";
+import { seedShop } from "./seedShop";
 
 /** A real project copies the photos instead, with `admin:import-content`. */
 function linkPhotosToCommons(plant: CatalogPlant): CatalogPlant {
@@ -28,6 +31,9 @@ async function seedEmulators(): Promise<void> {
   const { users } = await admin.auth.getUsers([{ uid: GARDENER_LOGIN.uid }]);
   if (users.length === 0) {
     await Promise.all(TEST_LOGINS.map((login) => seedAccount(admin, login)));
+    await seedAchievements(admin);
+    await seedCommunity(admin);
+    await seedShop(admin);
     await seedGarden(admin.firestore, GARDENER_LOGIN.uid, "en");
   }
 

@@ -5,6 +5,9 @@ import type { SessionContext } from "./types";
 /** Each area adds its tags and endpoints to this one cache. */
 export const api = createApi({
   baseQuery: fakeBaseQuery<unknown>(),
+  refetchOnFocus: true,
+  refetchOnMountOrArgChange: true,
+  refetchOnReconnect: true,
   endpoints: () => ({}),
 });
 
@@ -23,5 +26,16 @@ export function createQueryFunction<Argument, Result>(
     } catch (error) {
       return { error };
     }
+  };
+}
+
+/** Paging for an infinite query whose cursor is the last item of a full page. */
+export function createPagingOptions<Item>(pageSize: number): {
+  initialPageParam: null;
+  getNextPageParam: (page: Item[]) => Item | undefined;
+} {
+  return {
+    initialPageParam: null,
+    getNextPageParam: (page) => page[pageSize - 1],
   };
 }

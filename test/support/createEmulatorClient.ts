@@ -4,6 +4,7 @@ import { deleteApp, initializeApp } from "firebase/app";
 import {
   connectAuthEmulator,
   initializeAuth,
+  inMemoryPersistence,
   signInWithCustomToken,
   type User,
 } from "firebase/auth";
@@ -34,7 +35,7 @@ export function createEmulatorClient() {
     { projectId: EMULATOR_PROJECT_ID, apiKey: "emulator" },
     randomUUID()
   );
-  const auth = initializeAuth(app);
+  const auth = initializeAuth(app, { persistence: inMemoryPersistence });
   connectAuthEmulator(auth, `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}`, {
     disableWarnings: true,
   });

@@ -1,7 +1,5 @@
 import { randomInt } from "node:crypto";
 
-import { screen } from "@testing-library/react-native";
-
 import { commitMutations, openGardenDatabase } from "@/helpers/database";
 import {
   DEFAULT_USER_SETTINGS,
@@ -18,7 +16,6 @@ import { createEmulatorClient } from "./createEmulatorClient";
 const openAccounts = [];
 
 afterEach(async () => {
-  screen.unmount();
   await Promise.all(
     openAccounts.splice(0).map((account) => account.closeConnections())
   );

@@ -1,12 +1,34 @@
 import { z } from "zod";
 
+import {
+  achievementsRequestSchemas,
+  type AchievementsResponses,
+} from "../achievements/callables";
+import {
+  assistantRequestSchemas,
+  type AssistantResponses,
+} from "../assistant/callables";
 import { emailSchema, signInCodeSchema } from "../auth/schemas";
+import {
+  communityRequestSchemas,
+  type CommunityResponses,
+} from "../community/callables";
+import {
+  editorRequestSchemas,
+  type EditorResponses,
+} from "../editor/callables";
 import { mediaUrlSchema } from "../media/schemas";
 import { type City, MAX_CITY_NAME_LENGTH } from "../profile/schemas";
+import { shopRequestSchemas, type ShopResponses } from "../shop/callables";
 import { languageSchema } from "../text/language";
 import { coordinatesSchema, type WeatherSnapshot } from "../weather/schemas";
 
 export const callableRequestSchemas = {
+  ...achievementsRequestSchemas,
+  ...assistantRequestSchemas,
+  ...communityRequestSchemas,
+  ...editorRequestSchemas,
+  ...shopRequestSchemas,
   requestCode: z.object({
     email: emailSchema,
     /** The language that comes first in the bilingual mail. */
@@ -20,7 +42,13 @@ export const callableRequestSchemas = {
   removeMedia: z.object({ url: mediaUrlSchema }),
 };
 
-export interface CallableResponses {
+export interface CallableResponses
+  extends
+    AchievementsResponses,
+    AssistantResponses,
+    CommunityResponses,
+    EditorResponses,
+    ShopResponses {
   requestCode: { resendAfterSeconds: number };
   verifyCode: { token: string };
   searchCities: { cities: City[] };

@@ -1,5 +1,11 @@
 import { z } from "zod";
 
+import { achievementsErrorSchemas } from "../achievements/callables";
+import { assistantErrorSchemas } from "../assistant/callables";
+import { communityErrorSchemas } from "../community/callables";
+import { editorErrorSchemas } from "../editor/callables";
+import { shopErrorSchemas } from "../shop/callables";
+
 /** The `details` of every error that a callable throws on purpose. */
 export const callableErrorDetailsSchema = z.discriminatedUnion("code", [
   z.object({ code: z.literal("invalidInput"), field: z.string() }),
@@ -19,5 +25,10 @@ export const callableErrorDetailsSchema = z.discriminatedUnion("code", [
       "mediaDailyLimit",
     ]),
   }),
+  ...achievementsErrorSchemas,
+  ...assistantErrorSchemas,
+  ...communityErrorSchemas,
+  ...editorErrorSchemas,
+  ...shopErrorSchemas,
 ]);
 export type CallableErrorDetails = z.infer<typeof callableErrorDetailsSchema>;

@@ -12,7 +12,6 @@ export function getLocalizedField<
   record: Bilingual,
   field: Field,
   language: Language
-): Bilingual[`${Field}Ar` | `${Field}En`] {
-  const suffix = language === "ar" ? "Ar" : "En";
-  return record[`${field}${suffix}`];
+): Bilingual[`${Field}Ar`] | Bilingual[`${Field}En`] {
+  return language === "ar" ? record[`${field}Ar`] : record[`${field}En`];
 }

@@ -1,3 +1,4 @@
+import type { Auth } from "firebase-admin/auth";
 import {
   type CallableFunction,
   type CallableOptions,
@@ -10,6 +11,7 @@ import {
   type CallableName,
   callableRequestSchemas,
   type CallableResponses,
+  type StaffRole,
 } from "@gharsa/domain";
 
 import type { FunctionDependencies } from "../dependencies";
@@ -29,7 +31,7 @@ type ParsedInput<Name extends CallableName> = z.output<
 
 interface CallableDefinition<Name extends CallableName> {
   name: Name;
-  access: "public" | "signedIn";
+  access: "public" | "signedIn" | StaffRole;
   /** Applies to each caller. */
   limit: RequestLimit;
   options?: Pick<CallableOptions, "memory" | "concurrency">;
@@ -48,6 +50,23 @@ function getCallerUid({ auth }: CallableRequest): string {
     );
   }
   return auth.uid;
+}
+
+/** Reads the user record, because a token keeps a revoked role for an hour. */
+async function enforceRole(
+  auth: Auth,
+  uid: string,
+  role: StaffRole
+): Promise<void> {
+  const {
+    users: [user],
+  } = await auth.getUsers([{ uid }]);
+  if (user?.customClaims?.role !== role || user.disabled) {
+    throw createCallableError(
+      { code: "forbidden" },
+      `The caller does not have the role "${role}".`
+    );
+  }
 }
 
 function getCallerIpAddress({ rawRequest }: CallableRequest): string {
@@ -72,7 +91,7 @@ export function parseInput(schema: z.ZodType, data: unknown): unknown {
 
 /** Checks the caller, the input and the rate limit before the handler runs. */
 export function defineCallable<Name extends CallableName>(
-  { firestore, getCurrentTime }: FunctionDependencies,
+  { auth, firestore, getCurrentTime }: FunctionDependencies,
   { name, access, limit, options, handleRequest }: CallableDefinition<Name>
 ): Callable<Name> {
   return onCall(
@@ -82,6 +101,9 @@ export function defineCallable<Name extends CallableName>(
         access === "public"
           ? getCallerIpAddress(request)
           : getCallerUid(request);
+      if (access !== "public" && access !== "signedIn") {
+        await enforceRole(auth, callerId, access);
+      }
       // TypeScript cannot relate a schema chosen by `name` to its output.
       const input = parseInput(
         callableRequestSchemas[name],

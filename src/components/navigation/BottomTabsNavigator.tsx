@@ -15,6 +15,9 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 const TABS = [
   { area: "garden", routeName: "Garden", icon: "leaf" },
   { area: "catalog", routeName: "Catalog", icon: "book" },
+  { area: "assistant", routeName: "Assistant", icon: "chatbubble-ellipses" },
+  { area: "shop", routeName: "Shop", icon: "bag-handle" },
+  { area: "community", routeName: "Community", icon: "people" },
 ] as const;
 
 export function BottomTabsNavigator(): ReactNode {

@@ -1,4 +1,3 @@
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
 import { useReminderPress } from "@/hooks/garden/useReminderPress";
@@ -15,37 +14,51 @@ import { SyncStatusScreen } from "@/screens/profile/SyncStatus";
 
 import { AddPlantNavigator } from "./AddPlantNavigator";
 import { BottomTabsNavigator } from "./BottomTabsNavigator";
+import { achievementsMainScreens } from "./routes/achievementsScreens";
+import { assistantMainScreens } from "./routes/assistantScreens";
+import { communityMainScreens } from "./routes/communityScreens";
+import { editorMainScreens } from "./routes/editorScreens";
+import { shopMainScreens } from "./routes/shopScreens";
 import { MODAL_OPTIONS, STACK_OPTIONS } from "./screenOptions";
-import type { MainRoutes } from "./types";
-
-const Stack = createNativeStackNavigator<MainRoutes>();
+import { MainStack } from "./stacks";
 
 export function MainNavigator(): ReactNode {
   useReminderPress();
 
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
-      <Stack.Screen name="Tabs" component={BottomTabsNavigator} />
-      <Stack.Screen name="Profile" component={ProfileScreen} />
-      <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
-      <Stack.Screen
+    <MainStack.Navigator screenOptions={STACK_OPTIONS}>
+      <MainStack.Screen name="Tabs" component={BottomTabsNavigator} />
+      <MainStack.Screen name="Profile" component={ProfileScreen} />
+      <MainStack.Screen name="SyncStatus" component={SyncStatusScreen} />
+      <MainStack.Screen
         name="GrowthPhotoViewer"
         component={GrowthPhotoViewerScreen}
         options={{ animation: "fade" }}
       />
-      <Stack.Group screenOptions={MODAL_OPTIONS}>
-        <Stack.Screen name="NameEditor" component={NameEditorScreen} />
-        <Stack.Screen name="LocationEditor" component={LocationEditorScreen} />
-        <Stack.Screen name="SpaceEditor" component={SpaceEditorScreen} />
-        <Stack.Screen name="AddPlant" component={AddPlantNavigator} />
-        <Stack.Screen name="PlantEditor" component={PlantEditorScreen} />
-        <Stack.Screen name="CareLogEditor" component={CareLogEditorScreen} />
-        <Stack.Screen
+      <MainStack.Group screenOptions={MODAL_OPTIONS}>
+        <MainStack.Screen name="NameEditor" component={NameEditorScreen} />
+        <MainStack.Screen
+          name="LocationEditor"
+          component={LocationEditorScreen}
+        />
+        <MainStack.Screen name="SpaceEditor" component={SpaceEditorScreen} />
+        <MainStack.Screen name="AddPlant" component={AddPlantNavigator} />
+        <MainStack.Screen name="PlantEditor" component={PlantEditorScreen} />
+        <MainStack.Screen
+          name="CareLogEditor"
+          component={CareLogEditorScreen}
+        />
+        <MainStack.Screen
           name="GrowthEntryEditor"
           component={GrowthEntryEditorScreen}
         />
-        <Stack.Screen name="GoingAway" component={GoingAwayScreen} />
-      </Stack.Group>
-    </Stack.Navigator>
+        <MainStack.Screen name="GoingAway" component={GoingAwayScreen} />
+      </MainStack.Group>
+      {achievementsMainScreens}
+      {assistantMainScreens}
+      {communityMainScreens}
+      {editorMainScreens}
+      {shopMainScreens}
+    </MainStack.Navigator>
   );
 }

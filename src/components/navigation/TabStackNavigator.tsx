@@ -1,4 +1,3 @@
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
 import { CatalogScreen } from "@/screens/catalog/Catalog";
@@ -7,10 +6,13 @@ import { ArchivedPlantsScreen } from "@/screens/garden/ArchivedPlants";
 import { GardenScreen } from "@/screens/garden/Garden";
 import { PlantDetailScreen } from "@/screens/garden/PlantDetail";
 
+import { achievementsTabScreens } from "./routes/achievementsScreens";
+import { assistantTabScreens } from "./routes/assistantScreens";
+import { communityTabScreens } from "./routes/communityScreens";
+import { shopTabScreens } from "./routes/shopScreens";
 import { STACK_OPTIONS } from "./screenOptions";
+import { TabStack } from "./stacks";
 import type { TabStackRoutes } from "./types";
-
-const Stack = createNativeStackNavigator<TabStackRoutes>();
 
 interface TabStackNavigatorProps {
   initialRouteName: keyof TabStackRoutes;
@@ -24,15 +26,19 @@ export function TabStackNavigator({
   initialRouteName,
 }: TabStackNavigatorProps): ReactNode {
   return (
-    <Stack.Navigator
+    <TabStack.Navigator
       initialRouteName={initialRouteName}
       screenOptions={STACK_OPTIONS}
     >
-      <Stack.Screen name="Garden" component={GardenScreen} />
-      <Stack.Screen name="PlantDetail" component={PlantDetailScreen} />
-      <Stack.Screen name="ArchivedPlants" component={ArchivedPlantsScreen} />
-      <Stack.Screen name="Catalog" component={CatalogScreen} />
-      <Stack.Screen name="CatalogPlant" component={CatalogPlantScreen} />
-    </Stack.Navigator>
+      <TabStack.Screen name="Garden" component={GardenScreen} />
+      <TabStack.Screen name="PlantDetail" component={PlantDetailScreen} />
+      <TabStack.Screen name="ArchivedPlants" component={ArchivedPlantsScreen} />
+      <TabStack.Screen name="Catalog" component={CatalogScreen} />
+      <TabStack.Screen name="CatalogPlant" component={CatalogPlantScreen} />
+      {achievementsTabScreens}
+      {assistantTabScreens}
+      {communityTabScreens}
+      {shopTabScreens}
+    </TabStack.Navigator>
   );
 }

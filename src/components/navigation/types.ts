@@ -3,17 +3,35 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { CareLog } from "@gharsa/domain";
 
+import type {
+  AchievementsMainRoutes,
+  AchievementsTabRoutes,
+} from "./routes/achievementsRoutes";
+import type {
+  AssistantMainRoutes,
+  AssistantTabRoutes,
+} from "./routes/assistantRoutes";
+import type {
+  CommunityMainRoutes,
+  CommunityTabRoutes,
+} from "./routes/communityRoutes";
+import type { EditorMainRoutes } from "./routes/editorRoutes";
+import type { ShopMainRoutes, ShopTabRoutes } from "./routes/shopRoutes";
+
 /** The screens that show above the tab bar. */
-export type TabStackRoutes = {
-  Garden: undefined;
-  PlantDetail: { plantId: string };
-  ArchivedPlants: undefined;
-  Catalog: undefined;
-  CatalogPlant: { catalogPlantId: string };
-};
+export type TabStackRoutes = ShopTabRoutes &
+  CommunityTabRoutes &
+  AssistantTabRoutes &
+  AchievementsTabRoutes & {
+    Garden: undefined;
+    PlantDetail: { plantId: string };
+    ArchivedPlants: undefined;
+    Catalog: undefined;
+    CatalogPlant: { catalogPlantId: string };
+  };
 
 export type TabRoutes = Record<
-  "GardenTab" | "CatalogTab",
+  "GardenTab" | "CatalogTab" | "AssistantTab" | "ShopTab" | "CommunityTab",
   NavigatorScreenParams<TabStackRoutes> | undefined
 >;
 
@@ -23,20 +41,24 @@ export type AddPlantRoutes = {
 };
 
 /** The tabs, and the screens that cover them. */
-export type MainRoutes = {
-  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Profile: undefined;
-  SyncStatus: undefined;
-  NameEditor: undefined;
-  LocationEditor: undefined;
-  SpaceEditor: { spaceId?: string };
-  AddPlant: NavigatorScreenParams<AddPlantRoutes>;
-  PlantEditor: { plantId: string };
-  CareLogEditor: { plantId: string; careLog?: CareLog };
-  GrowthEntryEditor: { plantId: string; entryId?: string };
-  GrowthPhotoViewer: { plantId: string; entryId: string };
-  GoingAway: undefined;
-};
+export type MainRoutes = ShopMainRoutes &
+  EditorMainRoutes &
+  CommunityMainRoutes &
+  AssistantMainRoutes &
+  AchievementsMainRoutes & {
+    Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+    Profile: undefined;
+    SyncStatus: undefined;
+    NameEditor: undefined;
+    LocationEditor: undefined;
+    SpaceEditor: { spaceId?: string };
+    AddPlant: NavigatorScreenParams<AddPlantRoutes>;
+    PlantEditor: { plantId: string };
+    CareLogEditor: { plantId: string; careLog?: CareLog };
+    GrowthEntryEditor: { plantId: string; entryId?: string };
+    GrowthPhotoViewer: { plantId: string; entryId: string };
+    GoingAway: undefined;
+  };
 
 export type MainScreenProps<Name extends keyof MainRoutes> =
   NativeStackScreenProps<MainRoutes, Name>;

@@ -35,3 +35,6 @@ export * from "./TextField";
 export * from "./Toast";
 export * from "./listProps";
 export * from "./tones";
+export * from "./OfflineNotice";
+export * from "./QueryFallback";
+export * from "./QueryList";

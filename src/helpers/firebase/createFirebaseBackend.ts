@@ -6,9 +6,13 @@ import type {
   CallableResponses,
 } from "@gharsa/domain";
 
+import { createAchievementsRemote } from "./createAchievementsRemote";
+import { createAssistantRemote } from "./createAssistantRemote";
 import { createAuthClient } from "./createAuthClient";
+import { createCommunityRemote } from "./createCommunityRemote";
 import type { FirebaseClient } from "./createFirebaseClient";
 import { createGardenRemote } from "./createGardenRemote";
+import { createShopRemote } from "./createShopRemote";
 import { fetchDocumentPage } from "./fetchDocumentPage";
 import { sendRequest } from "./sendRequest";
 import type { Backend } from "./types";
@@ -42,6 +46,10 @@ export function createFirebaseBackend(client: FirebaseClient): Backend {
           fetchDocumentPage(client.firestore, collection, cursor, pageSize)
         ),
     },
+    achievementsRemote: createAchievementsRemote(client),
+    assistantRemote: createAssistantRemote(client),
+    communityRemote: createCommunityRemote(client),
+    shopRemote: createShopRemote(client),
     createGardenRemote: (uid) => createGardenRemote(client, uid),
   };
 }

@@ -7,6 +7,11 @@ import type {
   StaffRole,
 } from "@gharsa/domain";
 
+import type { AchievementsRemote } from "./createAchievementsRemote";
+import type { AssistantRemote } from "./createAssistantRemote";
+import type { CommunityRemote } from "./createCommunityRemote";
+import type { ShopRemote } from "./createShopRemote";
+
 export interface Account {
   uid: string;
   email: string;
@@ -31,5 +36,9 @@ export interface Backend {
   auth: AuthClient;
   callFunction: CallFunction;
   catalogRemote: CatalogRemote;
+  achievementsRemote: AchievementsRemote;
+  assistantRemote: AssistantRemote;
+  communityRemote: CommunityRemote;
+  shopRemote: ShopRemote;
   createGardenRemote(uid: string): GardenRemote;
 }

@@ -1,7 +1,18 @@
 import type { errors as english } from "../en/errors";
 import type { ArabicResource } from "../types";
 
+import { achievementsErrors } from "./achievementsErrors";
+import { assistantErrors } from "./assistantErrors";
+import { communityErrors } from "./communityErrors";
+import { editorErrors } from "./editorErrors";
+import { shopErrors } from "./shopErrors";
+
 export const errors: ArabicResource<typeof english> = {
+  ...achievementsErrors,
+  ...assistantErrors,
+  ...communityErrors,
+  ...editorErrors,
+  ...shopErrors,
   crashTitle: "حدث خطأ غير متوقع",
   crashMessage: "حديقتك محفوظة على هذا الهاتف. حاول مرة أخرى.",
   loadTitle: "تعذّر التحميل",

@@ -1,4 +1,15 @@
+import { achievementsErrors } from "./achievementsErrors";
+import { assistantErrors } from "./assistantErrors";
+import { communityErrors } from "./communityErrors";
+import { editorErrors } from "./editorErrors";
+import { shopErrors } from "./shopErrors";
+
 export const errors = {
+  ...achievementsErrors,
+  ...assistantErrors,
+  ...communityErrors,
+  ...editorErrors,
+  ...shopErrors,
   crashTitle: "Something went wrong",
   crashMessage: "Your garden is safe on this phone. Try again.",
   loadTitle: "This could not be loaded",

@@ -13,7 +13,7 @@ import type {
 } from "@/helpers/database/types";
 import type { CareType } from "@gharsa/domain";
 
-import { api, createQueryFunction } from "../api";
+import { api, createPagingOptions, createQueryFunction } from "../api";
 
 const CARE_LOG_PAGE_SIZE = 30;
 const MAX_OUTBOX_ITEMS = 50;
@@ -58,10 +58,7 @@ export const historyApi = api
             before: pageParam ?? undefined,
           })
         ),
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: (page) => page[CARE_LOG_PAGE_SIZE - 1],
-        },
+        infiniteQueryOptions: createPagingOptions(CARE_LOG_PAGE_SIZE),
         providesTags: (_logs, _error, { plantId }) => [
           { type: "PlantHistory", id: plantId },
         ],

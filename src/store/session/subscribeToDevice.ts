@@ -3,6 +3,7 @@ import { AppState } from "react-native";
 import type { Account } from "@/helpers/firebase/types";
 import type { Services, Unsubscribe } from "@/services/types";
 
+import { api } from "../api";
 import type { SessionStore } from "../createSessionStore";
 import { setIsOnline } from "../device/deviceSlice";
 import {
@@ -21,6 +22,7 @@ const WEATHER_CHECK_INTERVAL_MS = 15 * 60_000;
 function resumeSession(): AppThunk {
   return async (dispatch) => {
     dispatch(refreshClock());
+    dispatch(api.internalActions.onFocus());
     await dispatch(refreshNotificationPermission());
     await Promise.all([
       dispatch(rebuildReminders()),

@@ -1,6 +1,7 @@
 import type { SyncWorker } from "@/helpers/sync";
 import type { Unsubscribe } from "@/services/types";
 
+import { api } from "../api";
 import type { SessionStore } from "../createSessionStore";
 import { selectSortInputs, sortPlantsByDueDate } from "../garden/listThunks";
 import {
@@ -38,6 +39,7 @@ export function subscribeToState(
   return [
     observeStore(store, selectCanReachBackend, (canReachBackend) => {
       syncWorker.setOnline(canReachBackend);
+      if (canReachBackend) store.dispatch(api.internalActions.onOnline());
       void store.dispatch(syncWithBackend());
     }),
     observeStore(store, selectLocation, () => store.dispatch(refreshWeather())),
