@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
+import { gardeningTopics, plantProblems } from "./assistantFiles";
 import { dailyTips, plantFiles, plantPairs } from "./contentFiles";
 
 const CONTENT_DIRECTORY = path.join(__dirname, "..");
@@ -33,5 +34,15 @@ describe("contentFiles", () => {
 
   it("imports every tip file", () => {
     expect(dailyTips).toHaveLength(countEntries("tips"));
+  });
+});
+
+describe("assistantFiles", () => {
+  it("imports every problem file", () => {
+    expect(plantProblems).toHaveLength(countEntries("problems"));
+  });
+
+  it("imports every topic file", () => {
+    expect(gardeningTopics).toHaveLength(countEntries("topics"));
   });
 });

@@ -1,17 +1,4 @@
-import type { CatalogPlant } from "@gharsa/domain";
-
-import { buildCatalogPlants } from "./buildCatalogPlants";
-import { plantFiles, plantPairs } from "./contentFiles";
-
-export { dailyTips } from "./contentFiles";
-
-export const catalogPlants: CatalogPlant[] = buildCatalogPlants(
-  plantFiles,
-  plantPairs
-);
-
-/**
- * A hash of `catalogPlants` and `dailyTips`. The app reinstalls its SQLite copy
- * when this differs from the stored value. index.test.ts prints the new hash.
- */
-export const CONTENT_VERSION: string = "ec67fcd48c92";
+// The app imports `@gharsa/content/catalog` instead: Metro does no tree shaking,
+// so this entry would add the assistant's files to its bundle.
+export { gardeningTopics, plantProblems } from "./assistantFiles";
+export { catalogPlants, CONTENT_VERSION, dailyTips } from "./catalog";

@@ -1,3 +1,4 @@
+import { gardeningTopics, plantProblems } from "./assistantFiles";
 import { dailyTips, plantFiles, plantPairs } from "./contentFiles";
 
 const ARABIC_LETTER = /\p{Script=Arabic}/u;
@@ -13,6 +14,21 @@ function listTexts(suffix: "Ar" | "En") {
     ]),
     ...plantPairs.map((pair) => pair[`reason${suffix}`]),
     ...dailyTips.map((tip) => tip[`text${suffix}`]),
+    ...plantProblems.flatMap((problem) => [
+      problem[`name${suffix}`],
+      ...problem[`synonyms${suffix}`],
+      ...problem[`descriptions${suffix}`],
+      problem[`symptoms${suffix}`],
+      problem[`causes${suffix}`],
+      ...problem[`steps${suffix}`],
+      problem[`prevention${suffix}`],
+    ]),
+    ...gardeningTopics.flatMap((topic) => [
+      topic[`title${suffix}`],
+      ...topic[`questions${suffix}`],
+      ...topic[`keywords${suffix}`],
+      topic[`answer${suffix}`],
+    ]),
   ];
 }
 

@@ -1,7 +1,13 @@
 import { z } from "zod";
 
-import { catalogPlantSchema, dailyTipSchema } from "@gharsa/domain";
+import {
+  catalogPlantSchema,
+  dailyTipSchema,
+  gardeningTopicSchema,
+  plantProblemSchema,
+} from "@gharsa/domain";
 
+import { gardeningTopics, plantProblems } from "./assistantFiles";
 import { dailyTips, plantFiles, plantPairs } from "./contentFiles";
 import { plantFileSchema, type PlantPair, plantPairSchema } from "./schemas";
 
@@ -33,5 +39,13 @@ describe("content schemas", () => {
 
   it("accept every tip", () => {
     expect(listSchemaErrors(dailyTipSchema, dailyTips)).toEqual([]);
+  });
+
+  it("accept every problem", () => {
+    expect(listSchemaErrors(plantProblemSchema, plantProblems)).toEqual([]);
+  });
+
+  it("accept every topic", () => {
+    expect(listSchemaErrors(gardeningTopicSchema, gardeningTopics)).toEqual([]);
   });
 });

@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 
-import { catalogPlants, CONTENT_VERSION, dailyTips } from "./index";
+import { catalogPlants, CONTENT_VERSION, dailyTips } from "./catalog";
 
 const HASH_LENGTH = 12;
 
