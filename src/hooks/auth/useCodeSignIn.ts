@@ -12,6 +12,7 @@ const REFUSAL_CODES = ["codeWrong", "codeExpired", "codeLocked"];
 
 interface CodeSignIn {
   code: string;
+  isComplete: boolean;
   isVerifying: boolean;
   /** What is wrong with the code itself. */
   codeErrorMessage: string | undefined;
@@ -62,17 +63,13 @@ export function useCodeSignIn(email: string): CodeSignIn {
       void signInAction.runAction(nextCode);
   }
 
-  function submitCode(): void {
-    if (code.length === SIGN_IN_CODE_DIGITS) void signInAction.runAction(code);
-    else setCodeErrorMessage(t("validation.codeInvalid"));
-  }
-
   return {
     code,
+    isComplete: code.length === SIGN_IN_CODE_DIGITS,
     isVerifying: signInAction.isRunning,
     codeErrorMessage,
     requestErrorMessage: signInAction.errorMessage,
     changeText,
-    submitCode,
+    submitCode: () => signInAction.runAction(code),
   };
 }

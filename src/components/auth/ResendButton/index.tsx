@@ -1,9 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { AppText, Button } from "@/components/ui";
 import { formatRetryDelay } from "@/helpers/errors/getErrorMessage";
 import { useCountdown } from "@/hooks/auth/useCountdown";
+
+import { styles } from "./styles";
 
 interface ResendButtonProps {
   /** Also pass it as `key`, to restart the countdown. */
@@ -21,18 +24,19 @@ export function ResendButton({
 
   if (remainingSeconds > 0) {
     return (
-      <AppText variant="label" color="textSecondary" isCentered>
-        {t("auth.code.resendCountdown", {
-          duration: formatRetryDelay(t, remainingSeconds),
-        })}
-      </AppText>
+      <View style={styles.countdown}>
+        <AppText variant="label" color="textSecondary" isCentered>
+          {t("auth.code.resendCountdown", {
+            duration: formatRetryDelay(t, remainingSeconds),
+          })}
+        </AppText>
+      </View>
     );
   }
 
   return (
     <Button
       variant="secondary"
-      size="compact"
       icon="refresh"
       label={t("auth.code.resend")}
       {...buttonProps}

@@ -49,11 +49,20 @@ export function CodeScreen({
                 signIn.requestErrorMessage ?? resendAction.errorMessage
               }
             />
-            <Button
-              label={t("auth.code.action")}
-              isLoading={signIn.isVerifying}
-              onPress={signIn.submitCode}
-            />
+            {signIn.isComplete ? (
+              <Button
+                label={t("auth.code.action")}
+                isLoading={signIn.isVerifying}
+                onPress={signIn.submitCode}
+              />
+            ) : (
+              <ResendButton
+                key={resendAt}
+                resendAt={resendAt}
+                isLoading={resendAction.isRunning}
+                onPress={resendAction.runAction}
+              />
+            )}
           </>
         }
       >
@@ -81,12 +90,6 @@ export function CodeScreen({
             message={t("auth.code.deliveries.resent")}
           />
         )}
-        <ResendButton
-          key={resendAt}
-          resendAt={resendAt}
-          isLoading={resendAction.isRunning}
-          onPress={resendAction.runAction}
-        />
       </ScreenContent>
     </Screen>
   );
