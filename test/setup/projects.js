@@ -39,6 +39,7 @@ function createNodeProject(displayName, testMatch) {
     displayName,
     testMatch,
     testEnvironment: "node",
+    transform: { "\\.(mjs|[jt]sx?)$": "babel-jest" },
     transformIgnorePatterns: [
       "/node_modules/(?!(expo/|p-timeout|d3-|internmap))",
     ],
