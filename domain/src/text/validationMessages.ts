@@ -20,5 +20,9 @@ export const VALIDATION_MESSAGES = [
   "growthEntryEmpty",
   "dateRangeReversed",
   "dateRangeTooLong",
+  "postPhotoRequired",
+  "captionTooLong",
+  "commentRequired",
+  "commentTooLong",
 ] as const;
 export type ValidationMessage = (typeof VALIDATION_MESSAGES)[number];

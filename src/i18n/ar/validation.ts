@@ -1,5 +1,7 @@
 import {
   MAX_ABSENCE_DAYS,
+  MAX_CAPTION_LENGTH,
+  MAX_COMMENT_LENGTH,
   MAX_DISPLAY_NAME_LENGTH,
   MAX_HARVEST_QUANTITY,
   MAX_HEIGHT_CM,
@@ -27,4 +29,8 @@ export const validation: Record<ValidationMessage, string> = {
   growthEntryEmpty: "أضف طولًا أو صورة أو ملاحظة.",
   dateRangeReversed: "لا يمكن أن يسبق اليومُ الأخير اليومَ الأول.",
   dateRangeTooLong: `أقصى مدة للخطة ${MAX_ABSENCE_DAYS} يومًا.`,
+  postPhotoRequired: "أضف صورة واحدة على الأقل.",
+  captionTooLong: `الحد الأقصى ${MAX_CAPTION_LENGTH} حرف.`,
+  commentRequired: "اكتب تعليقك أولًا.",
+  commentTooLong: `الحد الأقصى ${MAX_COMMENT_LENGTH} حرف.`,
 };

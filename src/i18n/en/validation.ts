@@ -1,5 +1,7 @@
 import {
   MAX_ABSENCE_DAYS,
+  MAX_CAPTION_LENGTH,
+  MAX_COMMENT_LENGTH,
   MAX_DISPLAY_NAME_LENGTH,
   MAX_HARVEST_QUANTITY,
   MAX_HEIGHT_CM,
@@ -28,4 +30,8 @@ export const validation: Record<ValidationMessage, string> = {
   growthEntryEmpty: "Add a height, a photo or a note.",
   dateRangeReversed: "The last day cannot be before the first.",
   dateRangeTooLong: `Plan at most ${MAX_ABSENCE_DAYS} days at a time.`,
+  postPhotoRequired: "Add at least one photo.",
+  captionTooLong: `Use at most ${MAX_CAPTION_LENGTH} characters.`,
+  commentRequired: "Write your comment first.",
+  commentTooLong: `Use at most ${MAX_COMMENT_LENGTH} characters.`,
 };
