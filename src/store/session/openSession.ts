@@ -11,7 +11,11 @@ import type { Account } from "@/helpers/firebase/types";
 import { readUserSettings } from "@/helpers/settings/userSettings";
 import { createSyncWorker, INITIAL_SYNC_STATUS } from "@/helpers/sync";
 import type { Services } from "@/services/types";
-import { catalogPlants, CONTENT_VERSION, dailyTips } from "@gharsa/content";
+import {
+  catalogPlants,
+  CONTENT_VERSION,
+  dailyTips,
+} from "@gharsa/content/catalog";
 
 import { api } from "../api";
 import { loadCatalog } from "../catalog/catalogThunks";
