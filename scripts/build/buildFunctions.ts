@@ -46,6 +46,8 @@ async function buildFunctions(): Promise<void> {
     target: "node20",
     // A deployment installs these. It cannot install the workspace packages.
     external: Object.keys(functionsPackage.dependencies),
+    sourcemap: true,
+    sourcesContent: false,
     logLevel: "info",
   };
   if (watch) {

@@ -54,8 +54,10 @@ export function buildAbsencePlanDays({
 
   return days.map(({ date, plantIds }) => {
     const duePlants = plantIds.flatMap((id) => plantsById.get(id) ?? []);
-    const spaces = new Set(duePlants.map((plant) => plant.space));
-    const lines = [...spaces].map((space) => {
+    const spaces = [...new Set(duePlants.map((plant) => plant.space))].sort(
+      (first, second) => first.addedAt - second.addedAt
+    );
+    const lines = spaces.map((space) => {
       const names = duePlants
         .filter((plant) => plant.space === space)
         .map((plant) => getPlantName(plant, language));
