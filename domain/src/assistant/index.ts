@@ -1,0 +1,2 @@
+export * from "./answerSchemas";
+export * from "./callables";
