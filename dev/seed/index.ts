@@ -1,4 +1,4 @@
-import { catalogPlants, dailyTips } from "@gharsa/content";
+import { badges, catalogPlants, dailyTips } from "@gharsa/content";
 import type { CatalogPlant } from "@gharsa/domain";
 
 import { writeContent } from "../../scripts/admin/writeContent";
@@ -23,6 +23,7 @@ function linkPhotosToCommons(plant: CatalogPlant): CatalogPlant {
 async function seedEmulators(): Promise<void> {
   const admin = connectAdmin();
   await writeContent(admin.firestore, {
+    badges,
     catalogPlants: catalogPlants.map(linkPhotosToCommons),
     dailyTips,
   });

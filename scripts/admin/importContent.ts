@@ -3,7 +3,7 @@ import { parseArgs } from "node:util";
 import { initializeApp } from "firebase-admin/app";
 import { getFirestore } from "firebase-admin/firestore";
 
-import { catalogPlants, dailyTips } from "@gharsa/content";
+import { badges, catalogPlants, dailyTips } from "@gharsa/content";
 
 import { importPlantPhotos } from "./importPlantPhotos";
 import { writeContent } from "./writeContent";
@@ -45,6 +45,7 @@ async function importContent(): Promise<void> {
   }
 
   const report = await writeContent(firestore, {
+    badges,
     catalogPlants: results.map(({ plant }) => plant),
     dailyTips,
   });

@@ -6,11 +6,12 @@ import {
   type Firestore,
 } from "firebase-admin/firestore";
 
-import type { CatalogPlant, DailyTip } from "@gharsa/domain";
+import type { Badge, CatalogPlant, DailyTip } from "@gharsa/domain";
 
 const DOCUMENTS_PER_TRANSACTION = 50;
 
 export interface Content {
+  badges: Badge[];
   catalogPlants: CatalogPlant[];
   dailyTips: DailyTip[];
 }
@@ -84,15 +85,14 @@ function writeDocuments(
  */
 export async function writeContent(
   firestore: Firestore,
-  { catalogPlants, dailyTips }: Content
+  content: Partial<Content>
 ): Promise<ContentReport> {
-  const documents = Object.entries({ catalogPlants, dailyTips }).flatMap(
-    ([collection, entities]) =>
-      entities.map(({ id, ...fields }) => ({
-        path: `${collection}/${id}`,
-        importRecordPath: `importedContent/${collection}_${id}`,
-        fields,
-      }))
+  const documents = Object.entries(content).flatMap(([collection, entities]) =>
+    entities.map(({ id, ...fields }) => ({
+      path: `${collection}/${id}`,
+      importRecordPath: `importedContent/${collection}_${id}`,
+      fields,
+    }))
   );
 
   const report: ContentReport = { written: [], unchanged: [], edited: [] };

@@ -14,6 +14,37 @@ function hasMissedDueDay(
   );
 }
 
+/** Care days with no missed due day between them. */
+export interface StreakRun {
+  firstDate: CalendarDate;
+  lastDate: CalendarDate;
+  dayCount: number;
+}
+
+/** Oldest first. Of two `careDays` entries for one date, the first counts. */
+export function listStreakRuns(careDays: readonly CareDay[]): StreakRun[] {
+  const sortedDays = [...careDays].sort((first, second) =>
+    compareDates(first.date, second.date)
+  );
+
+  const runs: StreakRun[] = [];
+  for (const careDay of sortedDays) {
+    const { date } = careDay;
+    const run = runs.at(-1);
+    if (!run || hasMissedDueDay(run.lastDate, careDay)) {
+      runs.push({ firstDate: date, lastDate: date, dayCount: 1 });
+    } else if (date !== run.lastDate) {
+      run.lastDate = date;
+      run.dayCount += 1;
+    }
+  }
+  return runs;
+}
+
+export function computeLongestStreak(careDays: readonly CareDay[]): number {
+  return Math.max(0, ...listStreakRuns(careDays).map((run) => run.dayCount));
+}
+
 /** The number of care days since a day was last missed with a plant due. */
 export function computeStreak({
   careDays,
@@ -26,23 +57,14 @@ export function computeStreak({
   /** In the current schedule; null for a garden without active plants. */
   earliestDueDate: CalendarDate | null;
 }): number {
-  const sortedDays = careDays
-    .filter(({ date }) => date <= today)
-    .sort((first, second) => compareDates(first.date, second.date));
+  const lastRun = listStreakRuns(
+    careDays.filter(({ date }) => date <= today)
+  ).at(-1);
+  if (!lastRun) return 0;
 
-  let streakDays = 0;
-  let previousDate: CalendarDate | null = null;
-  for (const careDay of sortedDays) {
-    if (previousDate === null || hasMissedDueDay(previousDate, careDay)) {
-      streakDays = 1;
-    } else if (careDay.date !== previousDate) {
-      streakDays += 1;
-    }
-    previousDate = careDay.date;
-  }
-
-  const hasEnded =
-    previousDate !== null &&
-    hasMissedDueDay(previousDate, { date: today, earliestDueDate });
-  return hasEnded ? 0 : streakDays;
+  const hasEnded = hasMissedDueDay(lastRun.lastDate, {
+    date: today,
+    earliestDueDate,
+  });
+  return hasEnded ? 0 : lastRun.dayCount;
 }

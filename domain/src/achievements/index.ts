@@ -1,0 +1,7 @@
+export * from "./badges";
+export * from "./callables";
+export * from "./careScoring";
+export * from "./challenges";
+export * from "./paths";
+export * from "./points";
+export * from "./schemas";
