@@ -5,6 +5,7 @@ import { Share } from "react-native";
 import { NativeDateTimePicker } from "@/components/ui/NativeDateTimePicker";
 import { phoneLayoutDirection } from "@/services/layoutDirection";
 import { phoneLocation } from "@/services/location";
+import { phonePhotoCapture } from "@/services/photoCapture";
 import { phonePhotoFiles } from "@/services/photoFiles";
 import { createNotifeePushService } from "@/services/push";
 import type { DeviceServices } from "@/services/types";
@@ -17,6 +18,7 @@ export function createPhoneServices(): DeviceServices {
   return {
     layoutDirection: phoneLayoutDirection,
     location: phoneLocation,
+    photoCapture: phonePhotoCapture,
     photoFiles: phonePhotoFiles,
     push: createNotifeePushService(),
     shareText: (message) => Share.share({ message }),

@@ -4,11 +4,11 @@ import type {
   PushService,
 } from "@/services/types";
 
-import { createFakePhotoFileStore } from "../fakes/createFakePhotoFileStore";
 import { createFakePushService } from "../fakes/createFakePushService";
 import { CAIRO_LOCATION } from "../fakes/locations";
 
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
+import { browserPhotoCapture, browserPhotoFiles } from "./browserPhotos";
 
 const DIRECTION_KEY = "browserDirection";
 const PUSH_GRANTED_KEY = "browserPushGranted";
@@ -58,7 +58,8 @@ export function createBrowserServices(): DeviceServices {
         coordinates: { lat, lon },
       }),
     },
-    photoFiles: createFakePhotoFileStore(),
+    photoCapture: browserPhotoCapture,
+    photoFiles: browserPhotoFiles,
     push: createBrowserPush(),
     shareText: async (text) => alert(text),
     DateTimePicker: BrowserDateTimePicker,

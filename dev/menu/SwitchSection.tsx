@@ -22,6 +22,13 @@ const SWITCH_ROWS: {
     title: "Deny notifications",
     icon: "notifications-off-outline",
   },
+  { name: "isCameraDenied", title: "Deny camera", icon: "camera-outline" },
+  { name: "isGalleryDenied", title: "Deny photos", icon: "images-outline" },
+  {
+    name: "isMediaInMemory",
+    title: "In-memory MediaStore",
+    icon: "hardware-chip-outline",
+  },
 ];
 
 export function SwitchSection({ store }: DevSectionProps): ReactNode {

@@ -1,7 +1,13 @@
 import { BackendError } from "@/helpers/errors/BackendError";
 import type { Backend } from "@/helpers/firebase";
-import type { NetworkService, Services } from "@/services/types";
+import type {
+  MediaStore,
+  NetworkService,
+  PhotoCaptureService,
+  Services,
+} from "@/services/types";
 
+import { createFakeMediaStore } from "../fakes/createFakeMediaStore";
 import { createObservableValue } from "../fakes/createObservableValue";
 
 import { devSwitches } from "./devSwitches";
@@ -38,13 +44,45 @@ function applyOfflineSwitch(network: NetworkService): NetworkService {
   return isOnline;
 }
 
+/** A photo stays in the store that received it, whatever the switch says later. */
+function applyMediaSwitch(serverStore: MediaStore): MediaStore {
+  const memoryStore = createFakeMediaStore();
+
+  function findStore(url: string): MediaStore {
+    return memoryStore.listUrls().includes(url) ? memoryStore : serverStore;
+  }
+
+  return {
+    upload: (file) =>
+      (getSwitches().isMediaInMemory ? memoryStore : serverStore).upload(file),
+    remove: (url) => findStore(url).remove(url),
+    resolveUri: (url, size) => findStore(url).resolveUri(url, size),
+  };
+}
+
+function applyPhotoSwitches(
+  photoCapture: PhotoCaptureService
+): PhotoCaptureService {
+  return {
+    ...photoCapture,
+    getCameraPermission: async () =>
+      getSwitches().isCameraDenied
+        ? "denied"
+        : photoCapture.getCameraPermission(),
+    isGalleryDenied: async () =>
+      getSwitches().isGalleryDenied || photoCapture.isGalleryDenied(),
+  };
+}
+
 /** Makes the device's services obey the dev menu. */
 export function applyServiceSwitches(services: Services): Services {
-  const { location, network, push } = services;
+  const { location, media, network, photoCapture, push } = services;
 
   return {
     ...services,
+    media: applyMediaSwitch(media),
     network: applyOfflineSwitch(network),
+    photoCapture: applyPhotoSwitches(photoCapture),
     location: {
       requestLocation: async () =>
         getSwitches().isLocationDenied

@@ -12,6 +12,9 @@ const switchesSchema = z
     isOffline: z.boolean().default(false),
     isLocationDenied: z.boolean().default(false),
     areNotificationsDenied: z.boolean().default(false),
+    isCameraDenied: z.boolean().default(false),
+    isGalleryDenied: z.boolean().default(false),
+    isMediaInMemory: z.boolean().default(false),
   })
   .prefault({});
 export type DevSwitches = z.infer<typeof switchesSchema>;

@@ -99,6 +99,27 @@ export interface PhotoFileStore {
   resolveUri(fileName: string): string;
 }
 
+/** An upright JPEG within the upload limits, without EXIF, in a cache file. */
+export interface CapturedPhoto {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export interface PhotoCaptureService {
+  /** "undetermined" while the system can still show its prompt. */
+  getCameraPermission(): Promise<PermissionState>;
+  requestCameraPermission(): Promise<PermissionState>;
+  /** The system's picker needs no permission, so none is ever requested. */
+  isGalleryDenied(): Promise<boolean>;
+  /** Returns the URIs of the originals; none if the user cancels. */
+  pickPhotos(maxCount: number): Promise<string[]>;
+  /** Returns, once, a selection during which Android destroyed the activity. */
+  recoverPickedPhotos(): Promise<string[]>;
+  compressPhoto(sourceUri: string): Promise<CapturedPhoto>;
+  readPhoto(photo: CapturedPhoto): Promise<MediaFile>;
+}
+
 export interface DateTimePickerProps {
   mode: "date" | "time";
   title: string;
@@ -115,6 +136,7 @@ export interface DateTimePickerProps {
 export interface DeviceServices {
   layoutDirection: LayoutDirectionService;
   location: LocationService;
+  photoCapture: PhotoCaptureService;
   photoFiles: PhotoFileStore;
   push: PushService;
   /** Opens the system's share sheet. */
