@@ -113,6 +113,11 @@ module.exports = defineConfig([
           message: "Import one weight; this ships all of them.",
         },
         {
+          name: "@gharsa/content",
+          message:
+            "Import @gharsa/content/catalog; the rest is for the server.",
+        },
+        {
           name: "firebase/firestore",
           message: "Use firebase/firestore/lite, which fails when offline.",
         },
