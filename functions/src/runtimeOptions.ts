@@ -6,3 +6,9 @@ export const SCHEDULED_FUNCTION_OPTIONS = {
   timeZone: "UTC",
   timeoutSeconds: 1800,
 };
+
+/** A failed event is delivered again, so every trigger must be idempotent. */
+export const TRIGGER_OPTIONS = {
+  maxInstances: MAX_FUNCTION_INSTANCES,
+  retry: true,
+};

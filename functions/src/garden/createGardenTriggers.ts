@@ -1,33 +1,44 @@
-import type { DocumentReference, Firestore } from "firebase-admin/firestore";
-import {
-  onDocumentCreated,
-  onDocumentWritten,
-} from "firebase-functions/firestore";
+import type { DocumentReference } from "firebase-admin/firestore";
+import { onDocumentWritten } from "firebase-functions/firestore";
 
 import { isTombstone } from "@gharsa/domain";
 
-import { MAX_FUNCTION_INSTANCES } from "../runtimeOptions";
+import { scoreCareLogWrite } from "../achievements/scoreCareLogs";
+import {
+  hasIdentityChanged,
+  refreshScoreIdentity,
+} from "../achievements/scoreIdentity";
+import type { FunctionDependencies } from "../dependencies";
+import { TRIGGER_OPTIONS } from "../runtimeOptions";
 
 import { cascadeDeletion } from "./cascade";
 import { updateMediaReference } from "./updateMediaReference";
-
-const TRIGGER_OPTIONS = { maxInstances: MAX_FUNCTION_INSTANCES, retry: true };
 
 /**
  * A tombstone cascades to its children. A live child checks its parent, because
  * an offline phone can push it after that cascade has run.
  */
 export function createGardenTriggers(
-  firestore: Firestore
+  dependencies: FunctionDependencies
 ): Record<string, unknown> {
   const getUserRef = (uid: string): DocumentReference =>
-    firestore.doc(`users/${uid}`);
+    dependencies.firestore.doc(`users/${uid}`);
 
   return {
     onProfileWritten: onDocumentWritten(
       { ...TRIGGER_OPTIONS, document: "users/{uid}" },
-      ({ data, params }) =>
-        data && updateMediaReference(data, "avatarUrl", params.uid)
+      async ({ data, params }) => {
+        if (!data) {
+          return;
+        }
+        await updateMediaReference(data, "avatarUrl", params.uid);
+        if (hasIdentityChanged(data.before, data.after)) {
+          await refreshScoreIdentity(
+            getUserRef(params.uid),
+            dependencies.getCurrentTime()
+          );
+        }
+      }
     ),
 
     onSpaceWritten: onDocumentWritten(
@@ -51,10 +62,14 @@ export function createGardenTriggers(
       }
     ),
 
-    onCareLogCreated: onDocumentCreated(
+    onCareLogWritten: onDocumentWritten(
       { ...TRIGGER_OPTIONS, document: "users/{uid}/careLogs/{id}" },
       async ({ data, params }) => {
-        const plantId = data?.get("userPlantId");
+        if (!data) {
+          return;
+        }
+        await scoreCareLogWrite(dependencies, params.uid, data);
+        const plantId = data.after.get("userPlantId");
         if (plantId) {
           await cascadeDeletion(getUserRef(params.uid), "plants", plantId);
         }

@@ -36,6 +36,10 @@ export function getMediaUrl(mediaId: string): string {
   return MEDIA_URL_PREFIX + mediaId;
 }
 
+function createMediaUrl(): string {
+  return getMediaUrl(randomBytes(MEDIA_ID_BYTES).toString("hex"));
+}
+
 function getMediaRef(firestore: Firestore, url: string): DocumentReference {
   const mediaId = mediaUrlSchema.parse(url).slice(MEDIA_URL_PREFIX.length);
   return firestore.collection(MEDIA_COLLECTION).doc(mediaId);
@@ -64,7 +68,7 @@ export async function saveMedia(
   photo: EncodedPhoto,
   mediaDocument: MediaDocument
 ): Promise<string> {
-  const url = getMediaUrl(randomBytes(MEDIA_ID_BYTES).toString("hex"));
+  const url = createMediaUrl();
   const mediaRef = getMediaRef(firestore, url);
   const batch = firestore.batch().set(mediaRef, mediaDocument);
   for (const variant of MEDIA_VARIANTS) {
@@ -99,6 +103,59 @@ export async function attachMedia(
   });
 }
 
+interface MediaClaim {
+  photos: { url: string; shouldCopy: boolean }[];
+  ownerUid: string;
+  documentRef: DocumentReference;
+}
+
+/**
+ * Attaches each of `photos`, or a copy of it, to `documentRef`, and returns the
+ * URLs to store. Returns null if one is missing, has another owner, or is in
+ * use without `shouldCopy`. It must follow the transaction's other reads.
+ */
+export async function claimOwnMedia(
+  transaction: Transaction,
+  { photos, ownerUid, documentRef }: MediaClaim
+): Promise<string[] | null> {
+  const { firestore, path: documentPath } = documentRef;
+  const sources = await Promise.all(
+    photos.map(async ({ url, shouldCopy }) => {
+      const media = await transaction.get(getMediaRef(firestore, url));
+      const variantRefs = MEDIA_VARIANTS.map((variant) =>
+        getVariantRef(media.ref, variant)
+      );
+      return {
+        isClaimable:
+          media.get("ownerUid") === ownerUid &&
+          (shouldCopy || media.get("documentPath") === null),
+        claimedUrl: shouldCopy ? createMediaUrl() : url,
+        copiedVariants: shouldCopy
+          ? await transaction.getAll(...variantRefs)
+          : [],
+      };
+    })
+  );
+  if (!sources.every(({ isClaimable }) => isClaimable)) {
+    return null;
+  }
+
+  for (const { claimedUrl, copiedVariants } of sources) {
+    const mediaRef = getMediaRef(firestore, claimedUrl);
+    transaction.set(mediaRef, {
+      ownerUid,
+      documentPath,
+      unreferencedSince: null,
+    } satisfies MediaDocument);
+    for (const variant of copiedVariants) {
+      transaction.set(getVariantRef(mediaRef, variant.id as MediaVariant), {
+        bytes: variant.get("bytes"),
+      });
+    }
+  }
+  return sources.map(({ claimedUrl }) => claimedUrl);
+}
+
 /** Does nothing if the photo is missing or has another owner. */
 export function deleteMedia(
   firestore: Firestore,
@@ -115,6 +172,49 @@ export function deleteMedia(
     deleteMediaDocuments(transaction, media.ref);
     return "deleted";
   });
+}
+
+interface StaffMediaChange {
+  previousUrls: string[];
+  urls: string[];
+  uploaderUid: string;
+}
+
+/**
+ * Deletes the photos that a staff-edited document lost, and attaches those it
+ * gained without an owner, so that they outlive the uploader's account. Writes
+ * nothing and returns false if a gained URL is not an unused upload of
+ * `uploaderUid`.
+ */
+export async function replaceStaffMedia(
+  transaction: Transaction,
+  { firestore, path: documentPath }: DocumentReference,
+  { previousUrls, urls, uploaderUid }: StaffMediaChange
+): Promise<boolean> {
+  const gainedMedia = await Promise.all(
+    urls
+      .filter((url) => !previousUrls.includes(url))
+      .map((url) => transaction.get(getMediaRef(firestore, url)))
+  );
+  const areUnusedUploads = gainedMedia.every(
+    (media) =>
+      media.get("ownerUid") === uploaderUid &&
+      media.get("documentPath") === null
+  );
+  if (!areUnusedUploads) {
+    return false;
+  }
+  for (const { ref } of gainedMedia) {
+    transaction.update(ref, {
+      ownerUid: null,
+      documentPath,
+      unreferencedSince: null,
+    });
+  }
+  for (const lostUrl of previousUrls.filter((url) => !urls.includes(url))) {
+    deleteMediaDocuments(transaction, getMediaRef(firestore, lostUrl));
+  }
+  return true;
 }
 
 /** Returns how many photos were deleted. */
