@@ -9,10 +9,10 @@ import { styles } from "./styles";
 const COLUMN_COUNT = 2;
 
 /** FlashList does not mirror `numColumns`, so each list item is a whole row. */
-export function splitIntoGridRows(plants: CatalogPlant[]): CatalogPlant[][] {
-  const rows: CatalogPlant[][] = [];
-  for (let index = 0; index < plants.length; index += COLUMN_COUNT) {
-    rows.push(plants.slice(index, index + COLUMN_COUNT));
+export function splitIntoGridRows<Item>(items: Item[]): Item[][] {
+  const rows: Item[][] = [];
+  for (let index = 0; index < items.length; index += COLUMN_COUNT) {
+    rows.push(items.slice(index, index + COLUMN_COUNT));
   }
   return rows;
 }
