@@ -4,6 +4,8 @@ import { Modal, Pressable, ScrollView, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useModalRegistration } from "@/hooks/ui/useOpenModals";
+
 import { AppText } from "../AppText";
 import { IconButton } from "../IconButton";
 
@@ -33,6 +35,7 @@ export function BottomSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useModalRegistration();
 
   return (
     <Modal

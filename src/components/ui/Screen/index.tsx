@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useModalRegistration } from "@/hooks/ui/useOpenModals";
 import { SPACING, usePalette } from "@/theme";
 
 interface ScreenProps extends PropsWithChildren {
@@ -14,6 +15,7 @@ export function Screen({ isModal = false, children }: ScreenProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const paddingTop = isModal && Platform.OS === "ios" ? SPACING.sm : insets.top;
+  useModalRegistration(isModal);
 
   return (
     <View style={{ flex: 1, paddingTop, backgroundColor: palette.background }}>
