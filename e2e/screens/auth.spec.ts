@@ -1,5 +1,8 @@
 import { randomUUID } from "node:crypto";
 
+import { i18n } from "@/i18n";
+import { LANGUAGE_OPTIONS } from "@/i18n/languageOptions";
+
 import { expect, test } from "../support/test";
 
 const MAX_CODE_ATTEMPTS = 5;
@@ -80,4 +83,27 @@ test("onboarding", async ({ app, page, t }) => {
   await app.saveScreenshot("onboarding.reminders");
   await app.toggleDevSwitch("Deny notifications");
   await app.saveScreenshot("onboarding.reminders-denied");
+});
+
+test("onboarding resumes after a change of direction", async ({
+  app,
+  t,
+  language,
+}) => {
+  const otherLanguage = LANGUAGE_OPTIONS.find(
+    ({ value }) => value !== language
+  );
+  await app.openApp();
+  await app.pressDevMenuItem("New gardener");
+  await app.fillField(t("profile.name.label"), "Salma");
+  await app.pressControl(t("auth.onboarding.continue"));
+  await app.pressControl(otherLanguage.label, "radio");
+  await app.saveScreenshot("onboarding.language-restart");
+
+  await app.pressControl(t("auth.onboarding.continue"));
+
+  const locationTitle = i18n.t("auth.onboarding.location.title", {
+    lng: otherLanguage.value,
+  });
+  await expect(app.getText(locationTitle)).toBeVisible();
 });

@@ -17,7 +17,7 @@ export const auth: ArabicResource<typeof english> = {
   },
   email: {
     title: "ما بريدك الإلكتروني؟",
-    message: "سنرسل إليك رمزًا تدخل به، فلا حاجة إلى كلمة مرور.",
+    message: "سنرسل إليك رمزًا تدخل به،\nفلا حاجة إلى كلمة مرور.",
     label: "البريد الإلكتروني",
     hint: "إن كانت هذه أول مرة، فسننشئ لك حسابًا.",
     action: "أرسل الرمز",
@@ -32,7 +32,7 @@ export const auth: ArabicResource<typeof english> = {
     resendCountdown: "رمز جديد بعد {{duration}}",
     deliveries: {
       resent: "أرسلنا رمزًا جديدًا، ولم تعد الرموز السابقة صالحة.",
-      rateLimited: "لا يمكن إرسال رمز آخر الآن. إن وصلك رمز فاكتبه هنا.",
+      rateLimited: "لم نرسل رمزًا جديدًا لتقارب الطلبات. استخدم آخر رمز وصلك.",
     },
     changeAddress: "غيّر العنوان",
   },
@@ -43,7 +43,7 @@ export const auth: ArabicResource<typeof english> = {
     loading: "نجهّز لك كل شيء…",
     name: {
       title: "أهلًا، أنا ريحان",
-      message: "سأساعدك على العناية بنباتاتك. بماذا أناديك؟",
+      message: "سأساعدك على العناية بنباتاتك.\nبماذا أناديك؟",
       hint: "دخلت بحساب {{email}}",
     },
     language: {

@@ -3,7 +3,7 @@ import { SIGN_IN_CODE_LIFETIME_MINUTES } from "@gharsa/domain";
 export const auth = {
   offline: "You are offline. Connect to the internet to sign in.",
   welcome: {
-    title: "Always know when to water",
+    title: "Always know\nwhen to water",
     speech: "Rain tomorrow, so the basil can wait!",
     features: {
       weather: "Reminders that follow your weather",
@@ -14,7 +14,7 @@ export const auth = {
   },
   email: {
     title: "What’s your e-mail?",
-    message: "We’ll send you a code to sign in. There is no password.",
+    message: "We’ll send you a code to sign in.\nNo password needed.",
     label: "E-mail address",
     hint: "New here? This creates your account.",
     action: "Send code",
@@ -30,7 +30,7 @@ export const auth = {
     deliveries: {
       resent: "A new code is on its way. Earlier ones no longer work.",
       rateLimited:
-        "It is too soon for another code. If you already have one, enter it here.",
+        "It was too soon to send another code. Use the last one that you received.",
     },
     changeAddress: "Change address",
   },
@@ -41,7 +41,7 @@ export const auth = {
     loading: "Getting things ready…",
     name: {
       title: "Hello, I’m Rayhan",
-      message: "I’ll help you look after your plants. What shall I call you?",
+      message: "I’ll help you look after your plants.\nWhat shall I call you?",
       hint: "Signed in as {{email}}",
     },
     language: {

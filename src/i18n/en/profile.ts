@@ -47,7 +47,7 @@ export const profile = {
       temperate: "Temperate",
     },
     hints: {
-      hotArid: "Long, fierce summers, as in Cairo or Riyadh",
+      hotArid: "Fierce summers, as in Cairo or Riyadh",
       mediterranean: "Mild, wet winters, as in Amman or Tunis",
       temperate: "Frosty winters, as in London or Berlin",
     },

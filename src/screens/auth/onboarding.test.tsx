@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { BackHandler, Linking } from "react-native";
+import { BackHandler, Linking, Platform } from "react-native";
 
 import { PROFILE_KEY } from "@/helpers/database/documents";
 import { BackendError } from "@/helpers/errors/BackendError";
@@ -119,7 +119,9 @@ describe("language step", () => {
 
   it("returns to the name step on Android's back button", async () => {
     const addListener = jest.spyOn(BackHandler, "addEventListener");
+    const platformOverride = jest.replaceProperty(Platform, "OS", "android");
     await openStep("language");
+    platformOverride.restore();
 
     await runExternalEvent(() =>
       addListener.mock.calls.findLast(([, listener]) => listener(undefined))

@@ -12,6 +12,7 @@ import { styles } from "./styles";
 
 interface CodeFieldProps {
   code: string;
+  hint: string;
   errorMessage: string | undefined;
   /** Receives the raw text. A `maxLength` would truncate a pasted "123 456". */
   onChangeText: (text: string) => void;
@@ -20,6 +21,7 @@ interface CodeFieldProps {
 /** One invisible input over a box for each digit, always left to right. */
 export function CodeField({
   code,
+  hint,
   errorMessage,
   onChangeText,
 }: CodeFieldProps): ReactNode {
@@ -29,11 +31,7 @@ export function CodeField({
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <Field
-      label={t("auth.code.label")}
-      hint={t("auth.code.hint")}
-      errorMessage={errorMessage}
-    >
+    <Field label={t("auth.code.label")} hint={hint} errorMessage={errorMessage}>
       <View>
         <View aria-hidden style={[styles.boxes, isRtl && styles.reversedBoxes]}>
           {Array.from({ length: SIGN_IN_CODE_DIGITS }, (_value, index) => (

@@ -1,7 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { type PropsWithChildren, type ReactNode, useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, View } from "react-native";
+import { BackHandler, Platform, View } from "react-native";
 
 import { Button, IconButton, Screen, ScreenContent } from "@/components/ui";
 import { useAppDispatch } from "@/hooks/useAppStore";
@@ -33,7 +33,7 @@ export function OnboardingScreen({
   // The stack holds the current step only, so Android's back would exit.
   useFocusEffect(
     useCallback(() => {
-      if (!previousStep) return undefined;
+      if (Platform.OS !== "android" || !previousStep) return undefined;
       const subscription = BackHandler.addEventListener(
         "hardwareBackPress",
         () => {

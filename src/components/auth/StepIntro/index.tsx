@@ -43,7 +43,7 @@ export function StepIntro({
   const pictureSize = Math.round(discSize * PICTURE_TO_DISC_RATIO);
 
   return (
-    <View style={styles.intro}>
+    <View style={[styles.intro, !hasKeyboard && styles.centered]}>
       {discSize >= MIN_DISC_SIZE && (
         <View style={[styles.disc, { width: discSize, height: discSize }]}>
           {artwork ? (
@@ -56,7 +56,7 @@ export function StepIntro({
       <AppText role="heading" variant="title" isCentered>
         {title}
       </AppText>
-      <AppText color="textSecondary" isCentered>
+      <AppText color="textSecondary" isCentered style={styles.message}>
         {message}
       </AppText>
     </View>

@@ -14,7 +14,7 @@ export function WelcomeScene(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const figureSize = Math.min(width * 0.46, height * 0.2);
+  const figureSize = Math.min(width * 0.4, height * 0.2);
   // The negative margin trims an illustration's transparent edges.
   const plantStyle = {
     width: figureSize,

@@ -6,7 +6,7 @@ import { ResendButton } from "@/components/auth/ResendButton";
 import { SignInNotice } from "@/components/auth/SignInNotice";
 import { StepIntro } from "@/components/auth/StepIntro";
 import { TopBar } from "@/components/navigation/TopBar";
-import { Button, Notice, Screen, ScreenContent } from "@/components/ui";
+import { Button, Screen, ScreenContent } from "@/components/ui";
 import { useServices } from "@/context/ServicesContext";
 import { requestSignInCode } from "@/helpers/auth/requestSignInCode";
 import { isolateLeftToRight } from "@/helpers/text/isolateLeftToRight";
@@ -30,6 +30,11 @@ export function CodeScreen({
     navigation.setParams({ ...result, isResend: true });
     if (result.wasSent) signIn.changeText("");
   });
+
+  function getHint(): string {
+    if (!wasSent) return t("auth.code.deliveries.rateLimited");
+    return t(isResend ? "auth.code.deliveries.resent" : "auth.code.hint");
+  }
 
   return (
     <Screen>
@@ -74,22 +79,10 @@ export function CodeScreen({
         />
         <CodeField
           code={signIn.code}
+          hint={getHint()}
           errorMessage={signIn.codeErrorMessage}
           onChangeText={signIn.changeText}
         />
-        {!wasSent && (
-          <Notice
-            icon="time-outline"
-            message={t("auth.code.deliveries.rateLimited")}
-          />
-        )}
-        {wasSent && isResend && (
-          <Notice
-            tone="primary"
-            icon="mail-outline"
-            message={t("auth.code.deliveries.resent")}
-          />
-        )}
       </ScreenContent>
     </Screen>
   );
