@@ -31,7 +31,7 @@ export function SearchField({
   const { t } = useTranslation();
   const styles = useInputBoxStyles();
   const palette = usePalette();
-  const { inputStartAlign } = useLayoutDirection();
+  const { direction, inputStartAlign } = useLayoutDirection();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -52,7 +52,10 @@ export function SearchField({
         maxLength={MAX_QUERY_LENGTH}
         placeholderTextColor={palette.textSecondary}
         cursorColor={palette.primary}
-        style={[styles.input, { textAlign: inputStartAlign }]}
+        style={[
+          styles.input,
+          { textAlign: inputStartAlign, writingDirection: direction },
+        ]}
       />
       {value !== "" && (
         <View style={styles.trailingButton}>
