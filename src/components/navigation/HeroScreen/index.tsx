@@ -8,9 +8,9 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { PullToRefresh } from "@/components/ui";
+import { AppText, PullToRefresh } from "@/components/ui";
 import { useBottomInset } from "@/hooks/ui/useBottomInset";
-import { SPACING } from "@/theme";
+import { COMPACT_MAX_FONT_SCALE, SPACING } from "@/theme";
 
 import { TopBar } from "../TopBar";
 
@@ -20,10 +20,14 @@ import { useStyles } from "./styles";
 const HERO_HEIGHT = 250;
 /** The scroll offsets between which the top bar's background fades in. */
 const BAR_FADE_RANGE = [110, 165];
+/** The same for `title`, while the content's heading passes under the bar. */
+const TITLE_FADE_RANGE = [190, 220];
 
 interface HeroScreenProps extends PropsWithChildren {
   /** Fills the area from the top of the screen to behind the content's corners. */
   hero: ReactNode;
+  /** Repeats the content's heading in the top bar once it has scrolled away. */
+  title?: string;
   headerActions?: ReactNode;
   /** The screen's main action, fixed at the bottom. */
   footer?: ReactNode;
@@ -33,6 +37,7 @@ interface HeroScreenProps extends PropsWithChildren {
 /** A detail screen whose content scrolls up over a large picture. */
 export function HeroScreen({
   hero,
+  title,
   headerActions,
   footer,
   onRefresh,
@@ -48,6 +53,9 @@ export function HeroScreen({
   const barOpacityStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollOffset.get(), BAR_FADE_RANGE, [0, 1], "clamp"),
   }));
+  const titleOpacityStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(scrollOffset.get(), TITLE_FADE_RANGE, [0, 1], "clamp"),
+  }));
 
   return (
     <View style={styles.screen}>
@@ -59,7 +67,21 @@ export function HeroScreen({
             barOpacityStyle,
           ]}
         />
-        <TopBar>{headerActions}</TopBar>
+        <TopBar
+          titleContent={
+            <Animated.View aria-hidden style={titleOpacityStyle}>
+              <AppText
+                variant="subheading"
+                numberOfLines={1}
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
+                {title}
+              </AppText>
+            </Animated.View>
+          }
+        >
+          {headerActions}
+        </TopBar>
       </View>
       <Animated.ScrollView
         onScroll={handleScroll}

@@ -9,6 +9,8 @@ import { styles } from "./styles";
 
 interface TopBarProps extends PropsWithChildren {
   title?: string;
+  /** Shown in place of `title`. */
+  titleContent?: ReactNode;
   /** `close` for the first screen of a modal. */
   dismissType?: "back" | "close";
 }
@@ -16,6 +18,7 @@ interface TopBarProps extends PropsWithChildren {
 /** The header of a pushed or modal screen. `children` are its actions. */
 export function TopBar({
   title,
+  titleContent,
   dismissType = "back",
   children,
 }: TopBarProps): ReactNode {
@@ -30,6 +33,7 @@ export function TopBar({
         onPress={navigation.goBack}
       />
       <View style={styles.title}>
+        {titleContent}
         {title !== undefined && (
           <AppText role="heading" variant="heading" numberOfLines={2}>
             {title}
