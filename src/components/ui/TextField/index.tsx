@@ -34,6 +34,8 @@ interface TextFieldProps<Values extends FieldValues, Output> extends Omit<
   isOptional?: boolean;
   /** For e-mail addresses and phone numbers, in either language. */
   isLeftToRight?: boolean;
+  /** For Arabic text, in either language. */
+  isRightToLeft?: boolean;
 }
 
 export function TextField<Values extends FieldValues, Output>({
@@ -45,6 +47,7 @@ export function TextField<Values extends FieldValues, Output>({
   lengthLimit,
   isOptional = false,
   isLeftToRight = false,
+  isRightToLeft = false,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
@@ -95,6 +98,7 @@ export function TextField<Values extends FieldValues, Output>({
             styles.input,
             inputProps.multiline && styles.multiline,
             { textAlign: isLeftToRight ? "left" : inputStartAlign },
+            isRightToLeft && { textAlign: "right", writingDirection: "rtl" },
           ]}
           {...inputProps}
         />
