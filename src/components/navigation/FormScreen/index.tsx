@@ -1,8 +1,4 @@
-import {
-  type NavigationAction,
-  useNavigation,
-  usePreventRemove,
-} from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import {
   type PropsWithChildren,
   type ReactNode,
@@ -16,18 +12,11 @@ import {
   useFormState,
 } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 
-import {
-  BottomSheet,
-  Button,
-  Confirmation,
-  Notice,
-  Screen,
-  ScreenContent,
-} from "@/components/ui";
+import { Button, Notice, Screen, ScreenContent } from "@/components/ui";
 import { useAsyncAction } from "@/hooks/ui/useAsyncAction";
 
+import { DiscardGuard } from "../DiscardGuard";
 import { TopBar } from "../TopBar";
 
 interface FormScreenProps<
@@ -63,9 +52,6 @@ export function FormScreen<Values extends FieldValues, Output>({
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
   const [isSaved, setIsSaved] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null
-  );
 
   const { runAction, isRunning, errorMessage } = useAsyncAction(
     form.handleSubmit(async (values) => {
@@ -74,12 +60,7 @@ export function FormScreen<Values extends FieldValues, Output>({
     })
   );
 
-  usePreventRemove(isDirty && !isSaved, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
-
-  // An effect, because the guard above is released only by a render.
+  // An effect, because `DiscardGuard` is released only by a render.
   const leaveScreen = useEffectEvent(onSaved ?? navigation.goBack);
   useEffect(() => {
     if (isSaved) leaveScreen();
@@ -108,23 +89,7 @@ export function FormScreen<Values extends FieldValues, Output>({
       >
         {children}
       </ScreenContent>
-      {blockedAction && (
-        <BottomSheet
-          title={t("common.discard.title")}
-          onClose={() => setBlockedAction(null)}
-        >
-          <Confirmation
-            message={t("common.discard.message")}
-            confirmLabel={t("common.discard.confirm")}
-            cancelLabel={t("common.discard.cancel")}
-            onConfirm={() => {
-              setBlockedAction(null);
-              navigation.dispatch(blockedAction);
-            }}
-            onCancel={() => setBlockedAction(null)}
-          />
-        </BottomSheet>
-      )}
+      <DiscardGuard hasUnsavedEdits={isDirty && !isSaved} />
     </Screen>
   );
 }
