@@ -213,6 +213,95 @@ service cloud.firestore {
       allow read: if isSignedIn();
     }
 
+    function isCaller(uid) {
+      return isSignedIn() && request.auth.uid == uid;
+    }
+
+    function hasBlocked(blockerId, blockedUserId) {
+      return exists(/databases/$(database)/documents/users/$(blockerId)/blockedUsers/$(blockedUserId));
+    }
+
+    function canInteractWith(uid) {
+      return !hasBlocked(uid, request.auth.uid) && !hasBlocked(request.auth.uid, uid);
+    }
+
+    function hasPublicProfile(uid) {
+      return exists(/databases/$(database)/documents/profiles/$(uid));
+    }
+
+    // What a like, a follow and a block share. A retried create is an update,
+    // so their rules allow both. A deleted user's token is valid for an hour.
+    function isRelationWith(fieldNames) {
+      return request.resource.data.keys().hasOnly(fieldNames.concat(['createdAt']))
+        && request.resource.data.createdAt == request.time
+        && !exists(/databases/$(database)/documents/deletedUsers/$(request.auth.uid));
+    }
+
+    function canReadContent(data) {
+      return isSignedIn() && (hasRole('moderator') || data.hidden == false || isCaller(data.userId));
+    }
+
+    match /users/{uid}/blockedUsers/{blockedUserId} {
+      allow read, delete: if isCaller(uid);
+      allow create, update: if isCaller(uid)
+        && blockedUserId != uid
+        && request.resource.data.blockedUserId == blockedUserId
+        && isRelationWith(['blockedUserId']);
+    }
+
+    match /follows/{id} {
+      function isOwnFollow(data) {
+        return isCaller(data.followerId)
+          && data.followeeId != data.followerId
+          && id == data.followerId + '_' + data.followeeId;
+      }
+
+      allow read: if isSignedIn();
+      allow create, update: if isOwnFollow(request.resource.data)
+        && isRelationWith(['followerId', 'followeeId'])
+        && hasPublicProfile(request.resource.data.followeeId)
+        && canInteractWith(request.resource.data.followeeId);
+      // A retried delete finds no document.
+      allow delete: if isSignedIn() && (resource == null || isCaller(resource.data.followerId));
+    }
+
+    match /posts/{postId} {
+      function getPost() {
+        return get(/databases/$(database)/documents/posts/$(postId)).data;
+      }
+
+      allow read: if canReadContent(resource.data);
+
+      match /comments/{commentId} {
+        allow read: if canReadContent(resource.data) && canReadContent(getPost());
+      }
+
+      match /likes/{uid} {
+        allow read: if canReadContent(getPost());
+        allow create, update: if isCaller(uid)
+          && request.resource.data.userId == uid
+          && request.resource.data.postId == postId
+          && isRelationWith(['userId', 'postId'])
+          && getPost().hidden == false
+          && canInteractWith(getPost().userId);
+        allow delete: if isCaller(uid);
+      }
+    }
+
+    // One query finds the caller's likes for a whole page of posts.
+    match /{parentPath=**}/likes/{uid} {
+      allow list: if isCaller(resource.data.userId);
+    }
+
+    match /{collection}/{id} {
+      allow read: if hasRole('moderator')
+        && collection in ['moderationActions', 'moderationCases', 'reports', 'suspensions'];
+    }
+
+    match /suspensions/{uid} {
+      allow get: if isCaller(uid);
+    }
+
     match /orders/{id} {
       allow read: if hasRole('store') || (isSignedIn() && resource.data.userId == request.auth.uid);
     }

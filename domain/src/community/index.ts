@@ -1,5 +1,6 @@
 export * from "./callables";
 export * from "./formSchemas";
+export * from "./moderation";
 export * from "./moderationSchemas";
 export * from "./paths";
 export * from "./postSchemas";

@@ -1,0 +1,94 @@
+import { createHash } from "node:crypto";
+
+import type {
+  DocumentReference,
+  Firestore,
+  Transaction,
+} from "firebase-admin/firestore";
+
+import {
+  COLLECTION_PATHS,
+  getCommentPath,
+  getPostPath,
+  getUserCollectionPath,
+  MODERATION_PATHS,
+  type ReportStatus,
+  type ReportTarget,
+} from "@gharsa/domain";
+
+/** Document ids are hashes, because they outlive a deleted account's uid. */
+function createDocumentId(key: string): string {
+  return createHash("sha256").update(key).digest("hex");
+}
+
+export function getTargetPath(
+  target: ReportTarget,
+  chatOwnerId: string
+): string {
+  switch (target.type) {
+    case "post":
+      return getPostPath(target.postId);
+    case "comment":
+      return getCommentPath(target.postId, target.commentId);
+    case "assistantAnswer":
+      return `${getUserCollectionPath(chatOwnerId, "assistantMessages")}/${target.messageId}`;
+  }
+}
+
+export function getCaseRef(targetRef: DocumentReference): DocumentReference {
+  return targetRef.firestore
+    .collection(MODERATION_PATHS.cases)
+    .doc(createDocumentId(targetRef.path));
+}
+
+/** The id is derived, so a user has at most one report per target. */
+export function getReportRef(
+  caseRef: DocumentReference,
+  reporterId: string
+): DocumentReference {
+  return caseRef.firestore
+    .collection(COLLECTION_PATHS.reports)
+    .doc(createDocumentId(`${caseRef.id}/${reporterId}`));
+}
+
+/** Reads and then writes, so it must follow the transaction's other reads. */
+export async function closeOpenReports(
+  transaction: Transaction,
+  caseRef: DocumentReference,
+  status: ReportStatus
+): Promise<void> {
+  const openReports = await transaction.get(
+    caseRef.firestore
+      .collection(COLLECTION_PATHS.reports)
+      .where("caseId", "==", caseRef.id)
+      .where("status", "==", "open")
+  );
+  for (const { ref } of openReports.docs) {
+    transaction.update(ref, { status });
+  }
+}
+
+/** Removes the copy of deleted content, and its row in the queue. */
+export async function deleteCase(
+  transaction: Transaction,
+  caseRef: DocumentReference
+): Promise<void> {
+  await closeOpenReports(transaction, caseRef, "dismissed");
+  transaction.delete(caseRef);
+}
+
+/** Deletes the cases of a post and of its comments. */
+export async function deletePostCases(
+  firestore: Firestore,
+  postId: string
+): Promise<void> {
+  const cases = await firestore
+    .collection(MODERATION_PATHS.cases)
+    .where("target.postId", "==", postId)
+    .get();
+  for (const { ref } of cases.docs) {
+    await firestore.runTransaction((transaction) =>
+      deleteCase(transaction, ref)
+    );
+  }
+}

@@ -1,0 +1,119 @@
+import type { Transaction } from "firebase-admin/firestore";
+
+import {
+  applyResolution,
+  type CommunityRequest,
+  getSuspensionPath,
+  getUserPath,
+  MODERATION_PATHS,
+  type ModerationCase,
+  type ReportResolution,
+  type Suspension,
+} from "@gharsa/domain";
+
+import { createCallableError } from "../callables/createCallableError";
+
+import { isAccountDeleted } from "./membership";
+import { closeOpenReports, getTargetPath } from "./moderationCases";
+import type { RequestContext } from "./types";
+
+interface ActionRecord {
+  action: ReportResolution | "suspend" | "liftSuspension";
+  /** The user whose content or account the action affects. */
+  userId: string;
+  caseId: string | null;
+}
+
+/** Applies an action once per `actionId`, and records who made it. */
+function runAuditedAction(
+  actionId: string,
+  { firestore, uid, now }: RequestContext,
+  applyAction: (transaction: Transaction) => Promise<ActionRecord>
+): Promise<void> {
+  const actionRef = firestore
+    .collection(MODERATION_PATHS.actions)
+    .doc(actionId);
+
+  return firestore.runTransaction(async (transaction) => {
+    if ((await transaction.get(actionRef)).exists) {
+      return;
+    }
+    const record = await applyAction(transaction);
+    transaction.create(actionRef, {
+      ...record,
+      moderatorId: uid,
+      createdAt: now,
+    });
+  });
+}
+
+export function resolveReports(
+  { actionId, caseId, resolution }: CommunityRequest<"resolveReports">,
+  context: RequestContext
+): Promise<void> {
+  const { firestore, uid } = context;
+  const caseRef = firestore.collection(MODERATION_PATHS.cases).doc(caseId);
+
+  return runAuditedAction(actionId, context, async (transaction) => {
+    const snapshot = await transaction.get(caseRef);
+    if (!snapshot.exists) {
+      throw createCallableError(
+        { code: "contentUnavailable" },
+        `caseId ${caseId} names no case.`
+      );
+    }
+    const moderationCase = snapshot.data() as ModerationCase;
+    const { target, userId } = moderationCase;
+    if (target.type === "assistantAnswer" && resolution !== "dismiss") {
+      throw createCallableError(
+        { code: "invalidInput", field: "resolution" },
+        'The only resolution for an assistantAnswer is "dismiss".'
+      );
+    }
+
+    const { hidden, status } = applyResolution(moderationCase, resolution);
+    await closeOpenReports(transaction, caseRef, status);
+    if (status !== moderationCase.status) {
+      transaction.update(caseRef, { hidden, status, moderatorId: uid });
+    }
+    if (hidden !== moderationCase.hidden) {
+      transaction.update(firestore.doc(getTargetPath(target, userId)), {
+        hidden,
+      });
+    }
+    return { action: resolution, userId, caseId };
+  });
+}
+
+export function setSuspension(
+  { actionId, userId, isSuspended }: CommunityRequest<"setSuspension">,
+  context: RequestContext
+): Promise<void> {
+  const { firestore, uid, now } = context;
+  const suspensionRef = firestore.doc(getSuspensionPath(userId));
+
+  return runAuditedAction(actionId, context, async (transaction) => {
+    if (userId === uid) {
+      throw createCallableError({ code: "forbidden" }, "userId is the caller.");
+    }
+    if (!isSuspended) {
+      transaction.delete(suspensionRef);
+      return { action: "liftSuspension", userId, caseId: null };
+    }
+    const user = await transaction.get(firestore.doc(getUserPath(userId)));
+    if (
+      !user.exists ||
+      (await isAccountDeleted(transaction, firestore, userId))
+    ) {
+      throw createCallableError(
+        { code: "contentUnavailable" },
+        `userId ${userId} names no user.`
+      );
+    }
+    transaction.set(suspensionRef, {
+      userId,
+      createdAt: now,
+    } satisfies Omit<Suspension, "id">);
+    return { action: "suspend", userId, caseId: null };
+  });
+}
