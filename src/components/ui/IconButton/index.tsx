@@ -10,6 +10,7 @@ import { useStyles } from "./styles";
 const ICON_COLORS = {
   surface: "text",
   plain: "textSecondary",
+  primary: "onPrimary",
   accent: "primary",
   tonal: "primary",
   water: "onPrimary",

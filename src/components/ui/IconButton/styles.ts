@@ -17,6 +17,7 @@ export const useStyles = createStylesHook((palette) => ({
   plain: {},
   accent: {},
   onDark: {},
+  primary: { backgroundColor: palette.primary },
   tonal: { backgroundColor: palette.primaryContainer },
   water: { backgroundColor: palette.water },
   waterSecondary: { backgroundColor: palette.waterContainer },

@@ -21,7 +21,7 @@ import { QueryFallback, type QueryStatus } from "../QueryFallback";
 
 import { styles } from "./styles";
 
-interface PagingStatus {
+export interface PagingStatus {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
