@@ -4,7 +4,9 @@ import path from "node:path";
 import { RECIPES_BY_CATEGORY } from "./recipes";
 import { CATEGORY_RECIPES } from "./recipes/categories";
 import { renderAppIcons, renderArtwork } from "./renderArtwork";
+import { renderBadges } from "./renderBadges";
 import { type RenderedPlant, renderPlants } from "./renderPlants";
+import { renderSymptoms } from "./renderSymptoms";
 import { writeContactSheets } from "./writeContactSheets";
 import { writePlantIndex } from "./writePlantIndex";
 
@@ -14,6 +16,8 @@ const SHEET_DIRECTORY = "dist/illustrations";
 async function renderIllustrations(): Promise<void> {
   await renderAppIcons("assets/app");
   await renderArtwork("assets/artwork");
+  await renderSymptoms("assets/symptoms");
+  await renderBadges("assets/badges");
 
   await mkdir(PLANT_DIRECTORY, { recursive: true });
   await mkdir(SHEET_DIRECTORY, { recursive: true });
