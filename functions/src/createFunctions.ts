@@ -17,7 +17,7 @@ export function createFunctions(
   return {
     ...createAuthFunctions(dependencies),
     ...createCityFunctions(dependencies),
-    ...createGardenTriggers(dependencies.firestore),
+    ...createGardenTriggers(dependencies),
     ...createMediaFunctions(dependencies),
     ...createAchievementsFunctions(dependencies),
     ...createAssistantFunctions(dependencies),

@@ -4,4 +4,5 @@ export * from "./careScoring";
 export * from "./challenges";
 export * from "./paths";
 export * from "./points";
+export * from "./publicStreak";
 export * from "./schemas";

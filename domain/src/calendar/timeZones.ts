@@ -23,6 +23,11 @@ function getDateTime(instant: number, timeZone: string): DateTime<true> {
   return requireValid(DateTime.fromMillis(instant, { zone: timeZone }));
 }
 
+/** For a zone that a client stored: UTC if this runtime does not know it. */
+export function resolveTimeZone(timeZone = "UTC"): string {
+  return DateTime.fromMillis(0, { zone: timeZone }).isValid ? timeZone : "UTC";
+}
+
 export function getLocalDate(instant: number, timeZone: string): CalendarDate {
   return getDateTime(instant, timeZone).toISODate();
 }

@@ -1,0 +1,150 @@
+import type {
+  DocumentSnapshot,
+  QueryDocumentSnapshot,
+  Timestamp,
+} from "firebase-admin/firestore";
+
+import {
+  type CalendarDate,
+  computeLongestStreak,
+  type CountedCareDay,
+  getLocalDate,
+  getUserCollectionPath,
+  isCountableDate,
+  isRetractedLog,
+  type ReceivedCareLog,
+  resolveTimeZone,
+  scoreCareDate,
+} from "@gharsa/domain";
+
+import type { FunctionDependencies } from "../dependencies";
+
+import { readCareDays, writeCareDays } from "./careDays";
+import { type Ledger, recordPointEvents, runLedgerTransaction } from "./ledger";
+import { writePublicStreak } from "./publicStreak";
+
+function parseReceivedLog(log: QueryDocumentSnapshot): ReceivedCareLog {
+  return {
+    id: log.id,
+    type: log.get("type"),
+    at: log.get("at"),
+    localDate: log.get("localDate"),
+    earliestDueDate: log.get("earliestDueDate"),
+    deletionReason: log.get("deletionReason") ?? null,
+    // Unlike the `createdAt` field, this survives in a tombstone.
+    receivedAt: log.createTime.toMillis(),
+    updatedAt: log.get("updatedAt").toMillis(),
+  };
+}
+
+/**
+ * The logs of one commit share `updatedAt`. Only the event of the lowest id
+ * scores them, so a batch of any size runs one transaction.
+ */
+async function isFirstOfCommit(log: DocumentSnapshot): Promise<boolean> {
+  const { docs } = await log.ref.parent
+    .where("updatedAt", "==", log.get("updatedAt"))
+    .limit(1)
+    .get();
+  return docs.every(({ id }) => id >= log.id);
+}
+
+/** The dates whose score the commit of `log` can have changed. */
+async function readCommitDates(log: DocumentSnapshot): Promise<CalendarDate[]> {
+  const commitTime: Timestamp = log.get("updatedAt");
+  // Not `==`: a cascade may have rewritten some of the commit's logs since.
+  const { docs } = await log.ref.parent
+    .where("updatedAt", ">=", commitTime)
+    .get();
+  return docs
+    .map(parseReceivedLog)
+    .filter(
+      (changedLog) =>
+        isRetractedLog(changedLog) ||
+        isCountableDate(changedLog.localDate, commitTime.toMillis())
+    )
+    .map(({ localDate }) => localDate);
+}
+
+async function readLogsOfDate(
+  { firestore, transaction, uid }: Ledger,
+  date: CalendarDate
+): Promise<ReceivedCareLog[]> {
+  const { docs } = await transaction.get(
+    firestore
+      .collection(getUserCollectionPath(uid, "careLogs"))
+      .where("localDate", "==", date)
+  );
+  return docs.map(parseReceivedLog);
+}
+
+function sumCounts(
+  careDays: CountedCareDay[],
+  field: "logCount" | "harvestCount"
+): number {
+  return careDays.reduce((total, careDay) => total + careDay[field], 0);
+}
+
+/** Scores from the stored logs, so a repeated or reordered call is harmless. */
+async function rescoreDates(
+  ledger: Ledger,
+  dates: CalendarDate[],
+  accountCreatedAt: number
+): Promise<void> {
+  const accountCreationDate = getLocalDate(
+    accountCreatedAt,
+    resolveTimeZone(ledger.user.get("timeZone"))
+  );
+  const scores = await Promise.all(
+    dates.map(async (date) => ({
+      date,
+      ...scoreCareDate(await readLogsOfDate(ledger, date), accountCreationDate),
+    }))
+  );
+  const careDays = [
+    ...(await readCareDays(ledger)).filter(({ date }) => !dates.includes(date)),
+    ...scores.flatMap(({ careDay }) => careDay ?? []),
+  ];
+
+  await recordPointEvents(
+    ledger,
+    scores.map(({ date, pointsByWeek }) => ({
+      cause: "care",
+      causeId: date,
+      pointsByWeek,
+    })),
+    {
+      streak: computeLongestStreak(careDays),
+      logs: sumCounts(careDays, "logCount"),
+      harvests: sumCounts(careDays, "harvestCount"),
+    }
+  );
+  writeCareDays(ledger, careDays, dates);
+  writePublicStreak(ledger, careDays, null);
+}
+
+/** Updates the points, streak and badges after a write of one care log. */
+export async function scoreCareLogWrite(
+  dependencies: FunctionDependencies,
+  uid: string,
+  { before, after }: { before: DocumentSnapshot; after: DocumentSnapshot }
+): Promise<void> {
+  // Only account deletion removes a log, and a deleted plant keeps its points.
+  if (!after.exists || after.get("deletionReason") === "parentDeleted") return;
+
+  const dates = (await isFirstOfCommit(after))
+    ? await readCommitDates(after)
+    : [];
+  if (before.exists && before.get("localDate") !== after.get("localDate")) {
+    dates.push(before.get("localDate"));
+  }
+  if (dates.length === 0) return;
+
+  const [account] = (await dependencies.auth.getUsers([{ uid }])).users;
+  if (!account) return;
+
+  const accountCreatedAt = Date.parse(account.metadata.creationTime);
+  await runLedgerTransaction(dependencies, uid, (ledger) =>
+    rescoreDates(ledger, [...new Set(dates)], accountCreatedAt)
+  );
+}
