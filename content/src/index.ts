@@ -3,3 +3,4 @@
 export { gardeningTopics, plantProblems } from "./assistantFiles";
 export { badges } from "./badges";
 export { catalogPlants, CONTENT_VERSION, dailyTips } from "./catalog";
+export { type IntentCues, vocabulary, type WordList } from "./vocabulary";
