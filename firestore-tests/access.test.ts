@@ -1,16 +1,11 @@
+import { collectionGroup, getDocs, setDoc } from "firebase/firestore/lite";
+
 import {
-  collectionGroup,
-  deleteDoc,
-  doc,
-  type DocumentReference,
-  getDoc,
-  getDocs,
-  setDoc,
-  updateDoc,
-} from "firebase/firestore/lite";
-
-import type { DocumentFields } from "@gharsa/domain";
-
+  createAccessProbes,
+  NO_ACCESS,
+  OWNER,
+  SIGNED_IN,
+} from "./createAccessProbes";
 import {
   addUpdatedAt,
   buildDocument,
@@ -20,62 +15,14 @@ import {
   getRecordPath,
 } from "./documents";
 import {
-  type Actor,
-  ACTORS,
-  isAllowed,
   OWNER_UID,
   setUpRulesEnvironment,
   USER_PATH,
 } from "./setUpRulesEnvironment";
 
-const OWNER = ["owner"];
-const SIGNED_IN = ACTORS.filter((actor) => actor !== "signedOut");
-const NO_ACCESS = { get: [], list: [], create: [], update: [], delete: [] };
-
-const clients = setUpRulesEnvironment();
-
-/** Each actor finds `storedFields` at `path`, or no document if it is null. */
-async function findAllowedActors(
-  path: string,
-  storedFields: DocumentFields | null,
-  sendRequest: (reference: DocumentReference) => Promise<unknown>
-): Promise<Actor[]> {
-  const serverReference = doc(clients.server, path);
-  const resetDocument = () =>
-    storedFields
-      ? setDoc(serverReference, storedFields)
-      : deleteDoc(serverReference);
-
-  const allowedActors: Actor[] = [];
-  await resetDocument();
-  for (const actor of ACTORS) {
-    if (await isAllowed(sendRequest(doc(clients[actor], path)))) {
-      allowedActors.push(actor);
-      await resetDocument();
-    }
-  }
-  return allowedActors;
-}
-
-async function getAccessMatrix(
-  path: string,
-  fields: DocumentFields,
-  edit = fields
-) {
-  return {
-    get: await findAllowedActors(path, fields, getDoc),
-    list: await findAllowedActors(path, fields, ({ parent }) =>
-      getDocs(parent)
-    ),
-    create: await findAllowedActors(path, null, (reference) =>
-      setDoc(reference, fields)
-    ),
-    update: await findAllowedActors(path, fields, (reference) =>
-      updateDoc(reference, edit)
-    ),
-    delete: await findAllowedActors(path, fields, deleteDoc),
-  };
-}
+const { findAllowedActors, getAccessMatrix } = createAccessProbes(
+  setUpRulesEnvironment()
+);
 
 test("only the owner reads and writes a profile, and nobody lists or deletes one", async () => {
   const matrix = await getAccessMatrix(
