@@ -1,16 +1,8 @@
-import type { CallableInput, CommunityResponses } from "@gharsa/domain";
+import { api } from "../api";
 
-import { api, createQueryFunction } from "../api";
+export const COMMUNITY_PAGE_SIZE = 20;
 
 /** The cache with the community's tags. Each sibling module adds endpoints. */
 export const communityApi = api.enhanceEndpoints({
-  addTagTypes: ["Comments", "Membership", "ModerationCases", "Posts"],
+  addTagTypes: ["Comments", "Moderation", "Posts"],
 });
-
-export function createCallableQuery<Name extends keyof CommunityResponses>(
-  name: Name
-): ReturnType<typeof createQueryFunction<CallableInput<Name>, null>> {
-  return createQueryFunction((input, { services }) =>
-    services.backend.callFunction(name, input)
-  );
-}

@@ -1,0 +1,200 @@
+import { randomUUID } from "node:crypto";
+
+import {
+  getFollowPath,
+  getSuspensionPath,
+  getUserCollectionPath,
+} from "@gharsa/domain";
+
+import { connectAdmin } from "../../dev/seed/connectAdmin";
+import { seedCommunity } from "../../dev/seed/seedCommunity";
+import { createReport } from "../../functions/src/community/createReport";
+import { addScenePhoto, openCommunity } from "../support/communitySteps";
+import { expect, test } from "../support/test";
+
+const NOUR = { name: "Nour Adel" };
+const QUERY_URL = /:runQuery/;
+
+const { firestore } = connectAdmin();
+
+test.beforeAll(() => seedCommunity(connectAdmin()));
+
+async function scrollDown(page, distance) {
+  await page.mouse.move(8, 300);
+  await page.mouse.wheel(0, distance);
+}
+
+test("a new gardener's feeds", async ({ app, page, t }) => {
+  await app.openSignedIn();
+  const heldRoutes = [];
+  await page.route(QUERY_URL, (route) => heldRoutes.push(route));
+  await openCommunity({ app, t });
+  await app.saveScreenshot("community.loading");
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await app.getControl(t("common.retry")).first().waitFor();
+  await app.saveScreenshot("community.error");
+  await page.unroute(QUERY_URL);
+  await page.reload();
+  await openCommunity({ app, t });
+  await app.getText(t("community.feed.suggestions")).waitFor();
+  await app.getText(t("community.feed.emptyFollowingTitle")).waitFor();
+  await app.saveScreenshot("community.suggestions");
+
+  await app.pressControl(t("community.gardener.ownTitle"));
+  await app.getText(t("community.feed.emptyTitle")).waitFor();
+  await app.saveScreenshot("gardener-profile.empty");
+  await app.pressControl(t("community.block.listTitle"));
+  await app.getText(t("community.block.emptyTitle")).waitFor();
+  await app.saveScreenshot("blocked-users.empty");
+});
+
+test("a feed, a post and its author", async ({ app, page, t }) => {
+  const { uid } = await app.openSignedIn();
+  for (const followeeId of ["demo-1", "demo-2", "demo-3"]) {
+    await firestore
+      .doc(getFollowPath(uid, followeeId))
+      .set({ followerId: uid, followeeId });
+  }
+  await openCommunity({ app, t });
+  await app.getText(NOUR.name).waitFor();
+  await page.waitForLoadState("networkidle");
+  await app.saveScreenshot("community.default");
+  await scrollDown(page, 520);
+  await app.saveScreenshot("community.scrolled");
+
+  await app.pressControl("Three lemons");
+  await app.getText(t("community.comment.title")).waitFor();
+  await app.saveScreenshot("post-detail.default");
+  await scrollDown(page, 440);
+  await app.fillField(t("community.comment.label"), "جميلة جدًا! ".repeat(26));
+  await app.pressControl(t("community.comment.send"));
+  await app.saveScreenshot("post-detail.invalid");
+  await app.fillField(t("community.comment.label"), "Beautiful!");
+  await app.saveScreenshot("post-detail.comments");
+  await app.pressControl(t("community.comment.send"));
+  await app.getControl(t("community.rules.accept")).waitFor();
+  await app.saveScreenshot("post-detail.rules");
+  await app.pressControl(t("common.close"));
+  await app.fillField(t("community.comment.label"), "");
+
+  await app.pressControl(t("community.post.options", NOUR));
+  await app.saveScreenshot("post-detail.menu");
+  await app.pressControl(t("community.post.report"));
+  await app.pressControl(t("community.report.reasons.spam"), "radio");
+  await app.saveScreenshot("post-detail.report");
+  await app.pressControl(t("common.close"));
+
+  await app.pressControl(NOUR.name);
+  await app.getControl("Three lemons").waitFor();
+  await app.saveScreenshot("gardener-profile.default");
+  await app.pressControl(new RegExp(t("community.gardener.followers")));
+  await app.getText("Omar Haddad").waitFor();
+  await app.saveScreenshot("follow-list.default");
+  await app.pressControl(t("common.back"));
+  await app.pressControl(t("community.block.blockName", NOUR));
+  await app.saveScreenshot("gardener-profile.block");
+  await app.pressControl(t("community.block.action"));
+  await app.getText(t("community.block.blockedMessage")).waitFor();
+  await app.saveScreenshot("gardener-profile.blocked");
+  await app.pressControl(t("common.back"));
+  await app.pressControl(t("community.gardener.ownTitle"));
+  await app.pressControl(t("community.block.listTitle"));
+  await app.getControl(t("community.block.unblockName", NOUR)).waitFor();
+  await app.saveScreenshot("blocked-users.default");
+});
+
+test("a new post", async ({ app, page, t, language }) => {
+  const { uid } = await app.openSignedIn({ hasGarden: true });
+  await openCommunity({ app, t });
+  await app.pressControl(t("community.newPost.title"));
+  await app.getControl(t("community.rules.accept")).waitFor();
+  await app.saveScreenshot("new-post.rules");
+  await app.pressControl(t("community.rules.accept"));
+  await app.pressControl(t("community.newPost.submit"));
+  await app.saveScreenshot("new-post.invalid");
+
+  await addScenePhoto({ app, page, t }, ["balcony", "basil", "tomato"]);
+  await app.pressControl(t("community.newPost.fromGrowth"));
+  await app.saveScreenshot("new-post.growth-plants");
+  await app.pressControl(language === "ar" ? /طماطم/ : /tomato/i);
+  await app.saveScreenshot("new-post.growth-photos");
+  await app.pressControl(t("growth.photoOfDate", { date: "" }).trim());
+  await app.fillField(
+    t("community.newPost.caption"),
+    language === "ar" ? "أول حبة طماطم" : "The first tomato"
+  );
+  await app.saveScreenshot("new-post.default");
+
+  const heldRoutes = [];
+  await page.route("**/uploadMedia", (route) => heldRoutes.push(route));
+  await app.pressControl(t("community.newPost.submit"));
+  await expect.poll(() => heldRoutes).toHaveLength(1);
+  await app.saveScreenshot("new-post.uploading");
+  await heldRoutes[0].abort();
+  await page.unroute("**/uploadMedia");
+  await app.getText(t("errors.unreachable")).waitFor();
+  await app.saveScreenshot("new-post.error");
+  await app.pressControl(t("community.newPost.submit"));
+  await app.getText(t("community.newPost.published")).waitFor();
+
+  const { docs } = await firestore
+    .collection("posts")
+    .where("userId", "==", uid)
+    .get();
+  await docs[0].ref.update({ hidden: true });
+  await app.pressControl(t("community.gardener.ownTitle"));
+  await app.getText(t("community.post.hidden")).scrollIntoViewIfNeeded();
+  await app.saveScreenshot("gardener-profile.hidden-post");
+
+  const suspensionRef = firestore.doc(getSuspensionPath(uid));
+  await suspensionRef.set({ userId: uid, createdAt: Date.now() });
+  await app.pressControl(t("common.back"));
+  await app.pressControl(t("community.newPost.title"));
+  await app.getText(t("community.newPost.suspendedTitle")).waitFor();
+  await app.saveScreenshot("new-post.suspended");
+  await suspensionRef.delete();
+});
+
+test("the moderator's console", async ({ app, page, t }) => {
+  const seller = { name: "Best Seed Deals" };
+  const { uid } = await app.openSignedIn({ role: "moderator" });
+  const messageId = randomUUID();
+  await firestore
+    .collection(getUserCollectionPath(uid, "assistantMessages"))
+    .doc(messageId)
+    .set({
+      questionText: "How often do I water a cactus?",
+      text: "Keep its soil moist, and water it every day.",
+    });
+  await createReport(
+    { target: { type: "assistantAnswer", messageId }, reason: "incorrect" },
+    { firestore, uid, now: Date.now() }
+  );
+  await openCommunity({ app, t });
+  await app.getText(t("community.feed.suggestions")).waitFor();
+  await app.saveScreenshot("community.moderator");
+  await app.pressControl(t("community.moderation.title"));
+  await app.getText(t("community.moderation.question")).waitFor();
+  await app.saveScreenshot("moderation.answer");
+  await app.pressControl(t("community.moderation.markReviewed"));
+  await app.getText(t("community.moderation.resolved.dismiss")).waitFor();
+  await app
+    .getText(t("community.moderation.autoHidden"))
+    .scrollIntoViewIfNeeded();
+  await app.saveScreenshot("moderation.post");
+  await scrollDown(page, 700);
+  await app.saveScreenshot("moderation.scrolled");
+
+  await app.pressControl(t("community.moderation.suspendName", seller));
+  await app.saveScreenshot("moderation.suspend");
+  await app.pressControl(t("community.moderation.suspend"));
+  await app.pressControl(t("community.moderation.tabs.suspended"), "tab");
+  const liftButton = app.getControl(t("community.moderation.liftName", seller));
+  await liftButton.waitFor();
+  await app.saveScreenshot("moderation.suspended");
+  await liftButton.click();
+  await expect(liftButton).toBeHidden();
+  await app.pressControl(t("community.moderation.tabs.actioned"), "tab");
+  await expect(page.getByRole("progressbar")).toHaveCount(0);
+  await app.saveScreenshot("moderation.hidden");
+});

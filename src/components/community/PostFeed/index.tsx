@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ListRenderItemInfo } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+
+import { QueryList, SkeletonList } from "@/components/ui";
+import type { FeedPost } from "@/helpers/community/types";
+import { type FeedSource, usePostFeed } from "@/hooks/community/usePostFeed";
+
+import { PostCard } from "../PostCard";
+
+const SKELETON_HEIGHTS = [420, 420];
+
+interface PostFeedProps {
+  source: FeedSource;
+  header?: ReactNode;
+  emptyState: ReactNode;
+  /** Reloads what `header` shows, when the feed is pulled down. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+function FeedItem({ post }: { post: FeedPost }): ReactNode {
+  const navigation = useNavigation();
+
+  return (
+    <PostCard
+      isPreview
+      post={post}
+      onOpenComments={() =>
+        navigation.navigate("PostDetail", { postId: post.id })
+      }
+    />
+  );
+}
+
+function renderPost({ item }: ListRenderItemInfo<FeedPost>): ReactElement {
+  return <FeedItem post={item} />;
+}
+
+/** A screen's scrolling list of posts. Change its `key` together with `source`. */
+export function PostFeed({
+  source,
+  header,
+  emptyState,
+  onRefresh,
+}: PostFeedProps): ReactNode {
+  const { query, items } = usePostFeed(source);
+
+  return (
+    <QueryList
+      query={{
+        ...query,
+        refetch: () => Promise.all([query.refetch(), onRefresh?.()]),
+      }}
+      items={items}
+      header={header}
+      emptyState={emptyState}
+      skeleton={<SkeletonList heights={SKELETON_HEIGHTS} />}
+      keyExtractor={({ id }) => id}
+      renderItem={renderPost}
+    />
+  );
+}

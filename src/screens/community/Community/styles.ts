@@ -1,0 +1,22 @@
+import { StyleSheet } from "react-native";
+
+import { SCREEN_MARGIN, SPACING } from "@/theme";
+
+export const styles = StyleSheet.create({
+  feedTabs: { flex: 1 },
+  toolbar: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: SPACING.xs,
+  },
+  suggestions: { gap: SPACING.xs },
+  suggestion: {
+    width: 148,
+    justifyContent: "space-between",
+    marginVertical: SPACING.xs,
+    padding: SPACING.md,
+  },
+  avatar: { alignSelf: "center", marginBottom: SPACING.sm },
+});

@@ -1,0 +1,184 @@
+import { screen } from "@testing-library/react-native";
+
+import {
+  buildGrowthEntryCreation,
+  buildSpaceWithPlants,
+  fillField,
+  pressControl,
+  runExternalEvent,
+} from "@/test-utils";
+import {
+  buildPost,
+  createCommunityServices,
+  NO_CONNECTION_MESSAGE,
+  rejectAsUnreachable,
+  renderCommunity,
+} from "@/test-utils/communityFixtures";
+import {
+  pickPhotoForNewEntry,
+  renderGrowthTab,
+  TEST_PHOTO_URL,
+} from "@/test-utils/growthFixtures";
+
+import { FAKE_PHOTO_URI } from "../../../../dev/fakes/createFakePhotoCapture";
+
+async function openNewPost({ data = {}, garden = [] } = {}) {
+  const services = await renderCommunity(createCommunityServices(data), {
+    garden,
+  });
+  const { callables, communityRemote } = services.backend;
+  callables.createPost = jest.fn(({ postId, caption }) => {
+    communityRemote.data.posts = [
+      buildPost({ id: postId, caption, userId: "salma" }),
+    ];
+    return null;
+  });
+  await pressControl("New post");
+  return { ...services, callables };
+}
+
+async function addGalleryPhotos() {
+  await pressControl(/^Add photos/);
+  await pressControl(/^Choose from gallery/);
+}
+
+async function addGrowthPhoto() {
+  await pressControl(/^From growth history/);
+  await pressControl(/^Basil/);
+  await pressControl(/^Photo /);
+}
+
+it("asks for the community rules before the first post", async () => {
+  const { callables } = await openNewPost({
+    data: { membership: { hasAcceptedRules: false } },
+  });
+  callables.acceptCommunityRules = () => null;
+  expect(screen.queryByLabelText("Caption")).not.toBeOnTheScreen();
+
+  await pressControl("I agree");
+
+  expect(screen.getByLabelText("Caption")).toBeOnTheScreen();
+});
+
+it("tells a suspended user why they cannot post", async () => {
+  await openNewPost({
+    data: { membership: { hasAcceptedRules: true, isSuspended: true } },
+  });
+
+  expect(await screen.findByText("Posting is paused")).toBeOnTheScreen();
+});
+
+it("requires a photo", async () => {
+  await openNewPost();
+
+  await pressControl("Share");
+
+  expect(screen.getByText("Add at least one photo.")).toBeOnTheScreen();
+});
+
+it("offers more photos only while there are fewer than four", async () => {
+  const { photoCapture } = await openNewPost();
+  photoCapture.pickPhotos = async () =>
+    ["A", "B", "C", "D"].map((suffix) => FAKE_PHOTO_URI + suffix);
+  await addGalleryPhotos();
+  expect(screen.queryByText("Add photos")).not.toBeOnTheScreen();
+
+  await pressControl("Remove photo 2");
+
+  expect(screen.getByText("Add photos")).toBeOnTheScreen();
+});
+
+it("shows the shared post in the feed", async () => {
+  await openNewPost();
+  await addGalleryPhotos();
+  await fillField("Caption", "First tomato");
+
+  await pressControl("Share");
+
+  expect(await screen.findByText("First tomato")).toBeOnTheScreen();
+});
+
+it("shows which photo is uploading", async () => {
+  const { media, photoCapture } = await openNewPost();
+  photoCapture.pickPhotos = async () => [FAKE_PHOTO_URI, `${FAKE_PHOTO_URI}B`];
+  media.upload = jest
+    .fn(() => new Promise(() => {}))
+    .mockResolvedValueOnce({ url: TEST_PHOTO_URL });
+  await addGalleryPhotos();
+
+  await pressControl("Share");
+
+  expect(screen.getByText("Uploading photo 2 of 2")).toBeOnTheScreen();
+});
+
+describe("a growth photo", () => {
+  it("is copied by the server once it has synced", async () => {
+    const garden = buildSpaceWithPlants([{}]);
+    const entry = buildGrowthEntryCreation(garden[1].id, {
+      photoUrl: TEST_PHOTO_URL,
+    });
+    const { callables } = await openNewPost({ garden: [...garden, entry] });
+    await addGrowthPhoto();
+
+    await pressControl("Share");
+
+    expect(callables.createPost.mock.lastCall[0].photos).toEqual([
+      { url: TEST_PHOTO_URL, shouldCopy: true },
+    ]);
+  });
+
+  it("is uploaded separately if it was still queued", async () => {
+    const { backend, media, network } = await renderGrowthTab();
+    backend.callables.createPost = () => null;
+    await runExternalEvent(() => network.setValue(false));
+    await pickPhotoForNewEntry();
+    await pressControl("Save");
+    await pressControl("Community");
+    await pressControl("New post");
+    await addGrowthPhoto();
+    await runExternalEvent(() => network.setValue(true));
+
+    await pressControl("Share");
+
+    expect(media.listUrls()).toHaveLength(2);
+  });
+});
+
+describe("after a lost response", () => {
+  async function failFirstAttempt() {
+    const services = await openNewPost();
+    services.callables.createPost.mockImplementationOnce(rejectAsUnreachable);
+    await addGalleryPhotos();
+    await fillField("Caption", "First tomato");
+    await pressControl("Share");
+    return services;
+  }
+
+  it("keeps the draft, and says what failed", async () => {
+    await failFirstAttempt();
+
+    expect(screen.getByText(NO_CONNECTION_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByLabelText("Caption")).toHaveDisplayValue("First tomato");
+  });
+
+  it("retries with the same id and the same uploads", async () => {
+    const { callables } = await failFirstAttempt();
+
+    await pressControl("Share");
+
+    const [firstCall, secondCall] = callables.createPost.mock.calls;
+    expect(secondCall).toEqual(firstCall);
+  });
+
+  it("replaces the unconfirmed post if the draft was edited", async () => {
+    const { callables } = await failFirstAttempt();
+    const { postId } = callables.createPost.mock.lastCall[0];
+    callables.deletePost = jest.fn(() => null);
+    await fillField("Caption", "First two tomatoes");
+
+    await pressControl("Share");
+
+    expect(callables.deletePost).toHaveBeenCalledWith({ postId });
+    expect(await screen.findByText("First two tomatoes")).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,77 @@
+import type { ListRenderItemInfo } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
+
+import { CommentCard } from "@/components/community/CommentCard";
+import { PostCard } from "@/components/community/PostCard";
+import { AppText, QueryList, SkeletonList, StatusView } from "@/components/ui";
+import type { FeedPost, WithAuthor } from "@/helpers/community/types";
+import { useUnblockedItems } from "@/hooks/community/useUnblockedItems";
+import { useGetCommentsInfiniteQuery } from "@/store/community/postApi";
+import type { PostComment } from "@gharsa/domain";
+
+import { CommentComposer } from "./CommentComposer";
+
+const SKELETON_HEIGHTS = [94, 94];
+
+interface PostThreadProps {
+  post: FeedPost;
+  onRefresh: () => Promise<unknown>;
+  onDeleted: () => void;
+}
+
+function renderComment({
+  item,
+}: ListRenderItemInfo<WithAuthor<PostComment>>): ReactElement {
+  return <CommentCard comment={item} />;
+}
+
+export function PostThread({
+  post,
+  onRefresh,
+  onDeleted,
+}: PostThreadProps): ReactNode {
+  const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
+  const { query, items } = useUnblockedItems(
+    useGetCommentsInfiniteQuery(post.id)
+  );
+
+  return (
+    <>
+      <QueryList
+        query={{
+          ...query,
+          refetch: () => Promise.all([query.refetch(), onRefresh()]),
+        }}
+        items={items}
+        keyExtractor={({ id }) => id}
+        renderItem={renderComment}
+        skeleton={<SkeletonList heights={SKELETON_HEIGHTS} />}
+        header={
+          <>
+            <PostCard
+              post={post}
+              onOpenComments={() => inputRef.current?.focus()}
+              onDeleted={onDeleted}
+            />
+            <AppText role="heading" variant="subheading">
+              {t("community.comment.title")}
+            </AppText>
+          </>
+        }
+        emptyState={
+          <StatusView
+            size="compact"
+            title={t("community.comment.emptyTitle")}
+            message={
+              post.hidden ? undefined : t("community.comment.emptyMessage")
+            }
+          />
+        }
+      />
+      {!post.hidden && <CommentComposer postId={post.id} inputRef={inputRef} />}
+    </>
+  );
+}

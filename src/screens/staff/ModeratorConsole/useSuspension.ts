@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+
+import { showToast } from "@/components/ui";
+import { getGardenerName } from "@/helpers/community/getGardenerName";
+import type { Gardener } from "@/helpers/community/types";
+import { useRequestId } from "@/hooks/community/useRequestId";
+import { useSetSuspensionMutation } from "@/store/community/moderationApi";
+
+/** Returns a function that suspends `gardener`, or lifts the suspension. */
+export function useSuspension(
+  gardener: Gardener
+): (isSuspended: boolean) => Promise<void> {
+  const { t } = useTranslation();
+  const sendWithRequestId = useRequestId();
+  const [setSuspension] = useSetSuspensionMutation();
+  const userId = gardener.id;
+
+  return async (isSuspended) => {
+    await sendWithRequestId(`${userId}/${isSuspended}`, (actionId) =>
+      setSuspension({ actionId, userId, isSuspended }).unwrap()
+    );
+    await showToast({
+      message: t(
+        `community.moderation.${isSuspended ? "suspended" : "lifted"}`,
+        {
+          name: getGardenerName(t, gardener),
+        }
+      ),
+    });
+  };
+}
