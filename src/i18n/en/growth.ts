@@ -1,1 +1,41 @@
-export const growth = {} as const;
+export const growth = {
+  add: "Add a growth entry",
+  addTitle: "New growth entry",
+  editTitle: "Edit growth entry",
+  height: "Height",
+  centimeters: "cm",
+  heightHint: "From the soil to the highest leaf.",
+  measurement: "{{height}} on {{date}}",
+  lastHeight: "Last measured: {{measurement}}.",
+  date: "Date",
+  note: "Note",
+  emptyTitle: "Watch it grow",
+  emptyMessage: "Add a photo or a height now and then to see how far it comes.",
+  noHeight: "No height yet",
+  noHeightHint: "Measure the plant to start its growth chart.",
+  change: {
+    none: "No change",
+    thisWeek: "{{difference}} this week",
+    sinceDate: "{{difference}} since {{date}}",
+  },
+  chart: {
+    summary: "Height chart: from {{first}} to {{latest}}",
+    singlePointSummary: "Height chart: {{latest}}",
+    singlePointHint: "Measure again on another day to see the curve.",
+  },
+  comparison: {
+    title: "Then and now",
+    daysApart_one: "{{count}} day apart",
+    daysApart_other: "{{count}} days apart",
+    first: "First photo",
+    latest: "Latest photo",
+  },
+  timeline: "Timeline",
+  photoOfDate: "Photo from {{date}}",
+  showOlder: "Show older entries",
+  delete: {
+    action: "Delete entry",
+    title: "Delete this entry?",
+    message: "Its height, photo and note will be deleted for good.",
+  },
+} as const;
