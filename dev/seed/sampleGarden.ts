@@ -1,5 +1,13 @@
 import type { Container, Language, Space } from "@gharsa/domain";
 
+export interface SampleGrowthEntry {
+  ageDays: number;
+  heightCm: number;
+  /** The photo shows a tomato. */
+  hasPhoto?: boolean;
+  note?: Record<Language, string>;
+}
+
 export interface SamplePlant {
   catalogPlantId: string;
   container: Container;
@@ -7,8 +15,7 @@ export interface SamplePlant {
   wateringAges: number[];
   nickname?: Record<Language, string>;
   harvests?: { ageDays: number; grams: number }[];
-  /** One measurement every nine days, up to today. */
-  heightsCm?: number[];
+  growthEntries?: SampleGrowthEntry[];
   archived?: boolean;
 }
 
@@ -33,7 +40,23 @@ export const SAMPLE_SPACES: SampleSpace[] = [
           { ageDays: 2, grams: 420 },
           { ageDays: 9, grams: 850 },
         ],
-        heightsCm: [6, 13, 26, 43, 49, 58],
+        growthEntries: [
+          {
+            ageDays: 45,
+            heightCm: 6,
+            hasPhoto: true,
+            note: { en: "Moved to its own pot", ar: "نقلتها إلى أصيصها" },
+          },
+          { ageDays: 36, heightCm: 13 },
+          { ageDays: 27, heightCm: 26, hasPhoto: true },
+          {
+            ageDays: 15,
+            heightCm: 43,
+            note: { en: "First flowers", ar: "ظهرت أولى الأزهار" },
+          },
+          { ageDays: 7, heightCm: 49 },
+          { ageDays: 1, heightCm: 58, hasPhoto: true },
+        ],
       },
       {
         catalogPlantId: "arabian-jasmine",

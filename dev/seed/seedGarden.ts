@@ -10,11 +10,16 @@ import {
   type Language,
 } from "@gharsa/domain";
 
-import { SAMPLE_SPACES, type SamplePlant } from "./sampleGarden";
+import {
+  SAMPLE_SPACES,
+  type SampleGrowthEntry,
+  type SamplePlant,
+} from "./sampleGarden";
 import { SEED_TIME_ZONE } from "./seedAccount";
+import { seedGardenBadges } from "./seedGardenBadges";
+import { seedTomatoPhoto } from "./seedTomatoPhoto";
 
 const GARDEN_AGE_DAYS = 46;
-const MEASUREMENT_INTERVAL_DAYS = 9;
 
 type AddDocument = <Collection extends keyof GardenRecords>(
   collection: Collection,
@@ -37,7 +42,7 @@ function getPastMorning(ageDays: number): { at: number; localDate: string } {
 function addHistory(
   addDocument: AddDocument,
   userPlantId: string,
-  { wateringAges, harvests = [], heightsCm = [] }: SamplePlant
+  { wateringAges, harvests = [] }: SamplePlant
 ): void {
   const logFields = {
     userPlantId,
@@ -62,19 +67,6 @@ function addHistory(
       unit: "g",
     });
   }
-  heightsCm.forEach((heightCm, index) => {
-    const { at, localDate } = getPastMorning(
-      (heightsCm.length - 1 - index) * MEASUREMENT_INTERVAL_DAYS
-    );
-    addDocument("growthEntries", {
-      userPlantId,
-      at: localDate,
-      addedAt: at,
-      heightCm,
-      photoUrl: null,
-      note: null,
-    });
-  });
 }
 
 /** Gives the account a garden that has been cared for over several weeks. */
@@ -96,7 +88,25 @@ export async function seedGarden(
   };
   const { at: addedAt, localDate: addedDate } = getPastMorning(GARDEN_AGE_DAYS);
 
-  SAMPLE_SPACES.forEach(({ name, type, outdoor, plants }, spaceIndex) => {
+  async function addGrowthEntry(
+    userPlantId: string,
+    { ageDays, heightCm, hasPhoto, note }: SampleGrowthEntry
+  ): Promise<void> {
+    const { at, localDate } = getPastMorning(ageDays);
+    addDocument("growthEntries", {
+      userPlantId,
+      at: localDate,
+      addedAt: at,
+      heightCm,
+      photoUrl: hasPhoto
+        ? await seedTomatoPhoto(firestore, uid, heightCm)
+        : null,
+      note: note?.[language] ?? null,
+    });
+  }
+
+  for (const [spaceIndex, space] of SAMPLE_SPACES.entries()) {
+    const { name, type, outdoor, plants } = space;
     const spaceId = addDocument("spaces", {
       name: name[language],
       type,
@@ -104,7 +114,7 @@ export async function seedGarden(
       hasRainCover: false,
       addedAt: addedAt + spaceIndex,
     });
-    plants.forEach((plant, plantIndex) => {
+    for (const [plantIndex, plant] of plants.entries()) {
       const plantId = addDocument("plants", {
         spaceId,
         catalogPlantId: plant.catalogPlantId,
@@ -119,7 +129,11 @@ export async function seedGarden(
         postponement: null,
       });
       addHistory(addDocument, plantId, plant);
-    });
-  });
+      for (const entry of plant.growthEntries ?? []) {
+        await addGrowthEntry(plantId, entry);
+      }
+    }
+  }
+  await seedGardenBadges(firestore, uid);
   await batch.commit();
 }
