@@ -6,6 +6,7 @@ import {
   writeUserSettings,
 } from "@/helpers/settings/userSettings";
 import { createTestServices, launchApp } from "@/test-utils";
+import { badges } from "@gharsa/content";
 
 import { CAIRO_LOCATION } from "../../dev/fakes/locations";
 import { WEATHER_PRESETS } from "../../dev/fakes/weatherPresets";
@@ -47,9 +48,11 @@ async function createLocationWithWeather(weather) {
 export async function launchOnEmulators({
   garden = [],
   weather = {},
+  claims = {},
   serviceOverrides = {},
+  showsCelebrations = false,
 } = {}) {
-  const account = await createEmulatorAccount();
+  const account = await createEmulatorAccount({ claims });
   openAccounts.push(account);
   const timeZone = getMiddayTimeZone();
   const services = {
@@ -77,6 +80,7 @@ export async function launchOnEmulators({
   await writeUserSettings(account.uid, {
     ...DEFAULT_USER_SETTINGS,
     onboardingStep: "done",
+    celebratedBadgeIds: showsCelebrations ? [] : badges.map(({ id }) => id),
   });
 
   await launchApp(services);

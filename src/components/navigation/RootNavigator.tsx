@@ -1,6 +1,7 @@
 import * as SplashScreen from "expo-splash-screen";
 import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 
+import { BadgeCelebration } from "@/components/achievements/BadgeCelebration";
 import { ToastHost } from "@/components/ui";
 import { SessionProvider } from "@/context/SessionProvider";
 import { useAccount } from "@/hooks/auth/useAccount";
@@ -48,6 +49,7 @@ export function RootNavigator({ children }: PropsWithChildren): ReactNode {
     <SessionProvider key={account.uid} account={account}>
       <SessionNavigator />
       <ToastHost />
+      <BadgeCelebration />
       {children}
     </SessionProvider>
   );

@@ -11,6 +11,7 @@ const userSettingsSchema = z
       .enum(["name", "language", "location", "reminders", "done"])
       .default("name"),
     areRemindersEnabled: z.boolean().default(true),
+    celebratedBadgeIds: z.array(z.string()).default([]),
     /** Keeps the day's tip the same when the weather or the garden changes. */
     pinnedTip: z
       .object({ date: calendarDateSchema, tipId: z.string() })

@@ -1,8 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { AppText, Icon } from "@/components/ui";
+import { AppPressable, AppText, Icon } from "@/components/ui";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectStreakDays } from "@/store/garden/gardenSelectors";
 
@@ -11,12 +11,14 @@ import { useStyles } from "./styles";
 export function StreakPill(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const streakDays = useAppSelector(selectStreakDays);
 
   return (
-    <View
-      accessible
+    <AppPressable
       aria-label={t("garden.streak", { count: streakDays })}
+      accessibilityHint={t("achievements.openHint")}
+      onPress={() => navigation.navigate("Achievements")}
       style={styles.pill}
     >
       <Icon
@@ -27,6 +29,6 @@ export function StreakPill(): ReactNode {
       <AppText variant="labelStrong" color="warning">
         {streakDays}
       </AppText>
-    </View>
+    </AppPressable>
   );
 }

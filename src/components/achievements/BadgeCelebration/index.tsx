@@ -1,0 +1,54 @@
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useState,
+} from "react";
+import { useStore } from "react-redux";
+
+import { useBadgeToCelebrate } from "@/hooks/achievements/useBadgeToCelebrate";
+import { useIsModalOpen } from "@/hooks/ui/useOpenModals";
+import { finishCelebration } from "@/store/achievements/celebrationThunks";
+import { watchAchievements } from "@/store/achievements/watchAchievements";
+import type { SessionStore } from "@/store/createSessionStore";
+
+import { CelebrationDialog } from "./CelebrationDialog";
+
+/** iOS cannot present a modal while another is still animating away. */
+const MODAL_DISMISSAL_MS = 600;
+
+const useSessionStore = useStore.withTypes<SessionStore>();
+
+function AfterDismissal({ children }: PropsWithChildren): ReactNode {
+  const [hasElapsed, setHasElapsed] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasElapsed(true), MODAL_DISMISSAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return hasElapsed && children;
+}
+
+function WithoutOpenModal({ children }: PropsWithChildren): ReactNode {
+  return !useIsModalOpen() && <AfterDismissal>{children}</AfterDismissal>;
+}
+
+/** Celebrates each new badge in turn. Mount it once in a session. */
+export function BadgeCelebration(): ReactNode {
+  const store = useSessionStore();
+  const badge = useBadgeToCelebrate();
+
+  useEffect(() => watchAchievements(store), [store]);
+
+  if (!badge) return null;
+
+  return (
+    <WithoutOpenModal>
+      <CelebrationDialog
+        badge={badge}
+        onDismiss={() => store.dispatch(finishCelebration(badge.id))}
+      />
+    </WithoutOpenModal>
+  );
+}

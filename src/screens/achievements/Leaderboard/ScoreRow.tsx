@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+
+import { Avatar } from "@/components/profile/Avatar";
+import { AppPressable, AppText } from "@/components/ui";
+import type { RankedScore } from "@/helpers/achievements/fetchLeaderboard";
+import { useAppSelector } from "@/hooks/useAppStore";
+import { selectAccount } from "@/store/profile/profileSlice";
+
+import { useStyles } from "./styles";
+import { useScoreLink } from "./useScoreLink";
+
+export function ScoreRow({ score }: { score: RankedScore }): ReactNode {
+  const styles = useStyles();
+  const isOwn = useAppSelector(selectAccount).uid === score.id;
+  const link = useScoreLink(score);
+
+  return (
+    <AppPressable
+      aria-label={link.accessibleName}
+      onPress={link.openProfile}
+      style={[styles.row, isOwn && styles.ownRow]}
+    >
+      <AppText
+        variant="subheading"
+        color="textSecondary"
+        isCentered
+        style={styles.rank}
+      >
+        {score.rank}
+      </AppText>
+      <Avatar name={link.name} uri={link.avatarUri} size={40} />
+      <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+        {link.name}
+      </AppText>
+      <AppText variant="labelStrong" color="primary">
+        {link.pointsText}
+      </AppText>
+    </AppPressable>
+  );
+}
