@@ -64,6 +64,12 @@ test("the grid, its search and its filters", async ({
   await app.saveScreenshot("catalog.default");
   await page.mouse.move(160, 400);
   await page.mouse.wheel(0, 3300);
+  await expect(
+    app.getControl(t("catalog.filters.sowNow"), "checkbox")
+  ).not.toBeInViewport();
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => image.complete)
+  );
   await app.saveScreenshot("catalog.scrolled");
 
   await app.fillField(t("plant.picker.search"), "حبق");
@@ -97,6 +103,7 @@ test("a plant page, and adding its plant", async ({ app, catalog, t }) => {
 
   for (const [state, heading] of [
     ["sowing", t("catalog.sowing.title")],
+    ["conditions", t("catalog.facts.title")],
     ["guide", t("catalog.guide.title")],
     ["companions", t("catalog.neighbors.companion.title")],
     ["other-names", t("catalog.otherNames")],
@@ -155,4 +162,38 @@ test("the guide and companions of a garden plant", async ({
     await catalog.scrollToElement(app.getControl(tabName, "tab"));
     await app.saveScreenshot(`plant-detail.${section}`);
   }
+
+  await app.pressControl(t("common.back"));
+  await catalog.servePhotos();
+  await app.pressControl(language === "ar" ? "طماطم كرزية" : "Cherry tomato");
+  await expect(app.getText(t("catalog.gallery.ownPhoto"))).toBeInViewport();
+  await app.saveScreenshot("plant-detail.own-photo");
+});
+
+test("a plant that is unpublished with its page open", async ({
+  app,
+  catalog,
+  page,
+  t,
+}) => {
+  // Rewrites this page's responses, because other tests read the same documents.
+  await page.route("**/*:runQuery*", async (route) => {
+    if (!route.request().postData()?.includes("catalogPlants"))
+      return route.continue();
+    const response = await route.fetch();
+    const results = await response.json();
+    for (const { document } of results) {
+      if (document) document.fields.published = { booleanValue: false };
+    }
+    await app.getText(t("catalog.facts.title")).waitFor();
+    await route.fulfill({ response, json: results });
+  });
+  await app.openSignedIn();
+  await catalog.openTab();
+  await catalog.openPlant("bunch-flowered-narcissus");
+
+  await expect(app.getText(t("catalog.unpublished"))).toBeVisible();
+  await app.saveScreenshot("catalog-plant.unpublished");
+  await app.getText(t("catalog.neighbors.emptyTitle")).scrollIntoViewIfNeeded();
+  await app.saveScreenshot("catalog-plant.no-companions");
 });

@@ -3,13 +3,14 @@ import type { ArabicResource } from "../types";
 
 export const catalog: ArabicResource<typeof english> = {
   title: "دليل النباتات",
-  caption: "{{plants}}، والإرشادات متاحة دون إنترنت",
+  caption: "{{plants}}، تتصفحها دون إنترنت",
   plantCount_zero: "لا نباتات",
   plantCount_one: "نبتة واحدة",
   plantCount_two: "نبتتان",
   plantCount_few: "{{count}} نباتات",
   plantCount_many: "{{count}} نبتة",
   plantCount_other: "{{count}} نبتة",
+  identify: "تعرّف على نبتة من صورتها",
   offline: "لا اتصال بالإنترنت. الإرشادات كلها متاحة، وقد لا تظهر الصور.",
   categories: {
     vegetable: "خضراوات",
@@ -26,7 +27,7 @@ export const catalog: ArabicResource<typeof english> = {
     category: "نوع النبات",
     sowNow: "تُزرع الآن",
     petSafe: "آمنة للحيوانات",
-    petSafeHint: "معروفة بأنها غير سامة للقطط والكلاب",
+    petSafeHint: "غير سامة للقطط والكلاب",
     lowWater: "قليلة الري",
     lowWaterHint: "مرة في الأسبوع أو أقل",
     clear: "امسح",
@@ -91,7 +92,7 @@ export const catalog: ArabicResource<typeof english> = {
     nonToxic: "غير سامة",
     partlyToxic: "بعض أجزائها ضار",
     toxic: "ضارة إذا أُكلت",
-    unknown: "سمّيتها مجهولة، فتوخَّ الحذر",
+    unknown: "لم يثبت أمانها، فاحذرها",
   },
   sowing: {
     title: "مواعيد الزراعة",

@@ -3,6 +3,7 @@ export const catalog = {
   caption: "{{plants}}, guides work offline",
   plantCount_one: "{{count}} plant",
   plantCount_other: "{{count}} plants",
+  identify: "Identify a plant from a photo",
   offline: "You are offline. Every guide is here, but photos may be missing.",
   categories: {
     vegetable: "Vegetables",
@@ -19,7 +20,7 @@ export const catalog = {
     category: "Kind of plant",
     sowNow: "Sow now",
     petSafe: "Pet-safe",
-    petSafeHint: "Known to be non-toxic to cats and dogs",
+    petSafeHint: "Non-toxic to cats and dogs",
     lowWater: "Low water",
     lowWaterHint: "Once a week or less",
     clear: "Clear",

@@ -1,7 +1,7 @@
 import { createStylesHook, RADII, SPACING } from "@/theme";
 
 export const useStyles = createStylesHook((palette) => ({
-  card: { paddingBottom: SPACING.xs },
+  card: { paddingBottom: SPACING.sm },
   strip: { flexDirection: "row", gap: 2 },
   month: { flex: 1, gap: SPACING.xs },
   bar: {
@@ -17,7 +17,7 @@ export const useStyles = createStylesHook((palette) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.sm,
-    paddingTop: SPACING.xs,
+    paddingTop: SPACING.sm,
     borderTopWidth: 1,
     borderTopColor: palette.border,
   },

@@ -249,3 +249,13 @@ describe("an unpublished plant", () => {
     expect(screen.getByText("Wednesday · in 3 days")).toBeOnTheScreen();
   });
 });
+
+describe("the identify button", () => {
+  it("switches to the Assistant tab", async () => {
+    await openCatalog();
+
+    await pressControl("Identify a plant from a photo");
+
+    expect(screen.getByRole("button", { name: "Assistant" })).toBeSelected();
+  });
+});

@@ -1,4 +1,4 @@
-import { useScrollToTop } from "@react-navigation/native";
+import { useNavigation, useScrollToTop } from "@react-navigation/native";
 import {
   FlashList,
   type FlashListRef,
@@ -55,6 +55,7 @@ function renderGridRow({
 
 export function CatalogScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
   const catalogSize = useAppSelector(selectPublishedPlants).length;
@@ -72,12 +73,20 @@ export function CatalogScreen(): ReactNode {
   const rows = useMemo(() => splitIntoGridRows(plants), [plants]);
   const hasFilters = Object.values(filters).some(Boolean);
   const hasSearchResults = searchResults.length > 0;
+  const showsSummary = hasFilters || (query !== "" && hasSearchResults);
   const filterProps = { filters, onChange: setFilters };
 
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [query, filters]);
+
+  function openIdentifyMode(): void {
+    navigation.navigate("Tabs", {
+      screen: "AssistantTab",
+      params: { screen: "Assistant", params: { mode: "identify" }, pop: true },
+    });
+  }
 
   function openFilterSheet(): void {
     Keyboard.dismiss();
@@ -97,7 +106,13 @@ export function CatalogScreen(): ReactNode {
           plants: t("catalog.plantCount", { count: catalogSize }),
         })}
         title={t("catalog.title")}
-      />
+      >
+        <IconButton
+          icon="scan-outline"
+          label={t("catalog.identify")}
+          onPress={openIdentifyMode}
+        />
+      </TabHeader>
       <View style={styles.search}>
         <SearchField
           label={t("plant.picker.search")}
@@ -130,7 +145,7 @@ export function CatalogScreen(): ReactNode {
                 message={t("catalog.offline")}
               />
             )}
-            {(hasFilters || query !== "") && (
+            {showsSummary && (
               <ResultSummary {...filterProps} resultCount={plants.length} />
             )}
           </View>
