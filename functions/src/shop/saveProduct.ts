@@ -1,0 +1,70 @@
+import type { Firestore } from "firebase-admin/firestore";
+
+import {
+  buildProductSearchTerms,
+  catalogPlantSchema,
+  productSchema,
+  type ShopRequest,
+} from "@gharsa/domain";
+
+import { createCallableError } from "../callables/createCallableError";
+import { replaceStaffMedia } from "../media/mediaStorage";
+
+import {
+  getProductRef,
+  parseSnapshot,
+  type ShopDependencies,
+} from "./shopDocuments";
+
+const plantNamesSchema = catalogPlantSchema
+  .pick({ nameAr: true, nameEn: true, synonymsAr: true, synonymsEn: true })
+  .strip();
+
+/** Lets a regional name, such as بندورة, find the tomato's products. */
+async function readPlantNames(
+  firestore: Firestore,
+  catalogPlantId: string
+): Promise<string[]> {
+  const plant = await firestore.doc(`catalogPlants/${catalogPlantId}`).get();
+  return Object.values(parseSnapshot(plant, plantNamesSchema) ?? {}).flat();
+}
+
+export async function saveProduct(
+  { firestore, getCurrentTime }: ShopDependencies,
+  { initialStock, ...fields }: ShopRequest<"saveProduct">,
+  operatorId: string
+): Promise<null> {
+  const productRef = getProductRef(firestore, fields.id);
+  const plantNames = fields.catalogPlantId
+    ? await readPlantNames(firestore, fields.catalogPlantId)
+    : [];
+
+  await firestore.runTransaction(async (transaction) => {
+    const storedProduct = parseSnapshot(
+      await transaction.get(productRef),
+      productSchema
+    );
+    const hasAllPhotos = await replaceStaffMedia(transaction, productRef, {
+      previousUrls: storedProduct?.photos ?? [],
+      urls: fields.photos,
+      uploaderUid: operatorId,
+    });
+    if (!hasAllPhotos) {
+      throw createCallableError(
+        { code: "productPhotoMissing" },
+        "Each new URL in photos must be an unused upload of the caller."
+      );
+    }
+    transaction.set(productRef, {
+      ...fields,
+      stock: storedProduct?.stock ?? initialStock,
+      createdAt: storedProduct?.createdAt ?? getCurrentTime(),
+      searchTerms: buildProductSearchTerms([
+        fields.nameAr,
+        fields.nameEn,
+        ...plantNames,
+      ]),
+    });
+  });
+  return null;
+}

@@ -1,0 +1,63 @@
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Firestore,
+  Transaction,
+} from "firebase-admin/firestore";
+import type { z } from "zod";
+
+import {
+  COLLECTION_PATHS,
+  type Order,
+  orderSchema,
+  type Product,
+  productSchema,
+} from "@gharsa/domain";
+
+import { createCallableError } from "../callables/createCallableError";
+import type { FunctionDependencies } from "../dependencies";
+
+export type ShopDependencies = Pick<
+  FunctionDependencies,
+  "firestore" | "getCurrentTime"
+>;
+
+export function getOrderRef(
+  firestore: Firestore,
+  orderId: string
+): DocumentReference {
+  return firestore.collection(COLLECTION_PATHS.orders).doc(orderId);
+}
+
+export function getProductRef(
+  firestore: Firestore,
+  productId: string
+): DocumentReference {
+  return firestore.collection(COLLECTION_PATHS.products).doc(productId);
+}
+
+/** Null if the document does not exist. */
+export function parseSnapshot<Entity>(
+  snapshot: DocumentSnapshot,
+  schema: z.ZodType<Entity>
+): Entity | null {
+  return snapshot.exists ? schema.parse(snapshot.data()) : null;
+}
+
+export async function readOrder(
+  transaction: Transaction,
+  orderRef: DocumentReference
+): Promise<Order | null> {
+  return parseSnapshot(await transaction.get(orderRef), orderSchema);
+}
+
+export function requireProduct(snapshot: DocumentSnapshot): Product {
+  const product = parseSnapshot(snapshot, productSchema);
+  if (!product) {
+    throw createCallableError(
+      { code: "productUnavailable" },
+      `Product ${snapshot.id} does not exist.`
+    );
+  }
+  return product;
+}
