@@ -1,0 +1,9 @@
+import type { ShopRequest } from "@gharsa/domain";
+
+export type SampleProduct = Omit<
+  ShopRequest<"saveProduct">,
+  "photos" | "currency" | "active"
+> & {
+  /** Returns the image files, the cover first. */
+  drawPictures: () => Promise<Buffer>[];
+};
