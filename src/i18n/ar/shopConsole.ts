@@ -1,0 +1,125 @@
+import type { shopConsole as english } from "../en/shopConsole";
+import type { ArabicResource } from "../types";
+
+export const shopConsole: ArabicResource<typeof english> = {
+  title: "إدارة المتجر",
+  sections: { orders: "الطلبات", products: "المنتجات", cities: "المدن" },
+  denied: {
+    title: "لمسؤولي المتجر فقط",
+    message: "ليست لحسابك صلاحية إدارة المتجر.",
+  },
+  summary: {
+    previousDay: "اليوم السابق",
+    nextDay: "اليوم التالي",
+    cash: "المحصَّل {{day}}",
+    noCash: "لا تحصيل",
+    expectedCash: "إجمالي الطلبات {{total}}",
+    delivered: "المسلَّمة: {{orderCount}}",
+    refused: "المرفوضة: {{orderCount}}",
+  },
+  orders: {
+    search: "رقم الطلب أو الهاتف",
+    emptyTitle: "لا طلبات هنا",
+    emptyMessage: "تظهر هنا الطلبات التي في هذه الحالة، الأقدم أولًا.",
+    noResultsMessage:
+      "اكتب رقم الطلب كاملًا، أو رقم الهاتف كاملًا، أو آخر أربعة أرقام منه.",
+  },
+  order: {
+    call: "اتصل",
+    map: "الخريطة",
+    linkFailed: "لا يوجد على هذا الهاتف تطبيق يفتح هذا الرابط.",
+    deletedBuyer: "حساب محذوف",
+    byBuyer: "المشتري",
+    byOperator: "مسؤول المتجر",
+    actions: {
+      confirmed: "أكّد الطلب",
+      out_for_delivery: "أرسله للتوصيل",
+      delivered: "أكّد التسليم",
+      refused: "رُفض عند الاستلام",
+      cancelled: "ألغِ الطلب",
+    },
+    refused: {
+      confirm: "نعم، رُفض",
+      title: "هل رُفض الطلب {{number}}؟",
+      message:
+        "لن يُسجَّل أي مبلغ، وستعود منتجاته إلى المخزون. لا يمكن التراجع عن ذلك.",
+    },
+    cancelled: {
+      confirm: "نعم، ألغِه",
+      title: "هل تلغي الطلب {{number}}؟",
+      message:
+        "سيراه المشتري ملغى، وسيعود إلى المخزون ما خُصم له. لا يمكن التراجع عن ذلك.",
+    },
+  },
+  cash: {
+    title: "تسجيل التسليم",
+    due: "المطلوب تحصيله",
+    amount: "المبلغ المحصَّل",
+    short: "أقل من الإجمالي بمبلغ {{amount}}",
+    over: "أكثر من الإجمالي بمبلغ {{amount}}",
+    submit: "سجّل التسليم",
+  },
+  products: {
+    add: "أضف منتجًا",
+    search: "ابحث في كل المنتجات",
+    inactive: "مخفي",
+    stock: "المخزون",
+    adjustStock: "عدّل مخزون {{name}}، وهو الآن {{stock}}",
+    all: {
+      label: "الكل",
+      emptyTitle: "لا منتجات بعد",
+      emptyMessage: "أضف بذورًا أو نباتات أو أصصًا ليطلبها الزبائن.",
+    },
+    lowStock: {
+      label: "مخزون منخفض",
+      emptyTitle: "لا شيء يوشك أن ينفد",
+      emptyMessage:
+        "تظهر هنا المنتجات المعروضة التي بقي منها {{threshold}} أو أقل.",
+    },
+  },
+  fields: {
+    nameEn: "الاسم بالإنجليزية",
+    nameAr: "الاسم بالعربية",
+    currency: "العملة",
+    currencyHint: "يُوصَّل المنتج إلى المدن التي تستخدم عملته.",
+  },
+  product: {
+    newTitle: "منتج جديد",
+    editTitle: "تعديل المنتج",
+    photos: "الصور",
+    photosHint: "الصورة الأولى هي الغلاف. اضغط على غيرها لتقديمها.",
+    makeCover: "اجعل الصورة {{position}} غلافًا",
+    removePhoto: "احذف الصورة {{position}}",
+    category: "الفئة",
+    descriptionEn: "الوصف بالإنجليزية",
+    descriptionAr: "الوصف بالعربية",
+    price: "السعر",
+    initialStock: "عدد القطع في المخزون",
+    plant: "النبتة في الدليل",
+    plantHint: "يربط المنتج بدليل العناية بالنبتة.",
+    plantSearch: "ابحث في الدليل",
+    unlinkPlant: "ألغِ الربط بهذه النبتة",
+    active: "معروض للبيع",
+    activeHint: "أوقفه ليختفي من المتجر، ويبقى في الطلبات السابقة.",
+  },
+  stock: {
+    title: "تعديل المخزون",
+    current: "في المخزون الآن: {{stock}}",
+    directions: { add: "إضافة", remove: "خصم" },
+    unitCount: "عدد القطع",
+    hint: "اكتب ما وصل أو تلف فقط، فالطلبات المؤكدة تُخصم تلقائيًا.",
+    saved: "أصبح مخزون «{{name}}» {{stock}}",
+  },
+  cities: {
+    add: "أضف مدينة",
+    newTitle: "مدينة جديدة",
+    editTitle: "تعديل المدينة",
+    fee: "رسوم التوصيل",
+    feeHint: "اكتب 0 ليكون التوصيل مجانيًا.",
+    active: "نوصل إلى هذه المدينة",
+    activeHint: "أوقفه لتتوقف الطلبات الجديدة إليها.",
+    inactive: "متوقفة",
+    emptyTitle: "لا مدن للتوصيل بعد",
+    emptyMessage: "يبدأ استقبال الطلبات حين تضيف مدينة توصل إليها.",
+  },
+};

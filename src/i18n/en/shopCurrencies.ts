@@ -1,0 +1,18 @@
+export const shopCurrencies = {
+  EGP: { symbol: "EGP", name: "Egyptian pound" },
+  SAR: { symbol: "SAR", name: "Saudi riyal" },
+  AED: { symbol: "AED", name: "UAE dirham" },
+  JOD: { symbol: "JOD", name: "Jordanian dinar" },
+  KWD: { symbol: "KWD", name: "Kuwaiti dinar" },
+  QAR: { symbol: "QAR", name: "Qatari riyal" },
+  BHD: { symbol: "BHD", name: "Bahraini dinar" },
+  OMR: { symbol: "OMR", name: "Omani rial" },
+  IQD: { symbol: "IQD", name: "Iraqi dinar" },
+  LBP: { symbol: "LBP", name: "Lebanese pound" },
+  LYD: { symbol: "LYD", name: "Libyan dinar" },
+  TND: { symbol: "TND", name: "Tunisian dinar" },
+  DZD: { symbol: "DZD", name: "Algerian dinar" },
+  MAD: { symbol: "MAD", name: "Moroccan dirham" },
+  USD: { symbol: "USD", name: "US dollar" },
+  EUR: { symbol: "EUR", name: "Euro" },
+} as const;

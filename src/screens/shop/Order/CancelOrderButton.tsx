@@ -1,0 +1,51 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { BottomSheet, Button, Confirmation } from "@/components/ui";
+import { formatOrderNumber } from "@/helpers/shop/formatShop";
+import { useAppSelector } from "@/hooks/useAppStore";
+import { selectIsOnline } from "@/store/device/deviceSlice";
+import { useCancelOrderMutation } from "@/store/shop/shopApi";
+import type { Order } from "@gharsa/domain";
+
+/** The sheet outlives the button, to show why a late cancellation failed. */
+export function CancelOrderButton({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useAppSelector(selectIsOnline);
+  const [cancelOrder] = useCancelOrderMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function closeSheet(): void {
+    setIsConfirming(false);
+  }
+
+  return (
+    <>
+      {order.status === "placed" && (
+        <Button
+          variant="destructiveText"
+          size="compact"
+          label={t("shop.order.cancel")}
+          isDisabled={!isOnline}
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
+      {isConfirming && (
+        <BottomSheet
+          title={t("shop.order.cancelTitle", {
+            number: formatOrderNumber(order.number),
+          })}
+          onClose={closeSheet}
+        >
+          <Confirmation
+            message={t("shop.order.cancelMessage")}
+            confirmLabel={t("shop.order.confirmCancel")}
+            cancelLabel={t("shop.order.keep")}
+            onConfirm={() => cancelOrder(order.id).unwrap().then(closeSheet)}
+            onCancel={closeSheet}
+          />
+        </BottomSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,138 @@
+import { type ReactNode, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { splitIntoGridRows } from "@/components/catalog/CatalogGridRow";
+import { TabHeader } from "@/components/navigation/TabHeader";
+import type { TabStackScreenProps } from "@/components/navigation/types";
+import { ActiveOrderCard } from "@/components/shop/ActiveOrderCard";
+import { CartButton } from "@/components/shop/CartButton";
+import { NoSearchResults } from "@/components/shop/NoSearchResults";
+import { ProductGridRow } from "@/components/shop/ProductGridRow";
+import {
+  Button,
+  Chip,
+  ChipRow,
+  IconButton,
+  QueryList,
+  Screen,
+  SearchField,
+  StatusView,
+} from "@/components/ui";
+import { SERVER_SEARCH_DELAY_MS } from "@/helpers/shop/filters";
+import { useDeliveryCities } from "@/hooks/shop/useDeliveryCities";
+import { useRefetchOnReturn } from "@/hooks/shop/useRefetchOnReturn";
+import { useSearchQuery } from "@/hooks/ui/useSearchQuery";
+import { useAppSelector } from "@/hooks/useAppStore";
+import { selectStaffRole } from "@/store/profile/profileSlice";
+import {
+  useGetOpenOrdersQuery,
+  useGetProductsInfiniteQuery,
+} from "@/store/shop/shopApi";
+import { getProductQueryTerms, PRODUCT_CATEGORIES } from "@gharsa/domain";
+
+import { ProductGridSkeleton } from "./ProductGridSkeleton";
+import { styles } from "./styles";
+
+const CATEGORY_OPTIONS = ["all", ...PRODUCT_CATEGORIES] as const;
+
+export function ShopScreen({
+  navigation,
+}: TabStackScreenProps<"Shop">): ReactNode {
+  const { t } = useTranslation();
+  const { text, query, setText } = useSearchQuery(SERVER_SEARCH_DELAY_MS);
+  const [category, setCategory] =
+    useState<(typeof CATEGORY_OPTIONS)[number]>("all");
+  const { homeCity, homeCityName } = useDeliveryCities();
+  const isOperator = useAppSelector(selectStaffRole) === "store";
+  const ordersQuery = useGetOpenOrdersQuery();
+  const productsQuery = useGetProductsInfiniteQuery({
+    active: true,
+    category: category === "all" ? undefined : category,
+    searchTerms: getProductQueryTerms(query),
+  });
+  const pages = productsQuery.currentData?.pages;
+  const rows = useMemo(() => pages && splitIntoGridRows(pages.flat()), [pages]);
+  useRefetchOnReturn(ordersQuery.refetch);
+
+  function refetchAll(): Promise<unknown> {
+    return Promise.all([productsQuery.refetch(), ordersQuery.refetch()]);
+  }
+
+  function clearFilters(): void {
+    setText("");
+    setCategory("all");
+  }
+
+  return (
+    <Screen>
+      <TabHeader
+        caption={
+          homeCity?.active
+            ? t("shop.captionWithCity", { city: homeCityName })
+            : t("shop.cashOnDelivery")
+        }
+        title={t("shop.title")}
+      >
+        <IconButton
+          icon="receipt-outline"
+          label={t("shop.orders.title")}
+          onPress={() => navigation.navigate("MyOrders")}
+        />
+        <CartButton />
+      </TabHeader>
+      <View style={styles.search}>
+        <SearchField
+          label={t("shop.search")}
+          value={text}
+          onChangeText={setText}
+        />
+      </View>
+      <QueryList
+        // A new query starts at the top.
+        key={query}
+        query={{ ...productsQuery, refetch: refetchAll }}
+        items={rows}
+        renderItem={({ item }) => <ProductGridRow products={item} />}
+        skeleton={<ProductGridSkeleton />}
+        header={
+          <>
+            {isOperator && (
+              <Button
+                variant="secondary"
+                size="compact"
+                icon="storefront-outline"
+                label={t("shop.console.title")}
+                onPress={() => navigation.navigate("ShopConsole")}
+              />
+            )}
+            {query === "" && (
+              <ActiveOrderCard orders={ordersQuery.data ?? []} />
+            )}
+            <ChipRow>
+              {CATEGORY_OPTIONS.map((option) => (
+                <Chip
+                  key={option}
+                  role="radio"
+                  label={t(`shop.categories.${option}`)}
+                  isSelected={option === category}
+                  onPress={() => setCategory(option)}
+                />
+              ))}
+            </ChipRow>
+          </>
+        }
+        emptyState={
+          query === "" ? (
+            <StatusView
+              title={t("shop.empty.title")}
+              message={t("shop.empty.message")}
+            />
+          ) : (
+            <NoSearchResults query={query} onClear={clearFilters} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,205 @@
+import { screen } from "@testing-library/react-native";
+
+import {
+  DEFAULT_USER_SETTINGS,
+  writeUserSettings,
+} from "@/helpers/settings/userSettings";
+import {
+  fillField,
+  pressControl,
+  pullToRefresh,
+  restartApp,
+  runExternalEvent,
+} from "@/test-utils";
+import {
+  buildProduct,
+  CLAY_POT,
+  createFailingCallable,
+  queryButton,
+  renderShop,
+  TOMATO_SEEDS,
+} from "@/test-utils/shopFixtures";
+
+describe("the product grid", () => {
+  it("filters by category", async () => {
+    await renderShop();
+
+    await pressControl("Pots", "radio");
+
+    expect(screen.getByText("Clay pot")).toBeOnTheScreen();
+    expect(screen.queryByText("Tomato seeds")).not.toBeOnTheScreen();
+  });
+
+  it("loads a second page when the end of the first is in view", async () => {
+    const firstPage = Array.from({ length: 20 }, (_product, index) =>
+      buildProduct({ id: `product-${index}` })
+    );
+
+    await renderShop({ products: [...firstPage, CLAY_POT] });
+
+    expect(await screen.findByText("Clay pot")).toBeOnTheScreen();
+  });
+
+  it("marks a low stock", async () => {
+    await renderShop();
+
+    expect(queryButton("Clay pot")).toHaveTextContent(/Only 2 left/);
+  });
+
+  it("cannot add a sold-out product", async () => {
+    await renderShop({ products: [{ ...CLAY_POT, stock: 0 }] });
+
+    expect(screen.getByText("Sold out")).toBeOnTheScreen();
+    expect(queryButton("Add Clay pot to cart")).not.toBeOnTheScreen();
+  });
+
+  it("hides an inactive product", async () => {
+    await renderShop({ products: [{ ...CLAY_POT, active: false }] });
+
+    expect(screen.getByText("Nothing on this shelf yet")).toBeOnTheScreen();
+  });
+
+  it("clears a search without results", async () => {
+    await renderShop();
+    await fillField("Search seeds, plants and pots", "tractor");
+    await screen.findByText("Nothing for “tractor”");
+
+    await pressControl("Show all");
+
+    expect(screen.getByText("Tomato seeds")).toBeOnTheScreen();
+  });
+
+  it("retries a failed load", async () => {
+    const { services } = await renderShop();
+    jest
+      .spyOn(services.backend.shopRemote, "fetchProductPage")
+      .mockImplementationOnce(createFailingCallable({ code: "unreachable" }));
+    await pressControl("Pots", "radio");
+
+    await pressControl("Retry");
+
+    expect(screen.getByText("Clay pot")).toBeOnTheScreen();
+  });
+});
+
+describe("a product page", () => {
+  it("adds the chosen quantity", async () => {
+    await renderShop();
+    await pressControl("Tomato seeds");
+    await pressControl("Increase");
+
+    await pressControl("Add to cart");
+
+    expect(screen.getByText("2 in your cart")).toBeOnTheScreen();
+  });
+
+  it("opens the plant's guide, which lists only that plant's products", async () => {
+    await renderShop();
+    await pressControl("Tomato seeds");
+
+    await pressControl("Read the care guide");
+
+    expect(screen.getByText("Seeds and seedlings")).toBeOnTheScreen();
+    expect(screen.getAllByRole("button", { name: /to cart$/ })).toEqual([
+      queryButton("Add Tomato seeds to cart"),
+    ]);
+  });
+
+  it("says that a product was withdrawn after the grid loaded", async () => {
+    const { data } = await renderShop();
+    data.products = [{ ...TOMATO_SEEDS, active: false }];
+
+    await pressControl("Tomato seeds");
+
+    expect(
+      screen.getByText("This product is no longer sold.")
+    ).toBeOnTheScreen();
+  });
+});
+
+describe("the cart", () => {
+  async function renderWithPotInCart() {
+    const shop = await renderShop();
+    await pressControl("Add Clay pot to cart");
+    return shop;
+  }
+
+  it("survives a restart", async () => {
+    const { services } = await renderWithPotInCart();
+
+    await restartApp(services);
+    await pressControl("Store");
+
+    expect(queryButton("Cart, 1 item")).toBeOnTheScreen();
+  });
+
+  it("is not shown to another account", async () => {
+    const { services } = await renderWithPotInCart();
+    await writeUserSettings("omar", {
+      ...DEFAULT_USER_SETTINGS,
+      onboardingStep: "done",
+    });
+
+    await runExternalEvent(() => services.backend.auth.signIn("omar"));
+    await pressControl("Store");
+
+    expect(queryButton("Cart, 0 items")).toBeOnTheScreen();
+  });
+
+  it("caps a line at the stock, and says why", async () => {
+    await renderWithPotInCart();
+    await pressControl(/^Cart/);
+
+    await pressControl("Increase");
+
+    expect(queryButton("Increase")).toBeDisabled();
+    expect(screen.getByText("We have only 2 in stock.")).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ priceMinor: 12_000 }, "Now 120.00 EGP, was 95.00 EGP"],
+    [{ active: false }, "No longer sold, so it will be removed."],
+  ])("points out %j before the checkout", async (change, expectedText) => {
+    const { data } = await renderWithPotInCart();
+    data.products = [{ ...CLAY_POT, ...change }];
+
+    await pressControl(/^Cart/);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(queryButton("Check out")).not.toBeOnTheScreen();
+  });
+
+  it("drops a sold-out product once the change is accepted", async () => {
+    const { data } = await renderWithPotInCart();
+    await pressControl(/^Cart/);
+    data.products = [{ ...CLAY_POT, stock: 0 }];
+    await pullToRefresh();
+
+    await pressControl("Accept changes");
+
+    expect(screen.getByText("Your cart is empty")).toBeOnTheScreen();
+  });
+
+  it("restores a removed line with Undo", async () => {
+    await renderWithPotInCart();
+    await pressControl(/^Cart/);
+    await pressControl("Remove Clay pot");
+
+    await pressControl("Undo");
+
+    expect(screen.getByLabelText("Subtotal: 95.00 EGP")).toBeOnTheScreen();
+  });
+
+  it("is kept offline, with the checkout disabled", async () => {
+    const { services } = await renderWithPotInCart();
+    services.backend.shopRemote.fetchProductsById = createFailingCallable({
+      code: "unreachable",
+    });
+    await runExternalEvent(() => services.network.setValue(false));
+
+    await pressControl(/^Cart/);
+
+    expect(screen.getByText("Clay pot")).toBeOnTheScreen();
+    expect(queryButton("Check out")).toBeDisabled();
+  });
+});

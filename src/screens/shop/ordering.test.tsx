@@ -1,0 +1,278 @@
+import { screen } from "@testing-library/react-native";
+
+import {
+  bringAppToForeground,
+  fillField,
+  pressControl,
+  restartApp,
+  runExternalEvent,
+} from "@/test-utils";
+import {
+  buildOrder,
+  CAIRO_DELIVERY,
+  createFailingCallable,
+  GIZA_DELIVERY,
+  queryButton,
+  renderShop,
+  TOMATO_SEEDS,
+} from "@/test-utils/shopFixtures";
+
+async function openCheckout() {
+  await pressControl(/^Cart/);
+  await pressControl("Check out");
+}
+
+async function addSeedsAndOpenCheckout() {
+  await pressControl("Add Tomato seeds to cart");
+  await openCheckout();
+}
+
+async function renderFilledCheckout(data = {}) {
+  const shop = await renderShop(data);
+  const placeOrder = jest.fn().mockResolvedValue(buildOrder());
+  shop.callables.placeOrder = placeOrder;
+  await addSeedsAndOpenCheckout();
+  await fillField("Phone", "٠١٠١٢٣٤٥٦٧٨");
+  await fillField("Address", "12 Road 9");
+
+  return {
+    ...shop,
+    placeOrder,
+    submitWithFailure(details) {
+      placeOrder.mockImplementationOnce(createFailingCallable(details));
+      return pressControl("Place order");
+    },
+    listOrderIds: () => placeOrder.mock.calls.map(([{ orderId }]) => orderId),
+  };
+}
+
+describe("the checkout", () => {
+  it("sends the cart and the total with the chosen city's fee", async () => {
+    const { placeOrder } = await renderFilledCheckout();
+    await pressControl("City: Cairo");
+    await pressControl("Giza", "radio");
+
+    await pressControl("Place order");
+
+    expect(placeOrder).toHaveBeenCalledWith({
+      orderId: expect.any(String),
+      items: [{ productId: "tomato-seeds", qty: 1 }],
+      name: "Salma",
+      phone: "01012345678",
+      cityId: "giza",
+      address: "12 Road 9",
+      notes: "",
+      expectedTotalMinor: 9500,
+      expectedCurrency: "EGP",
+    });
+  });
+
+  it("confirms with the order number and the cash to have ready", async () => {
+    await renderFilledCheckout();
+
+    await pressControl("Place order");
+
+    expect(screen.getByText(/#482913/)).toBeOnTheScreen();
+    expect(screen.getByText("130.00 EGP")).toBeOnTheScreen();
+  });
+
+  it("remembers the details after a restart", async () => {
+    const { services } = await renderFilledCheckout();
+    await pressControl("Place order");
+
+    await restartApp(services);
+    await pressControl("Store");
+    await addSeedsAndOpenCheckout();
+
+    expect(screen.getByLabelText("Phone")).toHaveDisplayValue("٠١٠١٢٣٤٥٦٧٨");
+  });
+
+  it("keeps a draft when the buyer goes back", async () => {
+    await renderFilledCheckout();
+
+    await pressControl("Back");
+    await pressControl("Check out");
+
+    expect(screen.getByLabelText("Address")).toHaveDisplayValue("12 Road 9");
+  });
+
+  it("blocks an unserved city, and lists the served ones", async () => {
+    const { placeOrder } = await renderFilledCheckout({
+      cities: [{ ...CAIRO_DELIVERY, active: false }, GIZA_DELIVERY],
+    });
+
+    await pressControl("Place order");
+
+    expect(
+      screen.getByText("We do not deliver to Cairo. We deliver to: Giza.")
+    ).toBeOnTheScreen();
+    expect(placeOrder).not.toHaveBeenCalled();
+  });
+
+  it("is disabled offline", async () => {
+    const { services } = await renderFilledCheckout();
+
+    await runExternalEvent(() => services.network.setValue(false));
+
+    expect(queryButton("Place order")).toBeDisabled();
+  });
+
+  it("has the buyer accept a price that changed meanwhile", async () => {
+    const { data, submitWithFailure } = await renderFilledCheckout();
+    data.products = [{ ...TOMATO_SEEDS, priceMinor: 6000 }];
+    await submitWithFailure({
+      code: "totalChanged",
+      totalMinor: 9000,
+      currency: "EGP",
+    });
+
+    await pressControl("Review your cart");
+    await pressControl("Accept changes");
+    await pressControl("Check out");
+
+    expect(screen.getByLabelText("Total: 90.00 EGP")).toBeOnTheScreen();
+  });
+
+  it("has the buyer accept a fee that changed meanwhile", async () => {
+    const { data, placeOrder, submitWithFailure } =
+      await renderFilledCheckout();
+    data.cities = [{ ...CAIRO_DELIVERY, feeMinor: 4000 }];
+    await submitWithFailure({
+      code: "totalChanged",
+      totalMinor: 9000,
+      currency: "EGP",
+    });
+
+    await pressControl("Accept new total and order");
+
+    expect(placeOrder.mock.lastCall[0].expectedTotalMinor).toBe(9000);
+  });
+});
+
+describe("the order id", () => {
+  it("is repeated after a timeout and a restart", async () => {
+    const { services, submitWithFailure, listOrderIds } =
+      await renderFilledCheckout();
+    await submitWithFailure({ code: "timeout" });
+
+    await restartApp(services);
+    await pressControl("Store");
+    await openCheckout();
+    await pressControl("Place order");
+
+    const [firstId] = listOrderIds();
+    expect(listOrderIds()).toEqual([firstId, firstId]);
+  });
+
+  it("is new for the same cart after a placed order", async () => {
+    const { placeOrder } = await renderFilledCheckout();
+    await pressControl("Place order");
+    await pressControl("Close");
+
+    await addSeedsAndOpenCheckout();
+    await pressControl("Place order");
+
+    const [[firstRequest], [secondRequest]] = placeOrder.mock.calls;
+    expect(secondRequest.items).toEqual(firstRequest.items);
+    expect(secondRequest.orderId).not.toBe(firstRequest.orderId);
+  });
+
+  it("is replaced once the buyer is told that it made an order", async () => {
+    const { submitWithFailure, listOrderIds } = await renderFilledCheckout();
+    await submitWithFailure({ code: "orderIdUsed", orderNumber: "111222" });
+    await screen.findByText(/An earlier attempt went through.*#111222/);
+
+    await pressControl("Place order");
+
+    expect(new Set(listOrderIds()).size).toBe(2);
+  });
+
+  it("lets the cart point out an order whose response was lost", async () => {
+    const { data, submitWithFailure, listOrderIds } =
+      await renderFilledCheckout();
+    await submitWithFailure({ code: "timeout" });
+    data.orders = [buildOrder(["placed"], { id: listOrderIds()[0] })];
+
+    await pressControl("Back");
+    await bringAppToForeground();
+
+    expect(
+      screen.getByText(/went through as order.*#482913/)
+    ).toBeOnTheScreen();
+  });
+});
+
+describe("an order", () => {
+  const OUT_FOR_DELIVERY = ["placed", "confirmed", "out_for_delivery"];
+  const DELIVERED = [...OUT_FOR_DELIVERY, "delivered"];
+
+  async function renderOrder(statuses, data = {}) {
+    const shop = await renderShop({ orders: [buildOrder(statuses)], ...data });
+    await pressControl("My orders");
+    await pressControl(/#482913/);
+    return shop;
+  }
+
+  it("shows on the Store tab while it is active", async () => {
+    await renderShop({ orders: [buildOrder(OUT_FOR_DELIVERY)] });
+
+    expect(queryButton("Your order is on its way")).toHaveTextContent(
+      /Have 130.00 EGP ready/
+    );
+  });
+
+  it("shows the time of each status that it has reached", async () => {
+    await renderOrder(["placed", "confirmed"]);
+
+    expect(screen.getAllByText("Today, 8:00 am")).toHaveLength(2);
+  });
+
+  it("says why a cancellation lost to a confirmation", async () => {
+    const { callables, data } = await renderOrder(["placed"]);
+    data.orders = [buildOrder(["placed", "confirmed"])];
+    callables.cancelOrder = createFailingCallable({
+      code: "orderStatusChanged",
+    });
+
+    await pressControl("Cancel order");
+    await pressControl("Yes, cancel it");
+
+    expect(screen.getByText(/moved to another status/)).toBeOnTheScreen();
+  });
+
+  it("offers no Add to garden before its delivery", async () => {
+    await renderOrder(OUT_FOR_DELIVERY);
+
+    expect(queryButton(/^Add to garden/)).not.toBeOnTheScreen();
+  });
+
+  it("starts adding a delivered seed packet's plant to the garden", async () => {
+    await renderOrder(DELIVERED);
+
+    await pressControl("Add to garden: Tomato seeds");
+    await pressControl("Add your first space");
+    await pressControl("Save");
+
+    expect(screen.getByText(/Solanum lycopersicum/)).toBeOnTheScreen();
+  });
+
+  it("is ordered again at today's prices", async () => {
+    await renderOrder(DELIVERED, {
+      products: [{ ...TOMATO_SEEDS, priceMinor: 6000 }],
+    });
+
+    await pressControl("Order again");
+
+    expect(screen.getByLabelText("Subtotal: 120.00 EGP")).toBeOnTheScreen();
+  });
+
+  it("says when it cannot be ordered again in full", async () => {
+    await renderOrder(DELIVERED, { products: [{ ...TOMATO_SEEDS, stock: 1 }] });
+
+    await pressControl("Order again");
+
+    expect(
+      screen.getByText(/Not everything from that order/)
+    ).toBeOnTheScreen();
+  });
+});

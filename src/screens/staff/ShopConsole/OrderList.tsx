@@ -1,0 +1,112 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { NoSearchResults } from "@/components/shop/NoSearchResults";
+import { OrderRow } from "@/components/shop/OrderRow";
+import {
+  ChipRow,
+  QueryList,
+  SearchField,
+  SkeletonList,
+  StatusView,
+} from "@/components/ui";
+import { SERVER_SEARCH_DELAY_MS } from "@/helpers/shop/filters";
+import { isolateLeftToRight } from "@/helpers/text/isolateLeftToRight";
+import { useLanguage } from "@/hooks/ui/useLanguage";
+import { useSearchQuery } from "@/hooks/ui/useSearchQuery";
+import { useAppDispatch } from "@/hooks/useAppStore";
+import { CONSOLE_POLLING } from "@/store/shop/consoleApi";
+import { shopApi, useGetOrdersInfiniteQuery } from "@/store/shop/shopApi";
+import {
+  getLocalizedField,
+  getOrderQueryKey,
+  ORDER_STATUSES,
+  type OrderStatus,
+} from "@gharsa/domain";
+
+import { DaySummaryCard } from "./DaySummaryCard";
+import { StatusChip } from "./StatusChip";
+import { useStyles } from "./styles";
+
+export function OrderList(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const { text, query, setText } = useSearchQuery(SERVER_SEARCH_DELAY_MS);
+  const [status, setStatus] = useState<OrderStatus>("placed");
+  const isSearching = query !== "";
+  const ordersQuery = useGetOrdersInfiniteQuery(
+    isSearching ? { searchKey: getOrderQueryKey(query) } : { status },
+    CONSOLE_POLLING
+  );
+
+  /** The tag also covers the summary and the counts. */
+  function refetchAll(): Promise<unknown> {
+    dispatch(shopApi.util.invalidateTags(["Order"]));
+    return ordersQuery.refetch();
+  }
+
+  return (
+    <>
+      <View style={styles.control}>
+        <SearchField
+          label={t("shop.console.orders.search")}
+          value={text}
+          onChangeText={setText}
+        />
+      </View>
+      <QueryList
+        // A new query starts at the top.
+        key={query}
+        query={{ ...ordersQuery, refetch: refetchAll }}
+        items={ordersQuery.currentData?.pages.flat()}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: order }) => (
+          <OrderRow
+            order={order}
+            title={order.name || t("shop.console.order.deletedBuyer")}
+            subtitle={`${getLocalizedField(order, "city", language)} · ${isolateLeftToRight(order.phone)}`}
+            onPress={() => navigation.navigate("StaffOrder", { order })}
+          />
+        )}
+        skeleton={<SkeletonList heights={[146, 146]} />}
+        header={
+          !isSearching && (
+            <>
+              <DaySummaryCard />
+              <ChipRow>
+                {ORDER_STATUSES.map((option) => (
+                  <StatusChip
+                    key={option}
+                    status={option}
+                    isSelected={option === status}
+                    onPress={() => setStatus(option)}
+                  />
+                ))}
+              </ChipRow>
+            </>
+          )
+        }
+        emptyState={
+          isSearching ? (
+            <NoSearchResults
+              query={isolateLeftToRight(query)}
+              message={t("shop.console.orders.noResultsMessage")}
+              onClear={() => setText("")}
+            />
+          ) : (
+            <StatusView
+              size="compact"
+              title={t("shop.console.orders.emptyTitle")}
+              message={t("shop.console.orders.emptyMessage")}
+            />
+          )
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,263 @@
+import {
+  fireEvent,
+  screen,
+  waitForElementToBeRemoved,
+} from "@testing-library/react-native";
+import { Linking } from "react-native";
+
+import { fillField, pressControl, TEST_NOW } from "@/test-utils";
+import {
+  buildOrder,
+  CAIRO_DELIVERY,
+  createFailingCallable,
+  queryButton,
+  renderShop,
+} from "@/test-utils/shopFixtures";
+import { UTC_DAY_MS } from "@gharsa/domain";
+
+const OUT_FOR_DELIVERY = ["placed", "confirmed", "out_for_delivery"];
+const ORDER_ACTIONS = [
+  "Confirm order",
+  "Send out for delivery",
+  "Mark as delivered",
+  "Refused at the door",
+  "Cancel order",
+];
+
+async function renderConsole(data = {}) {
+  const shop = await renderShop(data, "store");
+  await pressControl("Store console");
+  return shop;
+}
+
+async function renderOrder(statuses, overrides = {}) {
+  const order = buildOrder(statuses, overrides);
+  const shop = await renderConsole({ orders: [order] });
+  shop.callables.updateOrderStatus = jest.fn(({ status }) =>
+    buildOrder([...statuses, status])
+  );
+  await fillField("Order number or phone", order.number);
+  await waitForElementToBeRemoved(() => screen.queryByText(/^Cash collected/));
+  await pressControl(/#482913/);
+  return shop;
+}
+
+describe("access", () => {
+  it("is not offered to a gardener", async () => {
+    await renderShop();
+
+    expect(queryButton("Store console")).not.toBeOnTheScreen();
+  });
+
+  it("ends at a revoked operator's next call", async () => {
+    const { services, callables } = await renderOrder(["placed"]);
+    services.backend.auth.refreshRole.mockResolvedValue(null);
+    callables.updateOrderStatus = createFailingCallable({ code: "forbidden" });
+
+    await pressControl("Confirm order");
+
+    expect(screen.getByText("For store operators only")).toBeOnTheScreen();
+  });
+});
+
+describe("the order list", () => {
+  it("lists the chosen status", async () => {
+    await renderConsole({ orders: [buildOrder(["placed", "confirmed"])] });
+    await screen.findByText("No orders here");
+
+    await pressControl("Confirmed (1)", "radio");
+
+    expect(screen.getByText("Salma Hassan")).toBeOnTheScreen();
+  });
+
+  it("finds an order of any status by its phone number", async () => {
+    await renderConsole({ orders: [buildOrder(["placed", "cancelled"])] });
+
+    await fillField("Order number or phone", "+٢٠ ١٠١ ٢٣٤ ٥٦٧٨");
+
+    expect(await screen.findByText("Salma Hassan")).toBeOnTheScreen();
+  });
+
+  it("sums up an earlier day", async () => {
+    const statusChangedAt = TEST_NOW - UTC_DAY_MS;
+    await renderConsole({
+      orders: [
+        buildOrder(["delivered"], { statusChangedAt }),
+        buildOrder(["delivered"], { statusChangedAt, currency: "JOD" }),
+        buildOrder(["refused"], { statusChangedAt }),
+        buildOrder(["delivered"]),
+      ],
+    });
+
+    await pressControl("Previous day");
+
+    for (const text of [
+      "130.00 EGP",
+      "13.000 JOD",
+      "2 delivered",
+      "1 refused",
+    ]) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+});
+
+describe("an order", () => {
+  it.each([
+    ["placed", ["Confirm order", "Cancel order"]],
+    [
+      "out_for_delivery",
+      ["Mark as delivered", "Refused at the door", "Cancel order"],
+    ],
+    ["delivered", []],
+  ])("that is %s offers only %j", async (status, expectedActions) => {
+    await renderOrder([status]);
+
+    expect(ORDER_ACTIONS.filter(queryButton)).toEqual(expectedActions);
+  });
+
+  it("offers the next action once it is confirmed", async () => {
+    await renderOrder(["placed"]);
+
+    await pressControl("Confirm order");
+
+    expect(queryButton("Send out for delivery")).toBeOnTheScreen();
+  });
+
+  it("names the shortage that stopped its confirmation", async () => {
+    const { callables } = await renderOrder(["placed"]);
+    callables.updateOrderStatus = createFailingCallable({
+      code: "stockInsufficient",
+      shortages: [{ nameAr: "", nameEn: "Tomato seeds", qty: 2, stock: 1 }],
+    });
+
+    await pressControl("Confirm order");
+
+    expect(
+      screen.getByText("Not enough Tomato seeds: 2 ordered, 1 in stock.")
+    ).toBeOnTheScreen();
+  });
+
+  it("is delivered with the cash that the operator typed", async () => {
+    const { callables } = await renderOrder(OUT_FOR_DELIVERY);
+    await pressControl("Mark as delivered");
+    await fillField("Cash collected", "١٢٥٫٥");
+    await screen.findByText("4.50 EGP less than the total.");
+
+    await pressControl("Record delivery");
+
+    expect(callables.updateOrderStatus.mock.calls).toMatchObject([
+      [{ status: "delivered", cashCollectedMinor: 12_550 }],
+    ]);
+  });
+
+  it("is refused after a confirmation", async () => {
+    const { callables } = await renderOrder(OUT_FOR_DELIVERY);
+    await pressControl("Refused at the door");
+
+    await pressControl("Yes, it was refused");
+
+    expect(callables.updateOrderStatus.mock.calls).toMatchObject([
+      [{ expectedStatus: "out_for_delivery", status: "refused" }],
+    ]);
+  });
+
+  it.each([
+    ["Call", /^tel:01012345678$/],
+    ["Map", /\?q=Villa%20%233%20%26%204%2C%20Cairo$/],
+  ])("has a %s link", async (name, expectedUrl) => {
+    await renderOrder(["placed"], { address: "Villa #3\n& 4" });
+
+    await pressControl(name);
+
+    expect(Linking.openURL).toHaveBeenCalledWith(
+      expect.stringMatching(expectedUrl)
+    );
+  });
+});
+
+describe("products", () => {
+  async function renderProducts() {
+    const shop = await renderConsole();
+    shop.callables.saveProduct = jest.fn(() => null);
+    await pressControl("Products", "tab");
+    return shop;
+  }
+
+  it("can be filtered by low stock", async () => {
+    await renderProducts();
+
+    await pressControl("Low stock", "radio");
+
+    expect(screen.getByText("Clay pot")).toBeOnTheScreen();
+    expect(screen.queryByText("Tomato seeds")).not.toBeOnTheScreen();
+  });
+
+  it("are created in both languages, with a photo and a plant", async () => {
+    const { services, callables } = await renderProducts();
+    await pressControl("Add a product");
+    await pressControl("Add a photo");
+    await pressControl("Choose from gallery");
+    await fillField("Name in English", "Basil seeds");
+    await fillField("Name in Arabic", "بذور ريحان");
+    await fillField("Price", "25,5");
+    await fillField("Units in stock", "١٢");
+    await fillField("Search the catalogue", "basil");
+    await pressControl("Basil", "radio");
+
+    await pressControl("Save");
+
+    expect(callables.saveProduct.mock.lastCall[0]).toMatchObject({
+      nameEn: "Basil seeds",
+      nameAr: "بذور ريحان",
+      priceMinor: 2550,
+      currency: "EGP",
+      initialStock: 12,
+      catalogPlantId: "basil",
+      photos: [services.media.listUrls()[0]],
+    });
+  });
+
+  it("can be taken off sale", async () => {
+    const { callables } = await renderProducts();
+    await pressControl("Clay pot");
+
+    fireEvent(screen.getByLabelText("On sale"), "valueChange", false);
+    await pressControl("Save");
+
+    expect(callables.saveProduct.mock.lastCall[0]).toMatchObject({
+      id: "clay-pot",
+      priceMinor: 9500,
+      active: false,
+    });
+  });
+
+  it("retry a stock adjustment with the same id and delta", async () => {
+    const { callables } = await renderProducts();
+    callables.adjustStock = createFailingCallable({ code: "timeout" });
+    await pressControl(/^Adjust the stock of Tomato seeds/);
+    await pressControl("Remove", "radio");
+    await fillField("Number of units", "5");
+
+    await pressControl("Save");
+    await pressControl("Save");
+
+    const [[firstRequest], [secondRequest]] = callables.adjustStock.mock.calls;
+    expect(secondRequest).toEqual({ ...firstRequest, delta: -5 });
+  });
+});
+
+it("changes a delivery city's fee", async () => {
+  const { callables } = await renderConsole();
+  callables.saveDeliveryCity = jest.fn(() => null);
+  await pressControl("Cities", "tab");
+  await pressControl("Cairo");
+  await fillField("Delivery fee", "0");
+
+  await pressControl("Save");
+
+  expect(callables.saveDeliveryCity).toHaveBeenCalledWith({
+    ...CAIRO_DELIVERY,
+    feeMinor: 0,
+  });
+});

@@ -1,0 +1,37 @@
+import {
+  createStylesHook,
+  MIN_TOUCH_TARGET,
+  RADII,
+  SCREEN_MARGIN,
+  SPACING,
+} from "@/theme";
+
+export const useStyles = createStylesHook((palette) => ({
+  control: { marginHorizontal: SCREEN_MARGIN, marginVertical: SPACING.xs },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.md },
+  summary: {
+    gap: 2,
+    paddingTop: SPACING.xs,
+    borderRadius: RADII.lg,
+    backgroundColor: palette.heroBackground,
+  },
+  summaryHeader: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginEnd: -SPACING.md,
+    marginBottom: -SPACING.xs,
+  },
+  summaryCounts: { marginTop: SPACING.sm },
+  fill: { flex: 1 },
+  productRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingEnd: SPACING.md,
+  },
+  stockButton: {
+    minWidth: 64,
+    minHeight: MIN_TOUCH_TARGET,
+    padding: SPACING.sm,
+    borderRadius: RADII.sm,
+  },
+}));
