@@ -1,3 +1,6 @@
+import sharp from "sharp";
+
+import { pickFromGallery } from "../support/growthSteps";
 import { expect, test } from "../support/test";
 
 test("the profile and its settings", async ({ app, t }) => {
@@ -73,4 +76,23 @@ test("unsynced changes", async ({ app, page, t }) => {
   await app.toggleDevSwitch("Offline");
   await expect(app.getText(t("profile.sync.hints.rejected"))).toBeVisible();
   await app.saveScreenshot("sync-status.rejected");
+});
+
+test("a refused photo", async ({ app, page, t }) => {
+  const photo = await sharp({
+    create: { width: 64, height: 64, channels: 3, background: "green" },
+  })
+    .jpeg()
+    .toBuffer();
+  await app.openSignedIn();
+  await page.route("**/uploadMedia", (route) =>
+    route.continue({ postData: { data: { base64: btoa("not an image") } } })
+  );
+  await app.pressControl(t("garden.profile"));
+  await app.pressControl(t("photos.avatar.add"));
+  await pickFromGallery({ app, page, t }, photo);
+
+  await app.pressControl(t("profile.sync.title"));
+  await expect(app.getText(t("errors.mediaNotAnImage"))).toBeVisible();
+  await app.saveScreenshot("sync-status.refused-photo");
 });

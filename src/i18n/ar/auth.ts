@@ -45,6 +45,7 @@ export const auth: ArabicResource<typeof english> = {
       title: "أهلًا، أنا ريحان",
       message: "سأساعدك على العناية بنباتاتك.\nبماذا أناديك؟",
       hint: "دخلت بحساب {{email}}",
+      signOut: "خروج",
     },
     language: {
       title: "اختر لغتك",
@@ -53,7 +54,7 @@ export const auth: ArabicResource<typeof english> = {
     location: {
       title: "أين حديقتك؟",
       message:
-        "الحر يقدّم موعد الري والمطر يؤخّره. تكفيني معرفة منطقتك، ولا أحتاج إلى عنوانك.",
+        "الحر يقدّم موعد الري والمطر يؤخّره. تكفيني منطقتك، ولا أطلب عنوانك.",
       search: "ابحث عن مدينتي",
       change: "اختر مدينة أخرى",
     },

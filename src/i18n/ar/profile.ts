@@ -47,14 +47,14 @@ export const profile: ArabicResource<typeof english> = {
     automaticHint: "يتبع مدينتك، وهو الآن {{climate}}",
     names: { hotArid: "حار جاف", mediterranean: "متوسطي", temperate: "معتدل" },
     hints: {
-      hotArid: "صيف طويل لاهب، كالقاهرة والرياض",
-      mediterranean: "شتاء لطيف ممطر، كعمّان وتونس",
+      hotArid: "صيف لاهب، كالقاهرة والرياض",
+      mediterranean: "شتاء ممطر، كعمّان وتونس",
       temperate: "شتاء فيه صقيع، كلندن وبرلين",
     },
   },
   reminders: {
     title: "تذكيرات الري",
-    hint: "في الثامنة صباحًا إذا عطشت نبتة",
+    hint: "8:00 صباحًا في أيام الري",
     denied: "الإشعارات متوقفة. ستظل شارة التأخر تظهر في حديقتك.",
   },
   sync: {

@@ -43,6 +43,7 @@ export const auth = {
       title: "Hello, I’m Rayhan",
       message: "I’ll help you look after your plants.\nWhat shall I call you?",
       hint: "Signed in as {{email}}",
+      signOut: "Sign out",
     },
     language: {
       title: "Choose your language",

@@ -29,9 +29,7 @@ export function LanguageStepScreen(): ReactNode {
       step="language"
       footer={
         <>
-          {language !== currentLanguage && (
-            <Notice message={t("profile.language.restartNotice")} />
-          )}
+          <Notice message={t("profile.language.restartNotice")} />
           {errorMessage && <Notice tone="error" message={errorMessage} />}
           <Button
             label={t("auth.onboarding.continue")}

@@ -31,7 +31,7 @@ export function NameStepScreen(): ReactNode {
     <OnboardingScreen
       step="name"
       headerAction={{
-        label: t("profile.signOut.action"),
+        label: t("auth.onboarding.name.signOut"),
         onPress: () => backend.auth.signOut(),
       }}
       footer={
