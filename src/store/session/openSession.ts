@@ -26,6 +26,7 @@ import {
 } from "../device/deviceThunks";
 import { applyGardenChange, loadGarden } from "../garden/loadThunks";
 import { setAccount, setSettings } from "../profile/profileSlice";
+import { loadCart } from "../shop/cartThunks";
 import { setSyncStatus } from "../sync/syncSlice";
 import type { AppThunk } from "../types";
 import { setWeather } from "../weather/weatherSlice";
@@ -51,6 +52,7 @@ function loadStoredState(): AppThunk {
       readUserSettings(account.uid),
       loadWeather(database),
       loadRestoreState(database),
+      dispatch(loadCart()),
       dispatch(loadCatalog()),
       dispatch(loadGarden()),
       dispatch(refreshNotificationPermission()),
