@@ -6,6 +6,7 @@ import type { z } from "zod";
 import { findOrCreateUser } from "../../functions/src/auth/findOrCreateUser";
 import { parseInput } from "../../functions/src/callables/defineCallable";
 import { getWeatherCellRef } from "../../functions/src/weather/weatherCells";
+import type { FakeAssistantModel } from "../fakes/createFakeAssistantModel";
 import type { FakeMailer } from "../fakes/createFakeMailer";
 import type { FakeWeatherProvider } from "../fakes/createFakeWeatherProvider";
 
@@ -18,6 +19,7 @@ import {
 interface DevFunctionDependencies {
   firestore: Firestore;
   auth: Auth;
+  assistantModel: FakeAssistantModel;
   mailer: FakeMailer;
   weatherProvider: FakeWeatherProvider;
 }
@@ -42,6 +44,7 @@ function defineDevCallable<Name extends DevCallableName>(
 export function createDevFunctions({
   firestore,
   auth,
+  assistantModel,
   mailer,
   weatherProvider,
 }: DevFunctionDependencies): Record<DevCallableName, HttpsFunction> {
@@ -55,6 +58,14 @@ export function createDevFunctions({
       async ({ email }) => {
         const { uid } = await findOrCreateUser(auth, email);
         return { token: await auth.createCustomToken(uid) };
+      }
+    ),
+
+    devSetAssistantModel: defineDevCallable(
+      "devSetAssistantModel",
+      async ({ uid, preset }) => {
+        await assistantModel.setPreset(uid, preset);
+        return null;
       }
     ),
 

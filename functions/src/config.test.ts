@@ -17,11 +17,20 @@ describe("parseConfig", () => {
     expect(() => parseConfig({ ...SETTINGS, [name]: undefined })).toThrow(name);
   });
 
+  it("requires a model name with a model address", () => {
+    const ASSISTANT_MODEL_URL = "https://model.example.com/v1/chat/completions";
+
+    expect(() => parseConfig({ ...SETTINGS, ASSISTANT_MODEL_URL })).toThrow(
+      "ASSISTANT_MODEL_NAME"
+    );
+  });
+
   it.each([
     ["SMTP_URL", "https://mail.example.com"],
     ["SIGN_IN_CODE_SECRET", "too-short"],
     ["MAIL_FROM", "Gharsa"],
     ["WEATHER_API_URL", "weather.example.com"],
+    ["ASSISTANT_MODEL_URL", "model.example.com"],
   ])("names an invalid %s without quoting its value", (name, value) => {
     const parseSettings = () => parseConfig({ ...SETTINGS, [name]: value });
 

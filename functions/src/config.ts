@@ -9,20 +9,34 @@ export const SECRETS = [
   defineSecret("SIGN_IN_CODE_SECRET"),
 ];
 
-const configSchema = z.object({
-  SMTP_URL: z.url({
-    protocol: /^smtps?$/,
-    error: "expected an smtp:// or smtps:// URL",
-  }),
-  SIGN_IN_CODE_SECRET: z.string().min(MIN_CODE_SECRET_LENGTH),
-  MAIL_FROM: z.string().includes("@"),
-  WEATHER_API_URL: z.preprocess(
-    (value) => (value === "" ? undefined : value),
-    z
-      .url({ protocol: /^https?$/, error: "expected an http(s):// URL" })
-      .optional()
-  ),
-});
+const optionalHttpUrlSchema = z.preprocess(
+  (value) => (value === "" ? undefined : value),
+  z
+    .url({ protocol: /^https?$/, error: "expected an http(s):// URL" })
+    .optional()
+);
+
+const configSchema = z
+  .object({
+    SMTP_URL: z.url({
+      protocol: /^smtps?$/,
+      error: "expected an smtp:// or smtps:// URL",
+    }),
+    SIGN_IN_CODE_SECRET: z.string().min(MIN_CODE_SECRET_LENGTH),
+    MAIL_FROM: z.string().includes("@"),
+    WEATHER_API_URL: optionalHttpUrlSchema,
+    ASSISTANT_MODEL_URL: optionalHttpUrlSchema,
+    ASSISTANT_MODEL_NAME: z.string().optional(),
+    // Not in SECRETS, because a deployment fails while a declared secret is unset.
+    ASSISTANT_MODEL_KEY: z.string().optional(),
+  })
+  .refine(
+    (config) => !config.ASSISTANT_MODEL_URL || config.ASSISTANT_MODEL_NAME,
+    {
+      path: ["ASSISTANT_MODEL_NAME"],
+      error: "required when ASSISTANT_MODEL_URL is set",
+    }
+  );
 export type ServerConfig = z.infer<typeof configSchema>;
 
 /** Throws an error that names each missing or invalid setting. */

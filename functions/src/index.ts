@@ -6,6 +6,7 @@ import { getFirestore } from "firebase-admin/firestore";
 import { onInit } from "firebase-functions/core";
 import { setGlobalOptions } from "firebase-functions/options";
 
+import { createHttpAssistantModel } from "./assistant/model/createHttpAssistantModel";
 import { CITY_DATA_FILE_NAME } from "./cities/cityData";
 import { parseConfig, SECRETS, type ServerConfig } from "./config";
 import { createFunctions } from "./createFunctions";
@@ -38,6 +39,16 @@ export = createFunctions({
       weatherProvider.fetchSnapshot(coordinates, fetchedAt),
   },
   cityDataPath: path.join(__dirname, CITY_DATA_FILE_NAME),
+  async getAssistantModel() {
+    const {
+      ASSISTANT_MODEL_URL: url,
+      ASSISTANT_MODEL_NAME: modelName,
+      ASSISTANT_MODEL_KEY: apiKey,
+    } = config;
+    return url && modelName
+      ? createHttpAssistantModel({ url, modelName, apiKey })
+      : null;
+  },
   getCodeSecret: () => config.SIGN_IN_CODE_SECRET,
   getCurrentTime: Date.now,
 });

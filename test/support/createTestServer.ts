@@ -45,6 +45,7 @@ export async function createTestServer() {
       "../../functions/generated",
       CITY_DATA_FILE_NAME
     ),
+    getAssistantModel: async () => null,
     getCodeSecret: () => "test-secret",
     getCurrentTime: () => now,
   };

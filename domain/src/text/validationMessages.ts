@@ -42,5 +42,17 @@ export const VALIDATION_MESSAGES = [
   "captionTooLong",
   "commentRequired",
   "commentTooLong",
+  "questionTooLong",
+  "contentRequired",
+  "contentTooLong",
+  "synonymsTooLong",
+  "waterDaysOutOfRange",
+  "minTempOutOfRange",
+  "maxTempOutOfRange",
+  "temperatureRangeReversed",
+  "potSizeOutOfRange",
+  "spacingOutOfRange",
+  "harvestDaysOutOfRange",
+  "thresholdOutOfRange",
 ] as const;
 export type ValidationMessage = (typeof VALIDATION_MESSAGES)[number];

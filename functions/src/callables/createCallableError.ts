@@ -21,6 +21,7 @@ const STATUS_BY_CODE: Record<CallableErrorDetails["code"], FunctionsErrorCode> =
     currencyMismatch: "failed-precondition",
     tooManyOpenOrders: "resource-exhausted",
     orderNotFound: "not-found",
+    orderOutForDelivery: "failed-precondition",
     orderStatusChanged: "aborted",
     productPhotoMissing: "failed-precondition",
     stockBelowZero: "failed-precondition",
@@ -47,6 +48,10 @@ const STATUS_BY_CODE: Record<CallableErrorDetails["code"], FunctionsErrorCode> =
     challengeFinished: "failed-precondition",
     challengeCompleted: "failed-precondition",
     challengeHasPosts: "failed-precondition",
+    editConflict: "aborted",
+    pairedPlantMissing: "failed-precondition",
+    plantPhotoMissing: "failed-precondition",
+    tipDateTaken: "already-exists",
   };
 
 /** The app shows its own text for `details`; `message` is for developers. */

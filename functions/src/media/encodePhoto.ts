@@ -93,6 +93,15 @@ async function encodeFullImage(image: Sharp): Promise<Buffer> {
   throw new Error(`No encoding fits in ${MAX_STORED_BYTES} bytes.`);
 }
 
+export async function convertToJpeg(
+  file: Buffer,
+  sidePixels: number
+): Promise<Buffer> {
+  return shrinkImage(await decodePhoto(file), sidePixels)
+    .jpeg()
+    .toBuffer();
+}
+
 /** Re-encodes an untrusted `file` as a WebP image and its thumbnail. */
 export async function encodePhoto(file: Buffer): Promise<EncodedPhoto> {
   if (file.length === 0) {

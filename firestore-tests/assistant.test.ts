@@ -1,0 +1,48 @@
+import { doc, setDoc } from "firebase/firestore/lite";
+
+import { createAssistantRemote } from "@/helpers/firebase/createAssistantRemote";
+
+import { buildAssistantMessage } from "../domain/src/test-utils/assistant";
+
+import { createAccessProbes, NO_ACCESS, OWNER } from "./createAccessProbes";
+import {
+  OWNER_UID,
+  setUpRulesEnvironment,
+  USER_PATH,
+} from "./setUpRulesEnvironment";
+
+const clients = setUpRulesEnvironment();
+const { getAccessMatrix } = createAccessProbes(clients);
+
+test.each([
+  "assistantMessages/message",
+  "serverState/assistantQuota",
+  "serverState/assistantConsent",
+])("only the owner reads %s, and no client writes it", async (path) => {
+  const matrix = await getAccessMatrix(`${USER_PATH}/${path}`, {
+    createdAt: 1,
+  });
+
+  expect(matrix).toEqual({ ...NO_ACCESS, get: OWNER, list: OWNER });
+});
+
+test("pages of messages with one timestamp neither skip nor repeat a message", async () => {
+  const remote = createAssistantRemote({ firestore: clients.owner });
+  const messages = [2, 1, 1, 1].map((createdAt, index) =>
+    buildAssistantMessage({
+      createdAt,
+      id: `${9 - index}0000000-0000-4000-8000-000000000000`,
+    })
+  );
+  for (const { id, ...fields } of messages) {
+    await setDoc(
+      doc(clients.server, USER_PATH, "assistantMessages", id),
+      fields
+    );
+  }
+
+  const firstPage = await remote.fetchMessages(OWNER_UID, null, 2);
+  const secondPage = await remote.fetchMessages(OWNER_UID, firstPage[1], 2);
+
+  expect([...firstPage, ...secondPage]).toEqual(messages);
+});

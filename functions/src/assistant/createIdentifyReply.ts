@@ -1,0 +1,49 @@
+import { type AssistantRequest, getLocalizedField } from "@gharsa/domain";
+
+import { recognizePhoto } from "./recognizePhoto";
+import { buildReply, getReplyLanguage, REPLY_TEXTS } from "./replies";
+import { selectMatches } from "./selectMatches";
+import type { AssistantContext, ReplyWithPhoto } from "./types";
+
+export async function createIdentifyReply(
+  context: AssistantContext,
+  request: AssistantRequest<"identifyPlant">
+): Promise<ReplyWithPhoto> {
+  const { plants } = await context.loadContent();
+  const { photo, scores } = await recognizePhoto(
+    context,
+    request.photoBase64,
+    (model, jpeg) =>
+      model.identifyPlant({
+        jpeg,
+        notes: { description: request.text },
+        candidates: plants.map(({ id, scientificName }) => ({
+          id,
+          name: scientificName,
+        })),
+      })
+  );
+  const matches = selectMatches(scores, plants);
+  const bestPlant = matches[0]?.candidate;
+  const language = getReplyLanguage(request);
+  const texts = REPLY_TEXTS[language];
+
+  const reply = buildReply({
+    responseType: bestPlant ? "answer" : "notSure",
+    source: "model",
+    language,
+    text: bestPlant
+      ? texts.formatMatch(getLocalizedField(bestPlant, "name", language))
+      : texts.photoNotSure,
+    subject: {
+      plantIds: bestPlant ? [bestPlant.id] : [],
+      intent: null,
+      problemId: null,
+    },
+    matches: matches.map(({ candidate, confidence }) => ({
+      plantId: candidate.id,
+      confidence,
+    })),
+  });
+  return { ...reply, photo };
+}
