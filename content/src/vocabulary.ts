@@ -6,10 +6,11 @@ import problemCues from "../vocabulary/cues/problems.json";
 import topicCues from "../vocabulary/cues/topics.json";
 import arabicPhrases from "../vocabulary/phrases/ar.json";
 import englishPhrases from "../vocabulary/phrases/en.json";
-import respellings from "../vocabulary/respellings.json";
+import spelling from "../vocabulary/spelling.json";
 import gardeningConcepts from "../vocabulary/words/gardening.json";
 import generalConcepts from "../vocabulary/words/general.json";
 import wordLists from "../vocabulary/words/lists.json";
+import plantAliases from "../vocabulary/words/plantAliases.json";
 
 /** Comma-separated words and phrases. The Arabic ones include dialects. */
 export interface WordList {
@@ -36,6 +37,7 @@ export const vocabulary = {
   gardeningConcepts,
   generalConcepts,
   phrases: { ar: arabicPhrases, en: englishPhrases },
-  respellings,
+  plantAliases,
+  spelling,
   ...wordLists,
 };

@@ -4,12 +4,12 @@ import type { ParsedQuestion } from "./parseQuestion";
 import type { RankedIntent } from "./rankIntents";
 import { CUE_STRENGTHS } from "./retrieval/cues";
 
-/** Rejects an intent whose answer could be about another plant than the one asked about. */
+/** Rejects an intent whose answer could be about another plant than was meant. */
 function isSafeIntent(
   { intent, cue, strength }: RankedIntent,
   { features }: ParsedQuestion
 ): boolean {
-  if (intent === "offTopic") {
+  if (intent === "offTopic" || intent === "unknown") {
     return true;
   }
   if (features.has("unlistedPlant")) {
@@ -20,9 +20,14 @@ function isSafeIntent(
     // Retrieval ignores plant names, so it finds the general version of a question.
     return cue !== undefined || intent.startsWith("problem:");
   }
+
   const dependsOnPlant =
     strength === CUE_STRENGTHS.weak || cue?.excluded.includes("namedPlant");
   return !(features.has("unknownNoun") && dependsOnPlant);
+}
+
+function isClearlyOffTopic({ intent, strength }: RankedIntent): boolean {
+  return intent === "offTopic" && strength === CUE_STRENGTHS.defining;
 }
 
 /** Resolves the intents that refer to the previous answer, if it allows them. */
@@ -32,6 +37,8 @@ function resolveFollowUp(
 ): string[] {
   const previousIntent = previousSubject?.intent ?? "";
   switch (intent) {
+    case "followUp:none":
+      return [];
     case "followUp:sameProblem":
       return previousSubject?.problemId
         ? [`problem:${previousSubject.problemId}`]
@@ -53,6 +60,9 @@ export function chooseIntent(
 ): string {
   if (rankedIntents.some(({ intent }) => intent === "emergency")) {
     return "emergency";
+  }
+  if (rankedIntents.some(isClearlyOffTopic)) {
+    return "offTopic";
   }
   const [bestIntent] = rankedIntents
     .filter((rankedIntent) => isSafeIntent(rankedIntent, question))

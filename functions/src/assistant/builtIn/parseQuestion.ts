@@ -13,10 +13,12 @@ export interface ParsedQuestion {
   features: Set<string>;
 }
 
+/** These select the part of an article to quote, not the article. */
+const REQUEST_TERMS = ["treat", "prevent"];
 const CONCEPT_GROUPS = Object.entries(vocabulary.conceptGroups);
 
 /** The concepts of `token` and the groups that contain them. */
-export function listConcepts({ concepts, plant }: Token): string[] {
+function listConcepts({ concepts, plant }: Token): string[] {
   const groups = CONCEPT_GROUPS.filter(([, members]) =>
     concepts.some((concept) => members.includes(concept))
   ).map(([group]) => group);
@@ -35,20 +37,26 @@ function listConceptPairs(tokens: Token[]): string[] {
   );
 }
 
+function precedesPlantName(token: Token): boolean {
+  return (
+    listConcepts(token).includes("takesPlantName") ||
+    token.words.some((word) => vocabulary.affixes.determiners.includes(word))
+  );
+}
+
 /** True when an unknown word stands where the name of a plant could. */
 function hasUnknownNoun(tokens: Token[]): boolean {
-  function introducesNoun(token: Token | undefined): boolean {
+  return tokens.some(({ isUnknown, words }, index) => {
+    const previousToken = tokens[index - 1];
+    const nextToken = tokens[index + 1];
     return (
-      token === undefined ||
-      listConcepts(token).includes("takesPlantName") ||
-      token.words.some((word) => vocabulary.affixes.determiners.includes(word))
+      isUnknown &&
+      (words.some(hasArticle) ||
+        previousToken === undefined ||
+        precedesPlantName(previousToken) ||
+        (nextToken && listConcepts(nextToken).includes("followsPlantName")))
     );
-  }
-
-  return tokens.some(
-    ({ isUnknown, words }, index) =>
-      isUnknown && (words.some(hasArticle) || introducesNoun(tokens[index - 1]))
-  );
+  });
 }
 
 function isGardeningToken({ concepts, plant }: Token): boolean {
@@ -68,7 +76,10 @@ function isDetailToken(token: Token): boolean {
   );
 }
 
-function isToxicPlant({ humanToxicity, petToxicity }: CatalogPlant): boolean {
+export function isToxicPlant({
+  humanToxicity,
+  petToxicity,
+}: CatalogPlant): boolean {
   return humanToxicity === "toxic" || petToxicity === "toxic";
 }
 
@@ -95,11 +106,12 @@ export function parseQuestion(
 ): ParsedQuestion {
   return {
     plants,
-    terms: listTerms(tokens),
+    terms: listTerms(tokens).filter((term) => !REQUEST_TERMS.includes(term)),
     features: new Set([
       ...tokens.flatMap(listConcepts),
       ...listConceptPairs(tokens),
       ...listDerivedFeatures(tokens, plants),
+      ...plants.map(({ id }) => `@${id}`),
     ]),
   };
 }

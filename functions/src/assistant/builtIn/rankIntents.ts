@@ -5,7 +5,9 @@ import type { ArticleMatch } from "./retrieval/articleSearch";
 import { type Cue, CUE_STRENGTHS, matchCues } from "./retrieval/cues";
 
 /** An example this similar to the question counts as a weak cue. */
-const MIN_EXAMPLE_SIMILARITY = 0.7;
+const MIN_EXAMPLE_SIMILARITY = 0.75;
+/** Stricter, because a keyword such as "holiday" is also an everyday word. */
+const MIN_SIMILARITY_WITHOUT_CONTEXT = 0.95;
 const CUE_CONDITION_SCORE = 0.15;
 /** The retrieval score of an intent that has no article, such as a greeting. */
 const NEUTRAL_RETRIEVAL_SCORE = 0.5;
@@ -18,7 +20,10 @@ export interface RankedIntent {
   score: number;
 }
 
-/** The intents that a cue or a near example supports, best first. */
+/**
+ * The intents that a cue or a near example supports, best first. A problem that
+ * the plant cannot get is kept only when the question names it.
+ */
 export function rankIntents(
   { problemsByIntent, topicsByIntent }: KnowledgeBase,
   { features, plants }: ParsedQuestion,
@@ -38,12 +43,15 @@ export function rankIntents(
   }
 
   const cuesByIntent = matchCues(features);
+  const minSimilarity =
+    features.has("gardening") || features.has("treat")
+      ? MIN_EXAMPLE_SIMILARITY
+      : MIN_SIMILARITY_WITHOUT_CONTEXT;
   const retrievedIntents = articleMatches
-    .filter(({ similarity }) => similarity >= MIN_EXAMPLE_SIMILARITY)
+    .filter(({ similarity }) => similarity >= minSimilarity)
     .map(({ article }) => article.id);
 
   return [...new Set([...cuesByIntent.keys(), ...retrievedIntents])]
-    .filter((intent) => getPrior(intent) > 0)
     .map((intent) => {
       const cue = cuesByIntent.get(intent);
       const strength = cue?.strength ?? CUE_STRENGTHS.weak;
@@ -53,5 +61,9 @@ export function rankIntents(
         strength + specificity + getRetrievalScore(intent) - priorPenalty;
       return { intent, cue, strength, score };
     })
+    .filter(
+      ({ intent, strength }) =>
+        getPrior(intent) > 0 || strength === CUE_STRENGTHS.defining
+    )
     .sort((first, second) => second.score - first.score);
 }

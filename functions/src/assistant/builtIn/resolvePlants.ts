@@ -1,7 +1,8 @@
 import type { CatalogPlant, GardenSummary } from "@gharsa/domain";
 
 import { getPlants, type KnowledgeBase } from "./knowledgeBase";
-import { listConcepts } from "./parseQuestion";
+import { parseQuestion } from "./parseQuestion";
+import { matchCues } from "./retrieval/cues";
 import type { Token } from "./text/tokenizer";
 import { getWordForms } from "./text/wordForms";
 import { splitWords } from "./text/words";
@@ -18,13 +19,13 @@ export function findNamedPlants(tokens: Token[]): CatalogPlant[] {
   return [...new Set(chosenTokens.flatMap(({ plant }) => plant ?? []))];
 }
 
-/** The plants of `garden` whose nickname occurs in `question`. */
-function findNicknamedPlants({
-  question,
-  garden,
-}: QuestionInput): GardenSummary["plants"] {
+/** The `gardenPlants` whose nickname occurs in `question`. */
+export function findNicknamedPlants(
+  question: string,
+  gardenPlants: GardenSummary["plants"]
+): GardenSummary["plants"] {
   const words = splitWords(question).map(getWordForms);
-  return (garden?.plants ?? []).filter(({ nickname }) => {
+  return gardenPlants.filter(({ nickname }) => {
     const nicknameWords = splitWords(nickname ?? "");
     return (
       nicknameWords.length > 0 &&
@@ -37,14 +38,18 @@ function findNicknamedPlants({
   });
 }
 
-/** A suggested question, or one with a subject of its own, is no follow-up. */
+/**
+ * A suggested question is no follow-up, nor is one with a subject of its own.
+ * An unknown word could be such a subject.
+ */
 function isStandaloneQuestion(
   { topicsByIntent }: KnowledgeBase,
   question: string,
   tokens: Token[]
 ): boolean {
   return (
-    tokens.flatMap(listConcepts).includes("newSubject") ||
+    tokens.some(({ isUnknown }) => isUnknown) ||
+    matchCues(parseQuestion(tokens, []).features).has("followUp:none") ||
     [...topicsByIntent.values()].some(({ questionsAr, questionsEn }) =>
       [questionsAr[0], questionsEn[0]].includes(question)
     )
@@ -61,9 +66,10 @@ export function resolvePlants(
   if (namedPlants.length > 0) {
     return namedPlants;
   }
-  const nicknamedIds = findNicknamedPlants(input).map(
-    ({ catalogPlantId }) => catalogPlantId
-  );
+  const nicknamedIds = findNicknamedPlants(
+    input.question,
+    input.garden?.plants ?? []
+  ).map(({ catalogPlantId }) => catalogPlantId);
   if (nicknamedIds.length > 0) {
     return getPlants(knowledge, [...new Set(nicknamedIds)]);
   }

@@ -1,5 +1,6 @@
 import type { GardenSummary } from "@gharsa/domain";
 
+import { isToxicPlant } from "../parseQuestion";
 import { createPlantArticle } from "../retrieval/articles";
 import type { BuiltInAnswer } from "../types";
 
@@ -10,7 +11,7 @@ import {
   draftSowingAnswer,
   draftUpcomingAnswer,
 } from "./gardenAnswers";
-import { formatPhrase, isPlantAspect } from "./phrases";
+import { formatPhrase, getPlantAspect } from "./phrases";
 import {
   describeToxicity,
   draftPlantAnswer,
@@ -26,6 +27,12 @@ import type { AnswerContext, AnswerDraft } from "./types";
 const MAX_LINK_COUNT = 6;
 const MAX_RELATED_QUESTION_COUNT = 3;
 const MAX_PASSAGE_COUNT = 4;
+
+const PRECAUTION_INTENTS = [
+  "plant:toxicity",
+  "topic:poisonous-plants",
+  "unknown",
+];
 
 const GARDEN_DRAFTERS = new Map<
   string,
@@ -57,9 +64,7 @@ function draftEmergencyAnswer({
       formatPhrase(language, "emergency.firstAid"),
       // Only warnings: a misread name must never reassure.
       ...plants
-        .filter((plant) =>
-          [plant.humanToxicity, plant.petToxicity].includes("toxic")
-        )
+        .filter(isToxicPlant)
         .map((plant) => describeToxicity(language, plant)),
     ],
     linkedPlants: plants,
@@ -120,10 +125,20 @@ function draftAnswer(intent: string, context: AnswerContext): AnswerDraft {
   if (draftGardenAnswer && input.garden) {
     return draftGardenAnswer(context, input.garden);
   }
-  const aspect = intent.replace("plant:", "");
-  return isPlantAspect(aspect)
+  const aspect = getPlantAspect(intent);
+  return aspect
     ? draftPlantAnswer(context, aspect)
     : draftConversationAnswer(intent, context);
+}
+
+/** Opens an answer that could be to an emergency which no cue recognized. */
+function listPrecautions(
+  intent: string,
+  { language, question }: AnswerContext
+): string[] {
+  return question.features.has("victim") && PRECAUTION_INTENTS.includes(intent)
+    ? [formatPhrase(language, "precaution")]
+    : [];
 }
 
 /** The guides of the question's plants, then the best retrieved articles. */
@@ -164,7 +179,7 @@ export function composeAnswer(
   return {
     responseType,
     language,
-    text: sentences.join(" "),
+    text: [...listPrecautions(intent, context), ...sentences].join(" "),
     links: takeUnique(linkedPlants, MAX_LINK_COUNT)
       .filter(({ published }) => published)
       .map(({ id }) => ({ type: "catalogPlant", catalogPlantId: id })),

@@ -7,6 +7,8 @@ import {
   getSowingMonths,
 } from "@gharsa/domain";
 
+import { findNicknamedPlants } from "../resolvePlants";
+
 import {
   formatCount,
   formatList,
@@ -83,12 +85,15 @@ export function describeSchedules(
   context: AnswerContext,
   plant: CatalogPlant
 ): string[] {
-  const { garden } = context.input;
+  const { garden, question } = context.input;
   if (!garden) {
     return [];
   }
-  return garden.plants
-    .filter(({ catalogPlantId }) => catalogPlantId === plant.id)
+  const specimens = garden.plants.filter(
+    ({ catalogPlantId }) => catalogPlantId === plant.id
+  );
+  const nicknamedSpecimens = findNicknamedPlants(question, specimens);
+  return (nicknamedSpecimens.length > 0 ? nicknamedSpecimens : specimens)
     .slice(0, MAX_SCHEDULE_COUNT)
     .map((gardenPlant) => describeSchedule(context, garden, gardenPlant));
 }

@@ -67,6 +67,12 @@ export function formatPlantQuestion(
   });
 }
 
-export function isPlantAspect(name: string): name is PlantAspect {
+function isPlantAspect(name: string): name is PlantAspect {
   return Object.hasOwn(vocabulary.phrases.en.plantQuestions, name);
+}
+
+/** The aspect of a `plant:<aspect>` intent. */
+export function getPlantAspect(intent: string): PlantAspect | undefined {
+  const [kind, name = ""] = intent.split(":");
+  return kind === "plant" && isPlantAspect(name) ? name : undefined;
 }

@@ -7,6 +7,7 @@ import {
 } from "@gharsa/domain";
 
 import { getPlants } from "../knowledgeBase";
+import { isToxicPlant } from "../parseQuestion";
 
 import { describeSchedules } from "./gardenAnswers";
 import {
@@ -46,11 +47,16 @@ export function describeToxicity(
   language: Language,
   plant: CatalogPlant
 ): string {
-  return formatPhrase(language, "toxicity", {
-    plant: getLocalizedField(plant, "name", language),
-    human: formatPhrase(language, `toxicity.${plant.humanToxicity}`),
-    pet: formatPhrase(language, `toxicity.${plant.petToxicity}`),
-  });
+  const isSameForBoth = plant.humanToxicity === plant.petToxicity;
+  return formatPhrase(
+    language,
+    isSameForBoth ? "toxicity.same" : "toxicity.mixed",
+    {
+      plant: getLocalizedField(plant, "name", language),
+      human: formatPhrase(language, `toxicity.${plant.humanToxicity}`),
+      pet: formatPhrase(language, `toxicity.${plant.petToxicity}`),
+    }
+  );
 }
 
 /** The months for the garden's climate, or for every climate without a garden. */
@@ -152,7 +158,7 @@ function describeAspect(
     case "toxicity":
       return [
         describeToxicity(language, plant),
-        ...formatFacts("toxicity.advice"),
+        ...(isToxicPlant(plant) ? formatFacts("toxicity.advice") : []),
       ];
     case "companions":
       return describeNeighbors(context, plant);

@@ -4,7 +4,12 @@ import {
   type PlantProblem,
 } from "@gharsa/domain";
 
-import { formatPhrase, formatPlantQuestion, type PlantAspect } from "./phrases";
+import {
+  formatPhrase,
+  formatPlantQuestion,
+  getPlantAspect,
+  type PlantAspect,
+} from "./phrases";
 import type { AnswerContext } from "./types";
 
 const SUGGESTED_ASPECTS: PlantAspect[] = [
@@ -34,10 +39,14 @@ export function formatProblemQuestion(
 
 /** Questions about the first plant of the question, if it has one. */
 export function listPlantQuestions(
-  { language, question }: AnswerContext,
+  { language, question, rankedIntents }: AnswerContext,
   answeredAspect?: PlantAspect
 ): string[] {
-  const aspects = SUGGESTED_ASPECTS.filter(
+  // A question can ask two things, and the answer covers only one of them.
+  const askedAspects = rankedIntents.flatMap(
+    ({ intent }) => getPlantAspect(intent) ?? []
+  );
+  const aspects = [...askedAspects, ...SUGGESTED_ASPECTS].filter(
     (aspect) => aspect !== answeredAspect
   );
   return question.plants

@@ -6,6 +6,8 @@ import type { Article } from "./articles";
 
 const FIELD_BOOSTS = { examples: 3, summary: 1 };
 const MAX_RESULT_COUNT = 30;
+/** Bounds the cost of a long question. Cues still see all of its terms. */
+const MAX_QUERY_TERM_COUNT = 40;
 
 export interface ArticleMatch {
   article: Article;
@@ -59,7 +61,8 @@ export function createArticleSearch(
   );
 
   return function searchArticles(terms) {
-    const results = index.search(terms.join(" ")).slice(0, MAX_RESULT_COUNT);
+    const query = terms.slice(0, MAX_QUERY_TERM_COUNT).join(" ");
+    const results = index.search(query).slice(0, MAX_RESULT_COUNT);
     const bestScore = Math.max(...results.map(({ score }) => score));
     const queryTerms = new Set(terms);
     const queryWeight = weighTerms(terms);

@@ -4,6 +4,8 @@ import { type CatalogPlant, tokenizeSearchText } from "@gharsa/domain";
 import type { WordForms } from "./wordForms";
 import { listPhrases, splitWords } from "./words";
 
+const PLANT_ALIASES = new Map(Object.entries(vocabulary.plantAliases));
+
 /** A phrase and its meanings. A stop word has none. */
 export interface LexiconEntry {
   words: string[];
@@ -18,6 +20,14 @@ type EntriesByPhrase = Map<string, LexiconEntry>;
 
 function normalizePhrase(phrase: string): string {
   return splitWords(phrase).join(" ");
+}
+
+/** A name of several words also matches without its articles: جلد نمر. */
+function listNameSpellings(name: string): string[] {
+  const bareWords = tokenizeSearchText(name);
+  return bareWords.length > 1
+    ? [normalizePhrase(name), bareWords.join(" ")]
+    : [normalizePhrase(name)];
 }
 
 function getOrAddEntry(entries: EntriesByPhrase, phrase: string): LexiconEntry {
@@ -50,11 +60,7 @@ function addPlantNames(entries: EntriesByPhrase, plants: CatalogPlant[]): void {
   );
 
   function addNames(plant: CatalogPlant, names: string[]): void {
-    const spellings = names.flatMap((name) => [
-      normalizePhrase(name),
-      tokenizeSearchText(name).join(" "),
-    ]);
-    for (const spelling of spellings) {
+    for (const spelling of names.flatMap(listNameSpellings)) {
       if (!entries.has(spelling) || ambiguousNames.includes(spelling)) {
         getOrAddEntry(entries, spelling).plant ??= plant;
       }
@@ -65,7 +71,9 @@ function addPlantNames(entries: EntriesByPhrase, plants: CatalogPlant[]): void {
     addNames(plant, [plant.nameAr, plant.nameEn, plant.scientificName]);
   }
   for (const plant of plants) {
+    const aliases = PLANT_ALIASES.get(plant.id);
     addNames(plant, [...plant.synonymsAr, ...plant.synonymsEn]);
+    addNames(plant, aliases ? listPhrases(aliases) : []);
   }
 }
 
@@ -92,15 +100,19 @@ export function createLexicon(plants: CatalogPlant[]): Lexicon {
   return lexicon;
 }
 
-/** The longest phrase at `startIndex`. A tie goes to the least stripped form. */
+/** Verb affixes would turn unrelated words into plant names and stop words. */
+export function takesVerbAffixes({ concepts, plant }: LexiconEntry): boolean {
+  return !plant && concepts.some((concept) => concept !== "unlistedPlant");
+}
+
+/** The longest phrase at `startIndex`. A tie goes to the likelier form. */
 export function findEntry(
   lexicon: Lexicon,
   words: WordForms[],
   startIndex: number
 ): LexiconEntry | undefined {
   function matchesWords(entry: LexiconEntry): boolean {
-    // Verb affixes would turn unrelated words into plant names and stop words.
-    const formKind = entry.concepts.length > 0 ? "allForms" : "nounForms";
+    const formKind = takesVerbAffixes(entry) ? "allForms" : "nounForms";
     return entry.words.every((word, offset) =>
       words[startIndex + offset]?.[formKind].includes(word)
     );

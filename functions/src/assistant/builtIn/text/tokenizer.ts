@@ -1,7 +1,12 @@
 import { vocabulary } from "@gharsa/content";
 import type { CatalogPlant } from "@gharsa/domain";
 
-import { createLexicon, findEntry, type LexiconEntry } from "./lexicon";
+import {
+  createLexicon,
+  findEntry,
+  type LexiconEntry,
+  takesVerbAffixes,
+} from "./lexicon";
 import { correctSpelling, createSpellingIndex } from "./spelling";
 import { getWordForms, stripNegation, type WordForms } from "./wordForms";
 import { splitWords } from "./words";
@@ -17,51 +22,69 @@ export interface Token extends LexiconEntry {
 
 export type Tokenizer = (text: string) => Token[];
 
+function listEntryWords(entries: LexiconEntry[]): string[] {
+  return entries.flatMap(({ words }) => words);
+}
+
+/** Deduplicates first, because normalization is the slow step. */
+function listContentWords(texts: string[]): string[] {
+  const rawWords = new Set(texts.flatMap((text) => text.split(" ")));
+  return splitWords([...rawWords].join(" "));
+}
+
 /** `contentTexts` supplies the words that count as correctly spelled. */
 export function createTokenizer(
   plants: CatalogPlant[],
   contentTexts: string[]
 ): Tokenizer {
   const lexicon = createLexicon(plants);
-  const lexiconWords = [...lexicon.values()]
-    .flat()
-    .flatMap(({ words }) => words);
-  const spellingIndex = createSpellingIndex(lexiconWords);
+  const entries = [...lexicon.values()].flat();
+  const nounIndex = createSpellingIndex(listEntryWords(entries));
+  const verbIndex = createSpellingIndex(
+    listEntryWords(entries.filter(takesVerbAffixes))
+  );
   const knownWords = new Set([
-    ...lexiconWords,
-    ...contentTexts.flatMap(splitWords),
+    ...listEntryWords(entries),
+    ...listContentWords(contentTexts),
   ]);
 
-  function isKnownWord(word: string): boolean {
-    return (
-      knownWords.has(word) ||
-      DIGIT.test(word) ||
-      getWordForms(word).allForms.some((form) => knownWords.has(form))
-    );
+  function isKnownWord({ word, allForms }: WordForms): boolean {
+    return DIGIT.test(word) || allForms.some((form) => knownWords.has(form));
   }
 
-  function repairWord(word: string): string[] {
-    if (isKnownWord(word)) {
-      return [word];
+  function isLexiconWord(wordForms: WordForms): boolean {
+    return findEntry(lexicon, [wordForms], 0) !== undefined;
+  }
+
+  /** Splits off a negating circumfix, or corrects a misspelling. */
+  function repairWord(wordForms: WordForms): WordForms[] {
+    const { word, nounForms, allForms } = wordForms;
+    const verb = stripNegation(word).map(getWordForms).find(isLexiconWord);
+    if (verb && !isLexiconWord(wordForms)) {
+      return [getWordForms(vocabulary.affixes.negation.word), verb];
     }
-    const negatedVerb = stripNegation(word).find(isKnownWord);
-    return negatedVerb === undefined
-      ? [correctSpelling(spellingIndex, word) ?? word]
-      : [vocabulary.affixes.negation.word, negatedVerb];
+    if (isKnownWord(wordForms)) {
+      return [wordForms];
+    }
+    const correction =
+      correctSpelling(nounIndex, nounForms) ??
+      correctSpelling(verbIndex, allForms);
+    return [getWordForms(correction ?? word)];
   }
 
-  function createWordToken({ word, nounForms }: WordForms): Token {
+  function createWordToken(wordForms: WordForms): Token {
+    const { word, nounForms } = wordForms;
     const stem = nounForms.filter((form) => knownWords.has(form)).at(-1);
     return {
       words: [word],
       concepts: [],
       terms: DIGIT.test(word) ? [] : [stem ?? word],
-      isUnknown: !isKnownWord(word),
+      isUnknown: !isKnownWord(wordForms),
     };
   }
 
   return function tokenizeText(text) {
-    const words = splitWords(text).flatMap(repairWord).map(getWordForms);
+    const words = splitWords(text).map(getWordForms).flatMap(repairWord);
     const tokens: Token[] = [];
     let nextIndex = 0;
     for (const [index, wordForms] of words.entries()) {

@@ -2,7 +2,7 @@ import { vocabulary } from "@gharsa/content";
 
 const { articles, conjunctions, noun, verb } = vocabulary.affixes;
 
-/** Shorter stems match unrelated words, unless an article marks the boundary. */
+/** Shorter stems match unrelated words, except after `UNAMBIGUOUS_PREFIXES`. */
 const MIN_STEM_LENGTH = 3;
 
 /** Maps a suffix to the endings that can replace it, such as "ies" to "y". */
@@ -15,6 +15,7 @@ function addConjunctions(prefixes: string[]): string[] {
 }
 
 const ARTICLE_PREFIXES = addConjunctions(articles);
+const UNAMBIGUOUS_PREFIXES = [...ARTICLE_PREFIXES, ...conjunctions];
 const NOUN_PREFIXES = addConjunctions(["", ...noun.prefixes, ...articles]);
 const VERB_PREFIXES = addConjunctions(["", ...verb.prefixes]);
 const NOUN_SUFFIXES = Object.entries(noun.suffixes);
@@ -26,7 +27,7 @@ function stripPrefixes(word: string, prefixes: string[]): string[] {
     .filter(
       (prefix) =>
         word.length - prefix.length >= MIN_STEM_LENGTH ||
-        ARTICLE_PREFIXES.includes(prefix)
+        UNAMBIGUOUS_PREFIXES.includes(prefix)
     )
     .map((prefix) => word.slice(prefix.length));
 }
@@ -51,13 +52,7 @@ function stripAffixes(
   ]);
 }
 
-function sortLongestFirst(forms: string[]): string[] {
-  return [...new Set(forms)].sort(
-    (first, second) => second.length - first.length
-  );
-}
-
-/** A word and the base forms that it could have, least stripped first. */
+/** A word and the base forms that it could have, most likely first. */
 export interface WordForms {
   word: string;
   nounForms: string[];
@@ -65,12 +60,21 @@ export interface WordForms {
 }
 
 export function getWordForms(word: string): WordForms {
-  const nounForms = [word, ...stripAffixes(word, NOUN_PREFIXES, NOUN_SUFFIXES)];
+  const likeliestForms = [word, ...stripPrefixes(word, ARTICLE_PREFIXES)];
+  const nounForms = stripAffixes(word, NOUN_PREFIXES, NOUN_SUFFIXES);
   const verbForms = stripAffixes(word, VERB_PREFIXES, VERB_SUFFIXES);
+
+  function rankForms(forms: string[]): string[] {
+    const longestFirst = forms.sort(
+      (first, second) => second.length - first.length
+    );
+    return [...new Set([...likeliestForms, ...longestFirst])];
+  }
+
   return {
     word,
-    nounForms: sortLongestFirst(nounForms),
-    allForms: sortLongestFirst([...nounForms, ...verbForms]),
+    nounForms: rankForms(nounForms),
+    allForms: rankForms([...nounForms, ...verbForms]),
   };
 }
 

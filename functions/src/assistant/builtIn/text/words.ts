@@ -1,10 +1,11 @@
 import { vocabulary, type WordList } from "@gharsa/content";
 import { type Language, normalizeSearchText } from "@gharsa/domain";
 
-const RESPELLINGS = new Map(Object.entries(vocabulary.respellings));
+const RESPELLINGS = new Map(Object.entries(vocabulary.spelling.respellings));
 const COMBINING_MARKS = /\p{M}/gu;
 const LETTER_RUNS = /\p{L}+/gu;
 const ELONGATED_LETTERS = /(\p{L})\1{2,}/gu;
+const NUMBER_WITH_UNIT = /(\d)(\p{L})/gu;
 const ARABIC_LETTER = /\p{Script=Arabic}/u;
 
 /**
@@ -18,6 +19,7 @@ export function splitWords(text: string): string[] {
     .replace(LETTER_RUNS, (word) => RESPELLINGS.get(word) ?? word);
   return normalizeSearchText(respelledText)
     .replace(ELONGATED_LETTERS, "$1")
+    .replace(NUMBER_WITH_UNIT, "$1 $2")
     .split(" ")
     .filter((word) => word !== "");
 }
