@@ -17,6 +17,8 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   autoFocus?: boolean;
+  /** Keeps the groups of a phone number in order in Arabic. */
+  isLeftToRight?: boolean;
   /** An `IconButton` at the end of the field. */
   trailing?: ReactNode;
 }
@@ -26,6 +28,7 @@ export function SearchField({
   value,
   onChangeText,
   autoFocus,
+  isLeftToRight = false,
   trailing,
 }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -55,6 +58,7 @@ export function SearchField({
         style={[
           styles.input,
           { textAlign: inputStartAlign, writingDirection: direction },
+          isLeftToRight && { writingDirection: "ltr" },
         ]}
       />
       {value !== "" && (
