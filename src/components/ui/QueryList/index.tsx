@@ -4,7 +4,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from "@shopify/flash-list";
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, type RefObject, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
@@ -39,6 +39,8 @@ interface QueryListProps<Item> extends Pick<
   skeleton: ReactNode;
   emptyState: ReactNode;
   header?: ReactNode;
+  /** For a screen that scrolls the list itself. */
+  ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 function ItemSeparator(): ReactNode {
@@ -52,12 +54,14 @@ export function QueryList<Item>({
   skeleton,
   emptyState,
   header,
+  ref,
   ...listProps
 }: QueryListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const isOnline = useAppSelector(selectIsOnline);
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
   useScrollToTop(listRef);
 
   function loadNextPage(): void {
