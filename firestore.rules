@@ -12,6 +12,13 @@ service cloud.firestore {
       return isSignedIn() && request.auth.token.get('role', null) == role;
     }
 
+    // Every write checks this, because a deleted user's token is valid for an
+    // hour. Lookups of one path count once toward a batch's limit of 20.
+    function hasLiveAccount() {
+      return isSignedIn()
+        && !exists(/databases/$(database)/documents/deletedUsers/$(request.auth.uid));
+    }
+
     function isText(value, minLength, maxLength) {
       return value is string && value.size() >= minLength && value.size() <= maxLength;
     }
@@ -160,13 +167,15 @@ service cloud.firestore {
       // A tombstone is final, and no rule allows a hard delete.
       function canWriteRecord(id) {
         return isOwner()
+          && hasLiveAccount()
           && isUuid(id)
           && hasServerUpdatedAt()
           && (resource == null || !('deleted' in resource.data));
       }
 
       allow get: if isOwner();
-      allow create, update: if isOwner() && hasServerUpdatedAt() && isProfile(request.resource.data);
+      allow create, update: if isOwner() && hasLiveAccount() && hasServerUpdatedAt()
+        && isProfile(request.resource.data);
 
       match /spaces/{id} {
         allow read: if isOwner();
@@ -230,11 +239,11 @@ service cloud.firestore {
     }
 
     // What a like, a follow and a block share. A retried create is an update,
-    // so their rules allow both. A deleted user's token is valid for an hour.
+    // so their rules allow both.
     function isRelationWith(fieldNames) {
       return request.resource.data.keys().hasOnly(fieldNames.concat(['createdAt']))
         && request.resource.data.createdAt == request.time
-        && !exists(/databases/$(database)/documents/deletedUsers/$(request.auth.uid));
+        && hasLiveAccount();
     }
 
     function canReadContent(data) {
@@ -242,7 +251,8 @@ service cloud.firestore {
     }
 
     match /users/{uid}/blockedUsers/{blockedUserId} {
-      allow read, delete: if isCaller(uid);
+      allow read: if isCaller(uid);
+      allow delete: if isCaller(uid) && hasLiveAccount();
       allow create, update: if isCaller(uid)
         && blockedUserId != uid
         && request.resource.data.blockedUserId == blockedUserId
@@ -262,7 +272,7 @@ service cloud.firestore {
         && hasPublicProfile(request.resource.data.followeeId)
         && canInteractWith(request.resource.data.followeeId);
       // A retried delete finds no document.
-      allow delete: if isSignedIn() && (resource == null || isCaller(resource.data.followerId));
+      allow delete: if hasLiveAccount() && (resource == null || isCaller(resource.data.followerId));
     }
 
     match /posts/{postId} {
@@ -284,7 +294,7 @@ service cloud.firestore {
           && isRelationWith(['userId', 'postId'])
           && getPost().hidden == false
           && canInteractWith(getPost().userId);
-        allow delete: if isCaller(uid);
+        allow delete: if isCaller(uid) && hasLiveAccount();
       }
     }
 
@@ -299,6 +309,10 @@ service cloud.firestore {
     }
 
     match /suspensions/{uid} {
+      allow get: if isCaller(uid);
+    }
+
+    match /deletedUsers/{uid} {
       allow get: if isCaller(uid);
     }
 

@@ -3,6 +3,7 @@ import { getReactNativePersistence, type Persistence } from "firebase/auth";
 import { Share } from "react-native";
 
 import { NativeDateTimePicker } from "@/components/ui/NativeDateTimePicker";
+import { deleteCachedFiles, shareJsonFile } from "@/services/cachedFiles";
 import { phoneLayoutDirection } from "@/services/layoutDirection";
 import { phoneLocation } from "@/services/location";
 import { phonePhotoCapture } from "@/services/photoCapture";
@@ -22,6 +23,8 @@ export function createPhoneServices(): DeviceServices {
     photoFiles: phonePhotoFiles,
     push: createNotifeePushService(),
     shareText: (message) => Share.share({ message }),
+    shareJsonFile,
+    deleteCachedFiles,
     DateTimePicker: NativeDateTimePicker,
   };
 }

@@ -1,5 +1,6 @@
+import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
-import { openDatabaseAsync } from "expo-sqlite";
+import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
 import { createCallableMediaStore } from "@/helpers/firebase";
 import type { Backend } from "@/helpers/firebase/types";
@@ -20,9 +21,11 @@ export function createServices({
 }: ServicesOptions): Services {
   return {
     ...deviceServices,
+    appVersion: Constants.expoConfig?.version ?? "",
     backend,
     clock: phoneClock,
     createUuid: randomUUID,
+    deleteSqlFile: deleteDatabaseAsync,
     media: createCallableMediaStore({
       callFunction: backend.callFunction,
       functionsOrigin,

@@ -1,5 +1,6 @@
 import type {
   DeviceServices,
+  JsonFile,
   LayoutDirectionService,
   PushService,
 } from "@/services/types";
@@ -46,6 +47,14 @@ function createBrowserPush(): PushService {
   };
 }
 
+async function downloadJsonFile({ fileName, json }: JsonFile): Promise<void> {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(new Blob([json]));
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
 /** Stand-ins for what a browser lacks. */
 export function createBrowserServices(): DeviceServices {
   const { lat, lon } = CAIRO_LOCATION;
@@ -62,6 +71,8 @@ export function createBrowserServices(): DeviceServices {
     photoFiles: browserPhotoFiles,
     push: createBrowserPush(),
     shareText: async (text) => alert(text),
+    shareJsonFile: downloadJsonFile,
+    deleteCachedFiles: async () => undefined,
     DateTimePicker: BrowserDateTimePicker,
   };
 }

@@ -1,3 +1,4 @@
+import { createAccountFunctions } from "./account/createAccountFunctions";
 import { createAchievementsFunctions } from "./achievements/createAchievementsFunctions";
 import { createAssistantFunctions } from "./assistant/createAssistantFunctions";
 import { createAuthFunctions } from "./auth/createAuthFunctions";
@@ -19,6 +20,7 @@ export function createFunctions(
     ...createCityFunctions(dependencies),
     ...createGardenTriggers(dependencies),
     ...createMediaFunctions(dependencies),
+    ...createAccountFunctions(dependencies),
     ...createAchievementsFunctions(dependencies),
     ...createAssistantFunctions(dependencies),
     ...createCommunityFunctions(dependencies),

@@ -132,6 +132,11 @@ export interface DateTimePickerProps {
   onDismiss: () => void;
 }
 
+export interface JsonFile {
+  fileName: string;
+  json: string;
+}
+
 /** The capabilities that need a phone's native modules. */
 export interface DeviceServices {
   layoutDirection: LayoutDirectionService;
@@ -141,15 +146,22 @@ export interface DeviceServices {
   push: PushService;
   /** Opens the system's share sheet. */
   shareText: (text: string) => Promise<unknown>;
+  /** Offers `file` in the system's share sheet. */
+  shareJsonFile: (file: JsonFile) => Promise<void>;
+  /** Deletes the last shared file and the downloaded images. */
+  deleteCachedFiles: () => Promise<void>;
   /** Presents itself when it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
 
 /** Everything outside the JavaScript process. An entry point supplies it. */
 export interface Services extends DeviceServices {
+  appVersion: string;
   backend: Backend;
   clock: Clock;
   createUuid: () => string;
+  /** The file must have no open connection. */
+  deleteSqlFile: (fileName: string) => Promise<void>;
   media: MediaStore;
   network: NetworkService;
   openSqlConnection: OpenSqlConnection;

@@ -20,6 +20,8 @@ export interface SessionContext {
   syncWorker: SyncWorker;
   /** Resolves once the mutations are in SQLite and visible in the store. */
   saveMutations: (mutations: GardenMutation[]) => Promise<void>;
+  /** Signs out, and deletes all that this phone holds for the account. */
+  eraseSession: () => Promise<void>;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

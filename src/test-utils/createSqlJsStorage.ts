@@ -41,13 +41,25 @@ function createConnection(file: Database): SqlConnection {
   };
 }
 
+type SqlJsStorage = OpenSqlConnection & {
+  deleteFile(fileName: string): Promise<void>;
+  listFileNames(): string[];
+};
+
 /** One phone's SQLite files, in memory. They survive close and reopen. */
-export function createSqlJsStorage(): OpenSqlConnection {
+export function createSqlJsStorage(): SqlJsStorage {
   const filesByName = new Map<string, Database>();
-  return async (fileName) => {
+  const openConnection: OpenSqlConnection = async (fileName) => {
     const sqlJs = await initSqlJs();
     const file = filesByName.get(fileName) ?? new sqlJs.Database();
     filesByName.set(fileName, file);
     return createConnection(file);
   };
+
+  return Object.assign(openConnection, {
+    async deleteFile(fileName: string) {
+      filesByName.delete(fileName);
+    },
+    listFileNames: () => [...filesByName.keys()],
+  });
 }

@@ -6,6 +6,7 @@ import { BackendError } from "@/helpers/errors/BackendError";
 import type { Account, Backend } from "@/helpers/firebase";
 import type {
   DateTimePickerProps,
+  JsonFile,
   LayoutDirection,
   LocationResult,
   Services,
@@ -23,11 +24,16 @@ import {
   type FakeGardenRemote,
 } from "../../dev/fakes/createFakeGardenRemote";
 import { createFakeMediaStore } from "../../dev/fakes/createFakeMediaStore";
+import { createFakePhotoCapture } from "../../dev/fakes/createFakePhotoCapture";
 import { createFakePhotoFileStore } from "../../dev/fakes/createFakePhotoFileStore";
 import { createFakePushService } from "../../dev/fakes/createFakePushService";
 import { createObservableValue } from "../../dev/fakes/createObservableValue";
 
 import { createSqlJsStorage } from "./createSqlJsStorage";
+import { createTestAchievementsRemote } from "./createTestAchievementsRemote";
+import { createTestAssistantRemote } from "./createTestAssistantRemote";
+import { createTestCommunityRemote } from "./createTestCommunityRemote";
+import { createTestShopRemote } from "./createTestShopRemote";
 
 export const TEST_ACCOUNT: Account = {
   uid: "salma",
@@ -70,6 +76,13 @@ function createTestBackend() {
       if (!handleCall) throw new BackendError({ code: "unreachable" });
       return handleCall(input);
     },
+    accountRemote: {
+      hasDeletionMarker: jest.fn(async (_uid: string) => false),
+    },
+    achievementsRemote: createTestAchievementsRemote(),
+    assistantRemote: createTestAssistantRemote(),
+    communityRemote: createTestCommunityRemote(),
+    shopRemote: createTestShopRemote(),
     catalogRemote: createFakeCatalogRemote(),
     createGardenRemote: (uid) => (remotes[uid] ??= createFakeGardenRemote()),
   } satisfies Backend & Record<string, unknown>;
@@ -79,8 +92,10 @@ function createTestBackend() {
 export function createTestServices() {
   let now = TEST_NOW;
   let direction: LayoutDirection = "ltr";
+  const sqlStorage = createSqlJsStorage();
 
   const services = {
+    appVersion: "1.2.3",
     backend: createTestBackend(),
     clock: {
       getNow: () => now,
@@ -88,6 +103,8 @@ export function createTestServices() {
       getTimeZone: jest.fn(() => "Africa/Cairo"),
     },
     createUuid: (): string => randomUUID(),
+    deleteCachedFiles: jest.fn(async () => {}),
+    deleteSqlFile: sqlStorage.deleteFile,
     layoutDirection: {
       swapsLeftAndRight: true,
       getDirection: () => direction,
@@ -102,9 +119,11 @@ export function createTestServices() {
     },
     media: createFakeMediaStore(),
     network: createObservableValue(true),
-    openSqlConnection: createSqlJsStorage(),
+    openSqlConnection: sqlStorage,
+    photoCapture: createFakePhotoCapture(),
     photoFiles: createFakePhotoFileStore(),
     push: createFakePushService("granted"),
+    shareJsonFile: jest.fn(async (_file: JsonFile) => {}),
     shareText: jest.fn(async (_text: string) => {}),
     DateTimePicker: TestDateTimePicker,
   };

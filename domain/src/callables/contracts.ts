@@ -1,6 +1,10 @@
 import { z } from "zod";
 
 import {
+  accountRequestSchemas,
+  type AccountResponses,
+} from "../account/callables";
+import {
   achievementsRequestSchemas,
   type AchievementsResponses,
 } from "../achievements/callables";
@@ -24,6 +28,7 @@ import { languageSchema } from "../text/language";
 import { coordinatesSchema, type WeatherSnapshot } from "../weather/schemas";
 
 export const callableRequestSchemas = {
+  ...accountRequestSchemas,
   ...achievementsRequestSchemas,
   ...assistantRequestSchemas,
   ...communityRequestSchemas,
@@ -44,6 +49,7 @@ export const callableRequestSchemas = {
 
 export interface CallableResponses
   extends
+    AccountResponses,
     AchievementsResponses,
     AssistantResponses,
     CommunityResponses,

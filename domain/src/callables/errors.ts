@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { accountErrorSchemas } from "../account/callables";
 import { achievementsErrorSchemas } from "../achievements/callables";
 import { assistantErrorSchemas } from "../assistant/callables";
 import { communityErrorSchemas } from "../community/callables";
@@ -25,6 +26,7 @@ export const callableErrorDetailsSchema = z.discriminatedUnion("code", [
       "mediaDailyLimit",
     ]),
   }),
+  ...accountErrorSchemas,
   ...achievementsErrorSchemas,
   ...assistantErrorSchemas,
   ...communityErrorSchemas,

@@ -169,3 +169,10 @@ export async function consumeCode(
     throw error;
   }
 }
+
+export async function deleteSignInCodes(
+  dependencies: FunctionDependencies,
+  email: string
+): Promise<void> {
+  await getAuthCodeRef(dependencies, email).delete();
+}

@@ -1,4 +1,5 @@
 import type { Auth } from "firebase-admin/auth";
+import type { Firestore } from "firebase-admin/firestore";
 import {
   type CallableFunction,
   type CallableOptions,
@@ -11,6 +12,7 @@ import {
   type CallableName,
   callableRequestSchemas,
   type CallableResponses,
+  getDeletionMarkerPath,
   type StaffRole,
 } from "@gharsa/domain";
 
@@ -18,7 +20,11 @@ import type { FunctionDependencies } from "../dependencies";
 import { MAX_FUNCTION_INSTANCES } from "../runtimeOptions";
 
 import { createCallableError } from "./createCallableError";
-import { enforceRateLimit, type RequestLimit } from "./enforceRateLimit";
+import {
+  deleteRateLimitCounters,
+  enforceRateLimit,
+  type RequestLimit,
+} from "./enforceRateLimit";
 
 export type Callable<Name extends CallableName> = CallableFunction<
   unknown,
@@ -32,9 +38,11 @@ type ParsedInput<Name extends CallableName> = z.output<
 interface CallableDefinition<Name extends CallableName> {
   name: Name;
   access: "public" | "signedIn" | StaffRole;
+  /** Admits a caller who has a deletion marker. */
+  allowsDeletedCaller?: boolean;
   /** Applies to each caller. */
   limit: RequestLimit;
-  options?: Pick<CallableOptions, "memory" | "concurrency">;
+  options?: Pick<CallableOptions, "memory" | "concurrency" | "timeoutSeconds">;
   /** `callerId` is the uid, or the IP address where `access` is public. */
   handleRequest(
     input: ParsedInput<Name>,
@@ -50,6 +58,19 @@ function getCallerUid({ auth }: CallableRequest): string {
     );
   }
   return auth.uid;
+}
+
+/** A deleted user's ID token stays valid for up to an hour. */
+async function refuseDeletedCaller(
+  firestore: Firestore,
+  uid: string
+): Promise<void> {
+  if ((await firestore.doc(getDeletionMarkerPath(uid)).get()).exists) {
+    throw createCallableError(
+      { code: "forbidden" },
+      "The caller's account is deleted."
+    );
+  }
 }
 
 /** Reads the user record, because a token keeps a revoked role for an hour. */
@@ -76,6 +97,21 @@ function getCallerIpAddress({ rawRequest }: CallableRequest): string {
   return forwardedFor?.split(",").at(-1)?.trim() ?? "unknown";
 }
 
+function getRateLimitKey(callableName: string, callerId: string): string {
+  return `${callableName}:${callerId}`;
+}
+
+export async function deleteCallerRateLimits(
+  firestore: Firestore,
+  uid: string
+): Promise<void> {
+  await Promise.all(
+    Object.keys(callableRequestSchemas).map((name) =>
+      deleteRateLimitCounters(firestore, getRateLimitKey(name, uid))
+    )
+  );
+}
+
 export function parseInput(schema: z.ZodType, data: unknown): unknown {
   const result = schema.safeParse(data);
   if (result.success) {
@@ -92,7 +128,14 @@ export function parseInput(schema: z.ZodType, data: unknown): unknown {
 /** Checks the caller, the input and the rate limit before the handler runs. */
 export function defineCallable<Name extends CallableName>(
   { auth, firestore, getCurrentTime }: FunctionDependencies,
-  { name, access, limit, options, handleRequest }: CallableDefinition<Name>
+  {
+    name,
+    access,
+    allowsDeletedCaller = false,
+    limit,
+    options,
+    handleRequest,
+  }: CallableDefinition<Name>
 ): Callable<Name> {
   return onCall(
     { maxInstances: MAX_FUNCTION_INSTANCES, ...options },
@@ -101,6 +144,9 @@ export function defineCallable<Name extends CallableName>(
         access === "public"
           ? getCallerIpAddress(request)
           : getCallerUid(request);
+      if (access !== "public" && !allowsDeletedCaller) {
+        await refuseDeletedCaller(firestore, callerId);
+      }
       if (access !== "public" && access !== "signedIn") {
         await enforceRole(auth, callerId, access);
       }
@@ -110,7 +156,7 @@ export function defineCallable<Name extends CallableName>(
         request.data
       ) as ParsedInput<Name>;
       await enforceRateLimit(firestore, {
-        key: `${name}:${callerId}`,
+        key: getRateLimitKey(name, callerId),
         limit,
         now: getCurrentTime(),
       });

@@ -1,6 +1,10 @@
 import { createHash } from "node:crypto";
 
-import { FieldValue, type Firestore } from "firebase-admin/firestore";
+import {
+  FieldPath,
+  FieldValue,
+  type Firestore,
+} from "firebase-admin/firestore";
 import type { HttpsError } from "firebase-functions/https";
 
 import type { CallableErrorDetails } from "@gharsa/domain";
@@ -8,6 +12,8 @@ import type { CallableErrorDetails } from "@gharsa/domain";
 import { MS_PER_SECOND } from "../durations";
 
 import { createCallableError } from "./createCallableError";
+
+const COUNTER_COLLECTION = "rateLimits";
 
 export interface RequestLimit {
   maxRequests: number;
@@ -27,15 +33,20 @@ export function createRateLimitError(
   );
 }
 
+/** `key` can hold an IP address, or characters that a document id forbids. */
+function hashKey(key: string): string {
+  return createHash("sha256").update(key).digest("hex");
+}
+
 /** Counts one request for `key` in a fixed window, and throws past `limit`. */
 export async function enforceRateLimit(
   firestore: Firestore,
   { key, limit, now }: { key: string; limit: RequestLimit; now: number }
 ): Promise<void> {
   const windowEnd = now - (now % limit.windowMs) + limit.windowMs;
-  // `key` can hold an IP address, or characters that a document id forbids.
-  const keyHash = createHash("sha256").update(key).digest("hex");
-  const counterRef = firestore.doc(`rateLimits/${keyHash}_${windowEnd}`);
+  const counterRef = firestore
+    .collection(COUNTER_COLLECTION)
+    .doc(`${hashKey(key)}_${windowEnd}`);
 
   // An increment and a read take no lock, unlike a transaction. Parallel
   // requests can read too high a count, but never too low a one.
@@ -47,4 +58,18 @@ export async function enforceRateLimit(
   if (counter.get("requestCount") > limit.maxRequests) {
     throw createRateLimitError(limit, windowEnd - now);
   }
+}
+
+/** Deletes the counters of `key` in every window. */
+export async function deleteRateLimitCounters(
+  firestore: Firestore,
+  key: string
+): Promise<void> {
+  const idPrefix = hashKey(key);
+  const counters = await firestore
+    .collection(COUNTER_COLLECTION)
+    .where(FieldPath.documentId(), ">=", idPrefix)
+    .where(FieldPath.documentId(), "<", `${idPrefix}\uf8ff`)
+    .get();
+  await Promise.all(counters.docs.map(({ ref }) => ref.delete()));
 }

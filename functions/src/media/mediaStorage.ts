@@ -10,7 +10,7 @@ import { mediaUrlSchema } from "@gharsa/domain";
 
 // `media/{id}` holds the owner and the referencing document, and
 // `media/{id}/variants/{variant}` the bytes, so that only serving reads them.
-const MEDIA_COLLECTION = "media";
+export const MEDIA_COLLECTION = "media";
 const MEDIA_URL_PREFIX = "/serveMedia/";
 const MEDIA_ID_BYTES = 16;
 const MEDIA_VARIANTS = ["full", "thumbnail"] as const;

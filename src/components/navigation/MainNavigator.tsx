@@ -14,8 +14,8 @@ import { SyncStatusScreen } from "@/screens/profile/SyncStatus";
 
 import { AddPlantNavigator } from "./AddPlantNavigator";
 import { BottomTabsNavigator } from "./BottomTabsNavigator";
+import { accountMainScreens } from "./routes/accountScreens";
 import { achievementsMainScreens } from "./routes/achievementsScreens";
-import { assistantMainScreens } from "./routes/assistantScreens";
 import { communityMainScreens } from "./routes/communityScreens";
 import { editorMainScreens } from "./routes/editorScreens";
 import { shopMainScreens } from "./routes/shopScreens";
@@ -54,8 +54,8 @@ export function MainNavigator(): ReactNode {
         />
         <MainStack.Screen name="GoingAway" component={GoingAwayScreen} />
       </MainStack.Group>
+      {accountMainScreens}
       {achievementsMainScreens}
-      {assistantMainScreens}
       {communityMainScreens}
       {editorMainScreens}
       {shopMainScreens}

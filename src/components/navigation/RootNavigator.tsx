@@ -39,9 +39,12 @@ export function RootNavigator({ children }: PropsWithChildren): ReactNode {
 
   if (!account) {
     return (
-      <AppNavigationContainer>
-        <SignInNavigator />
-      </AppNavigationContainer>
+      <>
+        <AppNavigationContainer>
+          <SignInNavigator />
+        </AppNavigationContainer>
+        <ToastHost />
+      </>
     );
   }
 

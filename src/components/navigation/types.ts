@@ -1,16 +1,15 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { NewPlantPhoto } from "@/helpers/assistant/types";
 import type { CareLog } from "@gharsa/domain";
 
+import type { AccountMainRoutes } from "./routes/accountRoutes";
 import type {
   AchievementsMainRoutes,
   AchievementsTabRoutes,
 } from "./routes/achievementsRoutes";
-import type {
-  AssistantMainRoutes,
-  AssistantTabRoutes,
-} from "./routes/assistantRoutes";
+import type { AssistantTabRoutes } from "./routes/assistantRoutes";
 import type {
   CommunityMainRoutes,
   CommunityTabRoutes,
@@ -36,15 +35,15 @@ export type TabRoutes = Record<
 >;
 
 export type AddPlantRoutes = {
-  PlantPicker: { spaceId?: string };
-  NewPlant: { catalogPlantId: string; spaceId?: string };
+  PlantPicker: { spaceId?: string; photo?: NewPlantPhoto };
+  NewPlant: { catalogPlantId: string; spaceId?: string; photo?: NewPlantPhoto };
 };
 
 /** The tabs, and the screens that cover them. */
 export type MainRoutes = ShopMainRoutes &
   EditorMainRoutes &
   CommunityMainRoutes &
-  AssistantMainRoutes &
+  AccountMainRoutes &
   AchievementsMainRoutes & {
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
     Profile: undefined;

@@ -11,6 +11,7 @@ export {
   loadDailyTips,
 } from "./catalog";
 export { commitMutations } from "./commitMutations";
+export { deleteGardenDatabase } from "./deleteGardenDatabase";
 export {
   loadGrowthEntries,
   loadPlantSummaries,
@@ -18,6 +19,7 @@ export {
   loadSpaces,
 } from "./gardenQueries";
 export { loadRestoreState, loadWeather, saveWeather } from "./keyValues";
+export { loadGardenRecords } from "./loadGardenRecords";
 export { openGardenDatabase } from "./openGardenDatabase";
 export {
   discardRejectedPhoto,

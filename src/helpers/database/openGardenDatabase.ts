@@ -90,12 +90,16 @@ function createGardenDatabase(connection: SqlConnection): GardenDatabase {
   };
 }
 
+export function getDatabaseFileName(uid: string): string {
+  return `garden-${uid}.db`;
+}
+
 /** Opens the file of user `uid` and migrates it to the current version. */
 export async function openGardenDatabase(
   openSqlConnection: OpenSqlConnection,
   uid: string
 ): Promise<GardenDatabase> {
-  const connection = await openSqlConnection(`garden-${uid}.db`);
+  const connection = await openSqlConnection(getDatabaseFileName(uid));
   try {
     await connection.execAsync("PRAGMA journal_mode = WAL");
     await migrateSchema(connection);

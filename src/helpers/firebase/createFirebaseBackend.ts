@@ -6,6 +6,7 @@ import type {
   CallableResponses,
 } from "@gharsa/domain";
 
+import { createAccountRemote } from "./createAccountRemote";
 import { createAchievementsRemote } from "./createAchievementsRemote";
 import { createAssistantRemote } from "./createAssistantRemote";
 import { createAuthClient } from "./createAuthClient";
@@ -17,8 +18,14 @@ import { fetchDocumentPage } from "./fetchDocumentPage";
 import { sendRequest } from "./sendRequest";
 import type { Backend } from "./types";
 
+const ASSISTANT_TIMEOUT_MS = 30_000;
+
 /** The callables that need longer than the default request timeout. */
 const CALLABLE_TIMEOUTS_MS: Partial<Record<CallableName, number>> = {
+  assistantAsk: ASSISTANT_TIMEOUT_MS,
+  deleteUserAccount: 60_000,
+  diagnosePlant: ASSISTANT_TIMEOUT_MS,
+  identifyPlant: ASSISTANT_TIMEOUT_MS,
   uploadMedia: 120_000,
 };
 
@@ -46,6 +53,7 @@ export function createFirebaseBackend(client: FirebaseClient): Backend {
           fetchDocumentPage(client.firestore, collection, cursor, pageSize)
         ),
     },
+    accountRemote: createAccountRemote(client),
     achievementsRemote: createAchievementsRemote(client),
     assistantRemote: createAssistantRemote(client),
     communityRemote: createCommunityRemote(client),

@@ -7,6 +7,7 @@ import type {
   StaffRole,
 } from "@gharsa/domain";
 
+import type { AccountRemote } from "./createAccountRemote";
 import type { AchievementsRemote } from "./createAchievementsRemote";
 import type { AssistantRemote } from "./createAssistantRemote";
 import type { CommunityRemote } from "./createCommunityRemote";
@@ -36,6 +37,7 @@ export interface Backend {
   auth: AuthClient;
   callFunction: CallFunction;
   catalogRemote: CatalogRemote;
+  accountRemote: AccountRemote;
   achievementsRemote: AchievementsRemote;
   assistantRemote: AssistantRemote;
   communityRemote: CommunityRemote;

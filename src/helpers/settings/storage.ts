@@ -13,3 +13,9 @@ export async function readSetting<Value>(
 export function writeSetting(key: string, value: unknown): Promise<void> {
   return AsyncStorage.setItem(key, JSON.stringify(value));
 }
+
+/** The key of everything that is stored for one user ends in `/{uid}`. */
+export async function deleteUserKeys(uid: string): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.endsWith(`/${uid}`)));
+}

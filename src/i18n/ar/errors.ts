@@ -1,6 +1,7 @@
 import type { errors as english } from "../en/errors";
 import type { ArabicResource } from "../types";
 
+import { accountErrors } from "./accountErrors";
 import { achievementsErrors } from "./achievementsErrors";
 import { assistantErrors } from "./assistantErrors";
 import { communityErrors } from "./communityErrors";
@@ -8,6 +9,7 @@ import { editorErrors } from "./editorErrors";
 import { shopErrors } from "./shopErrors";
 
 export const errors: ArabicResource<typeof english> = {
+  ...accountErrors,
   ...achievementsErrors,
   ...assistantErrors,
   ...communityErrors,

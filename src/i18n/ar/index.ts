@@ -1,3 +1,4 @@
+import { account } from "./account";
 import { achievements } from "./achievements";
 import { assistant } from "./assistant";
 import { auth } from "./auth";
@@ -19,6 +20,7 @@ import { validation } from "./validation";
 import { watering } from "./watering";
 
 export const ar = {
+  account,
   achievements,
   assistant,
   community,

@@ -1,3 +1,4 @@
+import { accountErrors } from "./accountErrors";
 import { achievementsErrors } from "./achievementsErrors";
 import { assistantErrors } from "./assistantErrors";
 import { communityErrors } from "./communityErrors";
@@ -5,6 +6,7 @@ import { editorErrors } from "./editorErrors";
 import { shopErrors } from "./shopErrors";
 
 export const errors = {
+  ...accountErrors,
   ...achievementsErrors,
   ...assistantErrors,
   ...communityErrors,

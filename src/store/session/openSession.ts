@@ -2,12 +2,14 @@ import { Mutex } from "async-mutex";
 
 import {
   commitMutations,
+  deleteGardenDatabase,
   installBundledCatalog,
   loadRestoreState,
   loadWeather,
   openGardenDatabase,
 } from "@/helpers/database";
 import type { Account } from "@/helpers/firebase/types";
+import { deleteUserKeys } from "@/helpers/settings/storage";
 import { readUserSettings } from "@/helpers/settings/userSettings";
 import { createSyncWorker, INITIAL_SYNC_STATUS } from "@/helpers/sync";
 import type { Services } from "@/services/types";
@@ -27,7 +29,7 @@ import {
 import { applyGardenChange, loadGarden } from "../garden/loadThunks";
 import { setAccount, setSettings } from "../profile/profileSlice";
 import { loadCart } from "../shop/cartThunks";
-import { setSyncStatus } from "../sync/syncSlice";
+import { selectIsAuthenticated, setSyncStatus } from "../sync/syncSlice";
 import type { AppThunk } from "../types";
 import { setWeather } from "../weather/weatherSlice";
 
@@ -79,12 +81,19 @@ export async function openSession(
     photoFiles: services.photoFiles,
   });
 
+  // Locked for as long as the session is open.
+  const sessionMutex = new Mutex();
+  await sessionMutex.acquire();
+  let erasure: Promise<void> | undefined;
+
   const reloadMutex = new Mutex();
   const store = createSessionStore({
     account,
     services,
     database,
     syncWorker,
+    // Parallel checks can each find the deletion marker.
+    eraseSession: () => (erasure ??= eraseLocalData()),
     async saveMutations(mutations) {
       await commitMutations(database, mutations);
       await reloadMutex.waitForUnlock();
@@ -107,6 +116,21 @@ export async function openSession(
     await syncWorker.stop();
     await reloadMutex.waitForUnlock();
     await database.close();
+    sessionMutex.release();
+  }
+
+  async function eraseLocalData(): Promise<void> {
+    // Signing out closes the session and cancels the reminders. If Auth has
+    // already done that, it may now hold another account.
+    if (selectIsAuthenticated(store.getState())) {
+      await services.backend.auth.signOut();
+    }
+    await sessionMutex.waitForUnlock();
+    await Promise.all([
+      deleteGardenDatabase(services, account.uid),
+      deleteUserKeys(account.uid),
+      services.deleteCachedFiles(),
+    ]);
   }
 
   return { store, closeSession };

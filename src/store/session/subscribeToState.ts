@@ -1,6 +1,7 @@
 import type { SyncWorker } from "@/helpers/sync";
 import type { Unsubscribe } from "@/services/types";
 
+import { checkAccountDeletion } from "../account/accountThunks";
 import { api } from "../api";
 import type { SessionStore } from "../createSessionStore";
 import { selectSortInputs, sortPlantsByDueDate } from "../garden/listThunks";
@@ -10,6 +11,7 @@ import {
 } from "../garden/reminderThunks";
 import { selectLocation } from "../profile/profileSlice";
 import { selectCanReachBackend } from "../sync/syncSelectors";
+import { selectRejectedCount } from "../sync/syncSlice";
 import { syncWithBackend } from "../sync/syncThunks";
 import type { RootState } from "../types";
 import { refreshWeather } from "../weather/weatherThunks";
@@ -41,6 +43,9 @@ export function subscribeToState(
       syncWorker.setOnline(canReachBackend);
       if (canReachBackend) store.dispatch(api.internalActions.onOnline());
       void store.dispatch(syncWithBackend());
+    }),
+    observeStore(store, selectRejectedCount, (rejectedCount) => {
+      if (rejectedCount > 0) void store.dispatch(checkAccountDeletion());
     }),
     observeStore(store, selectLocation, () => store.dispatch(refreshWeather())),
     observeStore(store, selectSortInputs, () =>

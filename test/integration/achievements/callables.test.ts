@@ -126,10 +126,12 @@ describe("joinChallenge", () => {
     ).toEqual({ code: "challengeNotFound" });
   });
 
-  it("makes no entry for a deleted account", async () => {
+  it("refuses a deleted account", async () => {
     await scoring.writeDocument(`deletedUsers/${scoring.uid}`, {});
 
-    expect(await readEntry(await joinNewChallenge())).toBeUndefined();
+    expect(
+      await callAs(scoring.uid, "joinChallenge", { challengeId: randomUUID() })
+    ).toEqual({ code: "forbidden" });
   });
 });
 

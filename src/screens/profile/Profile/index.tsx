@@ -5,9 +5,12 @@ import { TopBar } from "@/components/navigation/TopBar";
 import { Screen, ScreenContent } from "@/components/ui";
 
 import { AccountSection } from "./AccountSection";
+import { CommunitySection } from "./CommunitySection";
+import { DataSection } from "./DataSection";
 import { GardenSection } from "./GardenSection";
 import { ProfileHeader } from "./ProfileHeader";
 import { SignOutSection } from "./SignOutSection";
+import { StaffSection } from "./StaffSection";
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
@@ -17,8 +20,11 @@ export function ProfileScreen(): ReactNode {
       <TopBar title={t("garden.profile")} />
       <ScreenContent>
         <ProfileHeader />
+        <StaffSection />
         <GardenSection />
+        <CommunitySection />
         <AccountSection />
+        <DataSection />
         <SignOutSection />
       </ScreenContent>
     </Screen>

@@ -1,0 +1,50 @@
+import * as logger from "firebase-functions/logger";
+import {
+  onSchedule,
+  type ScheduleFunction,
+} from "firebase-functions/scheduler";
+
+import { type Callable, defineCallable } from "../callables/defineCallable";
+import type { FunctionDependencies } from "../dependencies";
+import { MS_PER_HOUR } from "../durations";
+import { SCHEDULED_FUNCTION_OPTIONS } from "../runtimeOptions";
+
+import {
+  eraseAccount,
+  sweepDeletedAccounts,
+  writeDeletionMarker,
+} from "./accountDeletion";
+
+const DELETION_TIMEOUT_SECONDS = 540;
+
+interface AccountFunctions {
+  deleteUserAccount: Callable<"deleteUserAccount">;
+  finishAccountDeletions: ScheduleFunction;
+}
+
+export function createAccountFunctions(
+  dependencies: FunctionDependencies
+): AccountFunctions {
+  return {
+    deleteUserAccount: defineCallable(dependencies, {
+      name: "deleteUserAccount",
+      access: "signedIn",
+      allowsDeletedCaller: true,
+      limit: { maxRequests: 20, windowMs: MS_PER_HOUR },
+      options: { timeoutSeconds: DELETION_TIMEOUT_SECONDS },
+      async handleRequest(_input, uid) {
+        await writeDeletionMarker(dependencies, uid);
+        await eraseAccount(dependencies, uid);
+        return null;
+      },
+    }),
+
+    finishAccountDeletions: onSchedule(
+      { ...SCHEDULED_FUNCTION_OPTIONS, schedule: "every 30 minutes" },
+      async () => {
+        const accountCount = await sweepDeletedAccounts(dependencies);
+        logger.info("Swept deleted accounts", { accountCount });
+      }
+    ),
+  };
+}

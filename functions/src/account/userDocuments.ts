@@ -1,0 +1,88 @@
+import type { Firestore } from "firebase-admin/firestore";
+
+import {
+  COLLECTION_PATHS,
+  getSuspensionPath,
+  getUserPath,
+  MODERATION_PATHS,
+} from "@gharsa/domain";
+
+import { deleteComment, deletePost } from "../community/deleteContent";
+import { deleteCase } from "../community/moderationCases";
+import {
+  deleteMedia,
+  getMediaUrl,
+  MEDIA_COLLECTION,
+} from "../media/mediaStorage";
+
+import { drainQuery } from "./drainQuery";
+
+/** Records that outlive an account, and the field of each that holds a uid. */
+const AUDIT_FIELDS = [
+  [COLLECTION_PATHS.reports, "reporterId"],
+  [MODERATION_PATHS.actions, "userId"],
+  [MODERATION_PATHS.actions, "moderatorId"],
+  [MODERATION_PATHS.cases, "moderatorId"],
+  ["stockAdjustments", "operatorId"],
+] as const;
+
+/** The documents' triggers correct the counts on other posts and profiles. */
+export async function deleteSharedDocuments(
+  firestore: Firestore,
+  uid: string
+): Promise<void> {
+  const { challengeEntries, follows, posts, profiles } = COLLECTION_PATHS;
+
+  await drainQuery(
+    firestore.collection(posts).where("userId", "==", uid),
+    deletePost
+  );
+  await drainQuery(
+    firestore.collectionGroup("comments").where("userId", "==", uid),
+    deleteComment
+  );
+  // The remaining cases hold copies of the user's chat with the assistant.
+  await drainQuery(
+    firestore.collection(MODERATION_PATHS.cases).where("userId", "==", uid),
+    ({ ref }) =>
+      firestore.runTransaction((transaction) => deleteCase(transaction, ref))
+  );
+
+  const relationQueries = [
+    firestore.collectionGroup("likes").where("userId", "==", uid),
+    firestore.collection(follows).where("followerId", "==", uid),
+    firestore.collection(follows).where("followeeId", "==", uid),
+    firestore.collectionGroup("blockedUsers").where("blockedUserId", "==", uid),
+    firestore.collection(challengeEntries).where("userId", "==", uid),
+    firestore.collectionGroup("scores").where("userId", "==", uid),
+  ];
+  for (const query of relationQueries) {
+    await drainQuery(query, ({ ref }) => ref.delete());
+  }
+  await firestore.doc(getSuspensionPath(uid)).delete();
+  await firestore.collection(profiles).doc(uid).delete();
+}
+
+/** Deletes the user's photos, and everything under `users/{uid}`. */
+export async function deletePrivateDocuments(
+  firestore: Firestore,
+  uid: string
+): Promise<void> {
+  await drainQuery(
+    firestore.collection(MEDIA_COLLECTION).where("ownerUid", "==", uid),
+    ({ id }) => deleteMedia(firestore, { url: getMediaUrl(id), ownerUid: uid })
+  );
+  await firestore.recursiveDelete(firestore.doc(getUserPath(uid)));
+}
+
+export async function anonymizeAuditRecords(
+  firestore: Firestore,
+  uid: string
+): Promise<void> {
+  for (const [collectionPath, field] of AUDIT_FIELDS) {
+    await drainQuery(
+      firestore.collection(collectionPath).where(field, "==", uid),
+      ({ ref }) => ref.update({ [field]: null })
+    );
+  }
+}

@@ -1,0 +1,6 @@
+export type AccountMainRoutes = {
+  About: undefined;
+  PrivacyNotice: undefined;
+  Credits: undefined;
+  DeleteAccount: undefined;
+};

@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { AppText, Card } from "@/components/ui";
+import { isolateLeftToRight } from "@/helpers/text/isolateLeftToRight";
+import { useLanguage } from "@/hooks/ui/useLanguage";
+import type { CatalogPlant } from "@gharsa/domain";
+
+import { styles } from "./styles";
+
+export function PlantCredits({ plant }: { plant: CatalogPlant }): ReactNode {
+  const language = useLanguage();
+
+  return (
+    <Card style={styles.plant}>
+      <AppText role="heading" variant="subheading" color="primary">
+        {language === "ar" ? plant.nameAr : plant.nameEn}
+      </AppText>
+      {plant.photos.map(({ fileName, author, license }, index) => (
+        // An index key lets the list recycle these views.
+        <View key={index}>
+          <AppText variant="label">
+            {isolateLeftToRight(`${author} · ${license}`)}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {isolateLeftToRight(fileName)}
+          </AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}
