@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getReactNativePersistence, type Persistence } from "firebase/auth";
-import { Share } from "react-native";
+import { Linking, Share } from "react-native";
 
 import { NativeDateTimePicker } from "@/components/ui/NativeDateTimePicker";
 import { deleteCachedFiles, shareJsonFile } from "@/services/cachedFiles";
@@ -22,6 +22,7 @@ export function createPhoneServices(): DeviceServices {
     photoCapture: phonePhotoCapture,
     photoFiles: phonePhotoFiles,
     push: createNotifeePushService(),
+    openSettings: () => Linking.openSettings(),
     shareText: (message) => Share.share({ message }),
     shareJsonFile,
     deleteCachedFiles,

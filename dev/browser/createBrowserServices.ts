@@ -70,6 +70,7 @@ export function createBrowserServices(): DeviceServices {
     photoCapture: browserPhotoCapture,
     photoFiles: browserPhotoFiles,
     push: createBrowserPush(),
+    openSettings: async () => alert("The dev menu has the permissions."),
     shareText: async (text) => alert(text),
     shareJsonFile: downloadJsonFile,
     deleteCachedFiles: async () => undefined,

@@ -141,6 +141,8 @@ export interface JsonFile {
 export interface DeviceServices {
   layoutDirection: LayoutDirectionService;
   location: LocationService;
+  /** Opens the app's page in the phone's Settings. */
+  openSettings: () => Promise<void>;
   photoCapture: PhotoCaptureService;
   photoFiles: PhotoFileStore;
   push: PushService;

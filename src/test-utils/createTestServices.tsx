@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { View } from "react-native";
+import { Linking, View } from "react-native";
 
 import { BackendError } from "@/helpers/errors/BackendError";
 import type { Account, Backend } from "@/helpers/firebase";
@@ -124,6 +124,7 @@ export function createTestServices() {
     photoFiles: createFakePhotoFileStore(),
     push: createFakePushService("granted"),
     shareJsonFile: jest.fn(async (_file: JsonFile) => {}),
+    openSettings: () => Linking.openSettings(),
     shareText: jest.fn(async (_text: string) => {}),
     DateTimePicker: TestDateTimePicker,
   };

@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from "react";
-import { Linking } from "react-native";
 
 import { useServices } from "@/context/ServicesContext";
 import { compressPhotos } from "@/helpers/photos/compressPhotos";
@@ -33,7 +32,7 @@ export function usePhotoCaptureFlow({
   maxCount,
   onCapture,
 }: PhotoCaptureOptions): PhotoCaptureFlow {
-  const { photoCapture } = useServices();
+  const { openSettings, photoCapture } = useServices();
   const [step, setStep] = useState<CaptureStep>("source");
   const [recoveredUris, setRecoveredUris] = useState<string[]>([]);
   const isMountedRef = useRef(false);
@@ -80,7 +79,7 @@ export function usePhotoCaptureFlow({
   }
 
   async function openSettings(): Promise<void> {
-    await Linking.openSettings();
+    await openSettings();
     // Choosing a source again reads the changed permission.
     setStep("source");
   }

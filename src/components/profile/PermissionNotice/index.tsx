@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 
 import { type IconName, Notice } from "@/components/ui";
+import { useServices } from "@/context/ServicesContext";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
 interface PermissionNoticeProps {
@@ -16,6 +16,7 @@ export function PermissionNotice({
   message,
 }: PermissionNoticeProps): ReactNode {
   const { t } = useTranslation();
+  const { openSettings } = useServices();
   useAnnouncement(message);
 
   return (
@@ -25,7 +26,7 @@ export function PermissionNotice({
       message={message}
       action={{
         label: t("common.openSettings"),
-        onPress: () => Linking.openSettings(),
+        onPress: openSettings,
       }}
     />
   );
