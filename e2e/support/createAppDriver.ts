@@ -15,6 +15,7 @@ import { seedGarden } from "../../dev/seed/seedGarden";
 const SCREENSHOT_DIRECTORY = path.join(__dirname, "../screenshots");
 /** Covers a sheet's fade and the decoding of images. */
 const SCREENSHOT_DELAY_MS = 500;
+const IMAGE_TIMEOUT_MS = 3000;
 /** Metro compiles the bundle during the first page load. */
 const FIRST_LOAD_TIMEOUT_MS = 150_000;
 
@@ -147,6 +148,17 @@ export function createAppDriver({ page, language, variant }) {
     /** `name` is `<screen>.<state>`. */
     async saveScreenshot(name) {
       await page.waitForTimeout(SCREENSHOT_DELAY_MS);
+      await page
+        .waitForFunction(
+          () =>
+            [...document.images].every(
+              (image) => image.complete || !image.checkVisibility()
+            ),
+          null,
+          { timeout: IMAGE_TIMEOUT_MS }
+        )
+        // Some states are captured with a request held open on purpose.
+        .catch(() => {});
       await page.screenshot({
         path: path.join(SCREENSHOT_DIRECTORY, `${name}.${variant}.png`),
         style: '[aria-label="Dev menu"] { display: none }',

@@ -10,6 +10,8 @@ import {
   usePalette,
 } from "@/theme";
 
+const ARABIC_LETTER_PATTERN = /[\u0600-\u06FF]/;
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorToken;
@@ -26,6 +28,11 @@ export function AppText({
   const palette = usePalette();
   const { direction, textStartAlign } = useLayoutDirection();
   const font = TEXT_VARIANTS[variant];
+  const { children } = textProps;
+  // A name can be Arabic while the app is in English.
+  const hasArabic =
+    typeof children === "string" && ARABIC_LETTER_PATTERN.test(children);
+  const lineHeightRatio = LINE_HEIGHT_RATIOS[hasArabic ? "rtl" : direction];
 
   return (
     <Text
@@ -33,7 +40,7 @@ export function AppText({
         font,
         {
           color: palette[color],
-          lineHeight: Math.round(font.fontSize * LINE_HEIGHT_RATIOS[direction]),
+          lineHeight: Math.round(font.fontSize * lineHeightRatio),
           textAlign: isCentered ? "center" : textStartAlign,
           writingDirection: direction,
         },

@@ -12,7 +12,9 @@ import { WeatherNotice } from "@/components/garden/WeatherNotice";
 import { HeroScreen } from "@/components/navigation/HeroScreen";
 import type { TabStackScreenProps } from "@/components/navigation/types";
 import { IconButton, Screen, SegmentedControl } from "@/components/ui";
+import { getPlantName } from "@/helpers/garden/gardenPlant";
 import { useRoutePlant } from "@/hooks/garden/useRoutePlant";
+import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { syncWithBackend } from "@/store/sync/syncThunks";
 
@@ -28,6 +30,7 @@ export function PlantDetailScreen({
 }: TabStackScreenProps<"PlantDetail">): ReactNode {
   const { plantId } = route.params;
   const { t } = useTranslation();
+  const language = useLanguage();
   const dispatch = useAppDispatch();
   const plant = useRoutePlant(plantId);
   const [section, setSection] = useState<(typeof SECTIONS)[number]>("careLog");
@@ -38,6 +41,7 @@ export function PlantDetailScreen({
 
   return (
     <HeroScreen
+      title={getPlantName(plant, language)}
       hero={<PlantGallery plant={catalogPlant} ownPhoto={plant.latestPhoto} />}
       onRefresh={() => dispatch(syncWithBackend())}
       headerActions={
