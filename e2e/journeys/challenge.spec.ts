@@ -1,5 +1,3 @@
-import { connectAdmin } from "../../dev/seed/connectAdmin";
-import { seedAchievementContent } from "../support/achievementSteps";
 import { addScenePhoto, openCommunity } from "../support/communitySteps";
 import { expect, test } from "../support/test";
 
@@ -11,7 +9,6 @@ test("a challenge post earns points, badges and a rank", async ({
   page,
   t,
 }) => {
-  await seedAchievementContent(connectAdmin());
   await app.openSignedIn();
   await openCommunity({ app, t });
   await app.pressControl("Leaderboard");

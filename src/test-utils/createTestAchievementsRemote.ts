@@ -1,18 +1,28 @@
-import type { AchievementsRemote } from "@/helpers/firebase/createAchievementsRemote";
-import { badgeProgressSchema } from "@gharsa/domain";
+import type {
+  AchievementsRemote,
+  LeaderboardPeriod,
+} from "@/helpers/firebase/createAchievementsRemote";
+import {
+  type Badge,
+  badgeProgressSchema,
+  type Challenge,
+  type ChallengeEntry,
+  type LeaderboardScore,
+  type UserBadge,
+} from "@gharsa/domain";
 
 /** Answers from `data`, which a test fills. */
 export function createTestAchievementsRemote() {
   const data = {
-    badges: [],
-    earnedBadges: [],
+    badges: [] as Badge[],
+    earnedBadges: [] as UserBadge[],
     progress: {},
-    weeklyScores: [],
-    allTimeScores: [],
-    challenges: [],
-    entries: [],
+    weeklyScores: [] as LeaderboardScore[],
+    allTimeScores: [] as LeaderboardScore[],
+    challenges: [] as Challenge[],
+    entries: [] as ChallengeEntry[],
   };
-  const getScores = (period) =>
+  const getScores = (period: LeaderboardPeriod) =>
     period ? data.weeklyScores : data.allTimeScores;
 
   const remote: AchievementsRemote = {

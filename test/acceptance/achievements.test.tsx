@@ -1,12 +1,21 @@
 import { screen } from "@testing-library/react-native";
-import { deleteApp, getApp } from "firebase-admin/app";
+import { deleteApp, initializeApp } from "firebase/app";
+import {
+  connectFirestoreEmulator,
+  doc,
+  getFirestore,
+  setDoc,
+} from "firebase/firestore/lite";
 
 import { pressControl } from "@/test-utils";
 import { badges } from "@gharsa/content";
 import { getLocalDate, UTC_DAY_MS } from "@gharsa/domain";
 
-import { connectAdmin } from "../../dev/seed/connectAdmin";
-import { writeContent } from "../../scripts/admin/writeContent";
+import {
+  EMULATOR_PORTS,
+  EMULATOR_PROJECT_ID,
+  LOOPBACK_HOST,
+} from "../../dev/emulators";
 import {
   buildCareLogCreation,
   buildPlantCreation,
@@ -20,8 +29,21 @@ import {
 /** Covers the trigger's cold start and the app's last check. */
 const CELEBRATION_TIMEOUT_MS = 40_000;
 
-beforeAll(() => writeContent(connectAdmin().firestore, { badges }));
-afterAll(() => deleteApp(getApp()));
+// The Admin SDK does not load under React Native's Jest preset, so the badges
+// are written with the emulator's administrator token.
+beforeAll(async () => {
+  const app = initializeApp({ projectId: EMULATOR_PROJECT_ID }, "badges");
+  const firestore = getFirestore(app);
+  connectFirestoreEmulator(firestore, LOOPBACK_HOST, EMULATOR_PORTS.firestore, {
+    mockUserToken: "owner",
+  });
+  await Promise.all(
+    badges.map(({ id, ...fields }) =>
+      setDoc(doc(firestore, "badges", id), fields, { merge: true })
+    )
+  );
+  await deleteApp(app);
+});
 
 it("gives care on 3 consecutive days a streak of 3 and the 3-day badge", async () => {
   const [firstDay, secondDay] = [2, 1].map((ageDays) => {

@@ -11,9 +11,11 @@ import {
   renderApp,
   restartApp,
   runExternalEvent,
+  TEST_ACCOUNT,
   TEST_NOW,
 } from "@/test-utils";
-import { UTC_DAY_MS } from "@gharsa/domain";
+import { renderCommunity } from "@/test-utils/communityFixtures";
+import { publicProfileSchema, UTC_DAY_MS } from "@gharsa/domain";
 
 import { createServicesWith, openAchievements } from "../test-utils";
 
@@ -93,6 +95,22 @@ describe("Achievements", () => {
       screen.getByRole("heading", { name: "My garden" })
     ).toBeOnTheScreen();
   });
+});
+
+it("explains a badge on a public profile", async () => {
+  const services = createServicesWith();
+  services.backend.communityRemote.data.profiles = [
+    publicProfileSchema.parse({
+      id: TEST_ACCOUNT.uid,
+      badgeIds: ["harvests-5"],
+    }),
+  ];
+  await renderCommunity(services);
+  await pressControl("My public profile");
+
+  await pressControl("Home grown");
+
+  expect(screen.getByText("Log 5 harvests")).toBeOnTheScreen();
 });
 
 describe("the badge celebration", () => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { QueryErrorNotice } from "@/components/achievements/QueryErrorNotice";
 import { StreakCalendar } from "@/components/achievements/StreakCalendar";
 import { TopBar } from "@/components/navigation/TopBar";
 import type { TabStackScreenProps } from "@/components/navigation/types";
@@ -15,6 +16,7 @@ import {
 import { groupBadges } from "@/helpers/achievements/groupBadges";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useGetOwnAchievementsQuery } from "@/store/achievements/badgesApi";
+import { selectIsOnline } from "@/store/device/deviceSlice";
 import { selectStreakDays } from "@/store/garden/gardenSelectors";
 
 import { EarnedBadges } from "./EarnedBadges";
@@ -27,6 +29,7 @@ export function AchievementsScreen({
 }: TabStackScreenProps<"Achievements">): ReactNode {
   const { t } = useTranslation();
   const streakDays = useAppSelector(selectStreakDays);
+  const isOnline = useAppSelector(selectIsOnline);
   const query = useGetOwnAchievementsQuery();
   const { data } = query;
   const badges =
@@ -54,7 +57,11 @@ export function AchievementsScreen({
         />
       </TopBar>
       <ScreenContent onRefresh={query.refetch}>
-        <OfflineNotice />
+        {data && query.isError && isOnline ? (
+          <QueryErrorNotice query={query} />
+        ) : (
+          <OfflineNotice />
+        )}
         <StreakCard points={data?.points} badgeCount={badges?.earned.length} />
         {badges && <EarnedBadges badges={badges.earned} />}
         {!badges && (

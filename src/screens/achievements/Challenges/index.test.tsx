@@ -6,7 +6,7 @@ import {
   TEST_ACCOUNT,
   TEST_NOW,
 } from "@/test-utils";
-import { renderCommunity } from "@/test-utils/communityFixtures";
+import { buildPost, renderCommunity } from "@/test-utils/communityFixtures";
 import { UTC_DAY_MS } from "@gharsa/domain";
 
 import {
@@ -136,6 +136,19 @@ describe("a challenge", () => {
 
     expect(await screen.findByText("Entries")).toBeOnTheScreen();
     expect(screen.queryByLabelText("Join the challenge")).not.toBeOnTheScreen();
+  });
+
+  it("opens from the tag of a post", async () => {
+    const services = createChallengeServices();
+    services.backend.communityRemote.data.posts = [
+      buildPost({ challengeId: FINISHED.id }),
+    ];
+    await renderCommunity(services);
+    await pressControl("All", "tab");
+
+    await pressControl("Green corner", "link");
+
+    expect(await screen.findByText("Entries")).toBeOnTheScreen();
   });
 
   it("says that it was deleted", async () => {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Avatar } from "@/components/profile/Avatar";
+import { GardenerAvatar } from "@/components/community/GardenerAvatar";
 import { AppPressable, AppText, Icon } from "@/components/ui";
 import type { RankedScore } from "@/helpers/achievements/fetchLeaderboard";
 import { COMPACT_MAX_FONT_SCALE } from "@/theme";
@@ -18,7 +18,7 @@ const HEIGHT_PER_RANK = 16;
 
 function PodiumStep({ score }: { score: RankedScore }): ReactNode {
   const styles = useStyles();
-  const { name, avatarUri, pointsText, accessibleName, openProfile } =
+  const { gardener, name, pointsText, accessibleName, openProfile } =
     useScoreLink(score);
   const isFirst = score.rank === 1;
   const minHeight = TOP_STEP_HEIGHT - (score.rank - 1) * HEIGHT_PER_RANK;
@@ -31,7 +31,7 @@ function PodiumStep({ score }: { score: RankedScore }): ReactNode {
     >
       {isFirst && <Icon name="trophy" size={22} color="heroSun" />}
       <View style={[styles.avatarRing, isFirst && styles.firstAvatarRing]}>
-        <Avatar name={name} uri={avatarUri} size={isFirst ? 60 : 50} />
+        <GardenerAvatar gardener={gardener} size={isFirst ? 60 : 50} />
       </View>
       <AppText
         variant="labelStrong"

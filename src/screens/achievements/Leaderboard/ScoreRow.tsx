@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { Avatar } from "@/components/profile/Avatar";
+import { GardenerAvatar } from "@/components/community/GardenerAvatar";
 import { AppPressable, AppText } from "@/components/ui";
 import type { RankedScore } from "@/helpers/achievements/fetchLeaderboard";
 import { useAppSelector } from "@/hooks/useAppStore";
@@ -28,7 +28,7 @@ export function ScoreRow({ score }: { score: RankedScore }): ReactNode {
       >
         {score.rank}
       </AppText>
-      <Avatar name={link.name} uri={link.avatarUri} size={40} />
+      <GardenerAvatar gardener={link.gardener} size={40} />
       <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
         {link.name}
       </AppText>

@@ -53,6 +53,17 @@ describe("the leaderboard", () => {
     ).toBeOnTheScreen();
   });
 
+  it("keeps a blocked gardener's rank without their name", async () => {
+    const services = createServicesWith({ weeklyScores: OTHER_SCORES });
+    services.backend.communityRemote.data.blockedIds = ["Huda"];
+
+    await openAchievements(services, "Leaderboard");
+
+    expect(
+      await screen.findByLabelText("Rank 1, Gardener, 40 points")
+    ).toBeOnTheScreen();
+  });
+
   it("switches to all time", async () => {
     await openLeaderboard({ allTimeScores: [buildScore("Omar", 900)] });
 

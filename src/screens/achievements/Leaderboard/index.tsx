@@ -49,7 +49,7 @@ export function LeaderboardScreen({
           onPress={() => navigation.navigate("Challenges")}
         />
         <IconButton
-          icon="help"
+          icon="information-circle-outline"
           label={t("achievements.leaderboard.rules.title")}
           onPress={() => setAreRulesOpen(true)}
         />

@@ -6,6 +6,7 @@ import {
   pressControl,
   renderApp,
   TEST_NOW,
+  type TestServices,
 } from "@/test-utils";
 import { badges } from "@gharsa/content";
 import { type Challenge, UTC_DAY_MS } from "@gharsa/domain";
@@ -38,7 +39,7 @@ export function createServicesWith(serverData = {}) {
 
 /** Opens Achievements from Garden, and then presses each of `controlNames`. */
 export async function openAchievements(
-  services,
+  services: TestServices,
   ...controlNames: (string | RegExp)[]
 ) {
   await renderApp({ services, garden: buildSpaceWithPlants([{}]) });
