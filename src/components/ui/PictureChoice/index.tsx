@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { COMPACT_MAX_FONT_SCALE } from "@/theme";
@@ -15,7 +15,11 @@ const MAX_SINGLE_ROW_OPTIONS = 4;
 interface PictureChoiceProps<Value extends string> {
   label: string;
   hint?: string;
-  options: { value: Value; label: string; artwork: ArtworkName }[];
+  options: {
+    value: Value;
+    label: string;
+    artwork: ArtworkName | ReactElement;
+  }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -52,10 +56,14 @@ export function PictureChoice<Value extends string>({
                 isSelected && styles.selected,
               ]}
             >
-              <Artwork
-                name={option.artwork}
-                size={options.length === MAX_SINGLE_ROW_OPTIONS ? 54 : 68}
-              />
+              {typeof option.artwork === "string" ? (
+                <Artwork
+                  name={option.artwork}
+                  size={options.length === MAX_SINGLE_ROW_OPTIONS ? 54 : 68}
+                />
+              ) : (
+                option.artwork
+              )}
               <AppText
                 variant="caption"
                 color={isSelected ? "primary" : "text"}
