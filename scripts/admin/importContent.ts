@@ -6,6 +6,7 @@ import { getFirestore } from "firebase-admin/firestore";
 import { badges, catalogPlants, dailyTips } from "@gharsa/content";
 
 import { importPlantPhotos } from "./importPlantPhotos";
+import { linkImportedPhotos } from "./linkImportedPhotos";
 import { writeContent } from "./writeContent";
 
 const USAGE =
@@ -49,6 +50,11 @@ async function importContent(): Promise<void> {
     catalogPlants: results.map(({ plant }) => plant),
     dailyTips,
   });
+  for (const { plant } of results) {
+    if (report.edited.includes(`catalogPlants/${plant.id}`)) {
+      await linkImportedPhotos(firestore, plant);
+    }
+  }
   const failures = results.flatMap((result) => result.failures);
   console.log(`Written: ${report.written.length}`);
   console.log(`Unchanged: ${report.unchanged.length}`);

@@ -38,6 +38,9 @@ export type GuideSection = (typeof GUIDE_SECTIONS)[number];
 
 export const MIN_BASE_WATER_DAYS = 1;
 export const MAX_BASE_WATER_DAYS = 30;
+export const MAX_PLANT_NAME_LENGTH = 80;
+export const MAX_PARAGRAPH_LENGTH = 1000;
+export const MAX_TIP_LENGTH = 160;
 
 export const baseWaterDaysSchema = z
   .int()
@@ -47,8 +50,8 @@ export const baseWaterDaysSchema = z
 /** A slug, such as `sweet-pepper`, or a UUID. */
 export const catalogIdSchema = z.string().regex(/^[a-z0-9-]{1,64}$/);
 
-const nameSchema = z.string().min(1).max(80);
-const paragraphSchema = z.string().min(1).max(1000);
+const nameSchema = z.string().min(1).max(MAX_PLANT_NAME_LENGTH);
+const paragraphSchema = z.string().min(1).max(MAX_PARAGRAPH_LENGTH);
 const toleranceSchema = z.enum(["low", "medium", "high"]);
 const toxicitySchema = z.enum(["toxic", "nonToxic", "unknown"]);
 export type Toxicity = z.infer<typeof toxicitySchema>;
@@ -60,7 +63,7 @@ const plantGuideSchema = z.record(
 export type PlantGuide = z.infer<typeof plantGuideSchema>;
 
 const catalogPhotoSchema = z.strictObject({
-  /** The file's name on Wikimedia Commons. */
+  /** The file's name on Wikimedia Commons, or the URL of an editor's upload. */
   fileName: z.string().min(1),
   author: z.string().min(1),
   license: z.string().min(1),
@@ -116,8 +119,8 @@ export const dailyTipSchema = z.strictObject({
   id: catalogIdSchema,
   /** Null for a tip in the rotation. */
   date: calendarDateSchema.nullable(),
-  textAr: z.string().min(1).max(160),
-  textEn: z.string().min(1).max(160),
+  textAr: z.string().min(1).max(MAX_TIP_LENGTH),
+  textEn: z.string().min(1).max(MAX_TIP_LENGTH),
   seasons: z.array(z.enum(SEASONS)),
   weatherConditions: z.array(z.enum(WEATHER_CONDITIONS)),
   categories: z.array(z.enum(PLANT_CATEGORIES)),

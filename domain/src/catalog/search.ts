@@ -53,11 +53,14 @@ function getSynonyms(plant: CatalogPlant): string[] {
   return [...plant.synonymsAr, ...plant.synonymsEn];
 }
 
-/** Indexes the published plants in both languages. */
+/** Indexes `plants` in both languages; by default only the published ones. */
 export function createCatalogIndex(
-  plants: readonly CatalogPlant[]
+  plants: readonly CatalogPlant[],
+  { includesUnpublished = false } = {}
 ): CatalogIndex {
-  const publishedPlants = plants.filter(({ published }) => published);
+  const indexedPlants = plants.filter(
+    ({ published }) => published || includesUnpublished
+  );
   const wordIndex = new MiniSearch<SearchDocument>({
     fields: Object.keys(FIELD_BOOSTS),
     tokenize: tokenizeSearchText,
@@ -65,7 +68,7 @@ export function createCatalogIndex(
     searchOptions: { boost: FIELD_BOOSTS, tokenize: (token) => [token] },
   });
   wordIndex.addAll(
-    publishedPlants.map((plant) => ({
+    indexedPlants.map((plant) => ({
       id: plant.id,
       names: getMainNames(plant).join(" "),
       synonyms: getSynonyms(plant).join(" "),
@@ -74,11 +77,11 @@ export function createCatalogIndex(
   );
 
   return {
-    plantsById: new Map(publishedPlants.map((plant) => [plant.id, plant])),
-    names: listNameEntries(publishedPlants, getMainNames).sort(
+    plantsById: new Map(indexedPlants.map((plant) => [plant.id, plant])),
+    names: listNameEntries(indexedPlants, getMainNames).sort(
       (first, second) => first.key.length - second.key.length
     ),
-    synonyms: listNameEntries(publishedPlants, (plant) => [
+    synonyms: listNameEntries(indexedPlants, (plant) => [
       ...getSynonyms(plant),
       plant.scientificName,
     ]),

@@ -1,0 +1,43 @@
+import type { EditorResponses } from "@gharsa/domain";
+
+import { type Callable, defineCallable } from "../callables/defineCallable";
+import type { FunctionDependencies } from "../dependencies";
+import { MS_PER_HOUR } from "../durations";
+
+import { saveBadge } from "./saveBadge";
+import { saveCatalogPlant } from "./saveCatalogPlant";
+import { saveDailyTip } from "./saveDailyTip";
+
+const EDITOR_ACCESS = {
+  access: "editor",
+  limit: { maxRequests: 600, windowMs: MS_PER_HOUR },
+} as const;
+
+type EditorFunctions = { [Name in keyof EditorResponses]: Callable<Name> };
+
+export function createEditorFunctions(
+  dependencies: FunctionDependencies
+): EditorFunctions {
+  const { firestore } = dependencies;
+
+  return {
+    saveCatalogPlant: defineCallable(dependencies, {
+      name: "saveCatalogPlant",
+      ...EDITOR_ACCESS,
+      handleRequest: (request, uid) =>
+        saveCatalogPlant(firestore, request, uid),
+    }),
+
+    saveDailyTip: defineCallable(dependencies, {
+      name: "saveDailyTip",
+      ...EDITOR_ACCESS,
+      handleRequest: (request) => saveDailyTip(firestore, request),
+    }),
+
+    saveBadge: defineCallable(dependencies, {
+      name: "saveBadge",
+      ...EDITOR_ACCESS,
+      handleRequest: (request) => saveBadge(firestore, request),
+    }),
+  };
+}

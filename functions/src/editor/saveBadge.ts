@@ -1,0 +1,28 @@
+import type { Firestore } from "firebase-admin/firestore";
+
+import {
+  type Badge,
+  badgeSchema,
+  COLLECTION_PATHS,
+  type ContentSaveRequest,
+} from "@gharsa/domain";
+
+import {
+  assertNoEditConflict,
+  parseContent,
+  setContent,
+} from "./contentDocuments";
+
+export async function saveBadge(
+  firestore: Firestore,
+  request: ContentSaveRequest<Badge>
+): Promise<null> {
+  const badges = firestore.collection(COLLECTION_PATHS.badges);
+
+  await firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(badges.doc(request.content.id));
+    assertNoEditConflict(parseContent(snapshot, badgeSchema), request);
+    setContent(transaction, badges, request.content);
+  });
+  return null;
+}

@@ -1,0 +1,140 @@
+import { isDeepStrictEqual } from "node:util";
+
+import type {
+  DocumentReference,
+  Firestore,
+  Transaction,
+} from "firebase-admin/firestore";
+
+import { catalogPlants } from "@gharsa/content/catalog";
+import {
+  buildPairFields,
+  type CatalogPhoto,
+  type CatalogPlant,
+  catalogPlantSchema,
+  type ContentSaveRequest,
+  listPairEntries,
+  mediaUrlSchema,
+  type PairEntry,
+} from "@gharsa/domain";
+
+import { createCallableError } from "../callables/createCallableError";
+import { replaceStaffMedia } from "../media/mediaStorage";
+
+import {
+  assertNoEditConflict,
+  parseContent,
+  setContent,
+} from "./contentDocuments";
+
+const storedPlantSchema = catalogPlantSchema.strip();
+
+/** Until a plant is imported, phones show its bundled version. */
+async function readPlant(
+  transaction: Transaction,
+  plantRef: DocumentReference
+): Promise<CatalogPlant | null> {
+  const snapshot = await transaction.get(plantRef);
+  if (snapshot.exists) return parseContent(snapshot, storedPlantSchema);
+
+  const bundledPlant = catalogPlants.find(({ id }) => id === plantRef.id);
+  return bundledPlant ? storedPlantSchema.parse(bundledPlant) : null;
+}
+
+function findPairEntry(
+  plant: CatalogPlant,
+  neighborId: string
+): PairEntry | undefined {
+  return listPairEntries(plant).find(({ plantId }) => plantId === neighborId);
+}
+
+/** Returns `neighbor` with `plant`'s side of their pair, or null if it has it. */
+function mirrorPair(
+  plant: CatalogPlant,
+  neighbor: CatalogPlant
+): CatalogPlant | null {
+  const entry = findPairEntry(plant, neighbor.id);
+  const mirroredEntry = entry && { ...entry, plantId: plant.id };
+  if (isDeepStrictEqual(mirroredEntry, findPairEntry(neighbor, plant.id))) {
+    return null;
+  }
+  const entries = listPairEntries(neighbor).filter(
+    ({ plantId }) => plantId !== plant.id
+  );
+  if (mirroredEntry) entries.push(mirroredEntry);
+  return { ...neighbor, ...buildPairFields(entries) };
+}
+
+function isMediaUrl(url: string | undefined): url is string {
+  return mediaUrlSchema.safeParse(url).success;
+}
+
+interface PhotoChange {
+  previousPhotos: CatalogPhoto[];
+  photos: CatalogPhoto[];
+  uploaderUid: string;
+}
+
+/** It reads and then writes, so it must follow the transaction's other reads. */
+async function replacePhotos(
+  transaction: Transaction,
+  plantRef: DocumentReference,
+  { previousPhotos, photos, uploaderUid }: PhotoChange
+): Promise<void> {
+  const previousUrls = previousPhotos.map(({ url }) => url);
+  const urls = photos.map(({ url }) => url);
+  const hasAllPhotos =
+    urls.every((url) => previousUrls.includes(url) || isMediaUrl(url)) &&
+    (await replaceStaffMedia(transaction, plantRef, {
+      previousUrls: previousUrls.filter(isMediaUrl),
+      urls: urls.filter(isMediaUrl),
+      uploaderUid,
+    }));
+  if (!hasAllPhotos) {
+    throw createCallableError(
+      { code: "plantPhotoMissing" },
+      "Each new URL in content.photos must be an unused upload of the caller."
+    );
+  }
+}
+
+export async function saveCatalogPlant(
+  firestore: Firestore,
+  request: ContentSaveRequest<CatalogPlant>,
+  editorUid: string
+): Promise<null> {
+  const { content: plant } = request;
+  const plants = firestore.collection("catalogPlants");
+
+  await firestore.runTransaction(async (transaction) => {
+    const currentPlant = await readPlant(transaction, plants.doc(plant.id));
+    assertNoEditConflict(currentPlant, request);
+
+    const neighborIds = Object.keys({
+      ...currentPlant?.pairReasons,
+      ...plant.pairReasons,
+    });
+    const changedNeighbors = await Promise.all(
+      neighborIds.map(async (neighborId) => {
+        const neighbor = await readPlant(transaction, plants.doc(neighborId));
+        if (!neighbor && findPairEntry(plant, neighborId)) {
+          throw createCallableError(
+            { code: "pairedPlantMissing" },
+            `Plant ${neighborId} does not exist.`
+          );
+        }
+        return neighbor && mirrorPair(plant, neighbor);
+      })
+    );
+
+    await replacePhotos(transaction, plants.doc(plant.id), {
+      previousPhotos: currentPlant?.photos ?? [],
+      photos: plant.photos,
+      uploaderUid: editorUid,
+    });
+    for (const changedPlant of [plant, ...changedNeighbors]) {
+      if (changedPlant) setContent(transaction, plants, changedPlant);
+    }
+  });
+  return null;
+}
