@@ -1,4 +1,4 @@
-import { OperatorGate } from "@/components/shop/OperatorGate";
+import { RoleGate } from "@/components/staff/RoleGate";
 import { CartScreen } from "@/screens/shop/Cart";
 import { CheckoutScreen } from "@/screens/shop/Checkout";
 import { MyOrdersScreen } from "@/screens/shop/MyOrders";
@@ -34,7 +34,9 @@ export const shopMainScreens = (
   <>
     <MainStack.Screen name="Checkout" component={CheckoutScreen} />
     <MainStack.Group
-      screenLayout={({ children }) => <OperatorGate>{children}</OperatorGate>}
+      screenLayout={({ children }) => (
+        <RoleGate requiredRole="store">{children}</RoleGate>
+      )}
     >
       <MainStack.Screen name="ShopConsole" component={ShopConsoleScreen} />
       <MainStack.Screen name="StaffOrder" component={StaffOrderScreen} />

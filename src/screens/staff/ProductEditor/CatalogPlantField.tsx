@@ -2,23 +2,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PlantPicture } from "@/components/catalog/PlantPicture";
-import {
-  Card,
-  Chip,
-  ChipRow,
-  Field,
-  IconButton,
-  ListRow,
-  SearchField,
-} from "@/components/ui";
-import { useCatalogSearch } from "@/hooks/catalog/useCatalogSearch";
+import { PlantSearch } from "@/components/staff/PlantSearch";
+import { Card, Field, IconButton, ListRow } from "@/components/ui";
 import { useLanguage } from "@/hooks/ui/useLanguage";
-import { useSearchQuery } from "@/hooks/ui/useSearchQuery";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectCatalogPlantsById } from "@/store/catalog/catalogSlice";
 import { getLocalizedField } from "@gharsa/domain";
-
-const MAX_SUGGESTIONS = 6;
 
 interface CatalogPlantFieldProps {
   plantId: string | null;
@@ -31,8 +20,6 @@ export function CatalogPlantField({
 }: CatalogPlantFieldProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { text, query, setText } = useSearchQuery();
-  const matches = useCatalogSearch(query).slice(0, MAX_SUGGESTIONS);
   const plant = useAppSelector(selectCatalogPlantsById).get(plantId ?? "");
   const label = t("shop.console.product.plant");
 
@@ -61,30 +48,12 @@ export function CatalogPlantField({
     <Field
       label={label}
       annotation={t("common.optional")}
-      hint={
-        matches.length > 0
-          ? t("shop.console.product.plantHint")
-          : t("shop.noResults.message")
-      }
+      hint={t("shop.console.product.plantHint")}
     >
-      <SearchField
+      <PlantSearch
         label={t("shop.console.product.plantSearch")}
-        value={text}
-        onChangeText={setText}
+        onSelect={onChange}
       />
-      {query !== "" && (
-        <ChipRow>
-          {matches.map((match) => (
-            <Chip
-              key={match.id}
-              role="radio"
-              label={getLocalizedField(match, "name", language)}
-              isSelected={false}
-              onPress={() => onChange(match.id)}
-            />
-          ))}
-        </ChipRow>
-      )}
     </Field>
   );
 }

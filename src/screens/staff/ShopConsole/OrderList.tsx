@@ -1,17 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { NoSearchResults } from "@/components/shop/NoSearchResults";
 import { OrderRow } from "@/components/shop/OrderRow";
-import {
-  ChipRow,
-  QueryList,
-  SearchField,
-  SkeletonList,
-  StatusView,
-} from "@/components/ui";
+import { ConsoleSearchField } from "@/components/staff/ConsoleScreen";
+import { ChipRow, QueryList, SkeletonList, StatusView } from "@/components/ui";
 import { SERVER_SEARCH_DELAY_MS } from "@/helpers/shop/filters";
 import { isolateLeftToRight } from "@/helpers/text/isolateLeftToRight";
 import { useLanguage } from "@/hooks/ui/useLanguage";
@@ -28,11 +22,9 @@ import {
 
 import { DaySummaryCard } from "./DaySummaryCard";
 import { StatusChip } from "./StatusChip";
-import { useStyles } from "./styles";
 
 export function OrderList(): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const language = useLanguage();
@@ -52,13 +44,12 @@ export function OrderList(): ReactNode {
 
   return (
     <>
-      <View style={styles.control}>
-        <SearchField
-          label={t("shop.console.orders.search")}
-          value={text}
-          onChangeText={setText}
-        />
-      </View>
+      <ConsoleSearchField
+        label={t("shop.console.orders.search")}
+        value={text}
+        onChangeText={setText}
+        isLeftToRight
+      />
       <QueryList
         // A new query starts at the top.
         key={query}

@@ -1,13 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { NoSearchResults } from "@/components/shop/NoSearchResults";
+import { ConsoleSearchField } from "@/components/staff/ConsoleScreen";
 import {
   Chip,
   ChipRow,
   QueryList,
-  SearchField,
   SkeletonList,
   StatusView,
 } from "@/components/ui";
@@ -17,13 +16,11 @@ import { useGetProductsInfiniteQuery } from "@/store/shop/shopApi";
 import { getProductQueryTerms, LOW_STOCK_THRESHOLD } from "@gharsa/domain";
 
 import { ProductRow } from "./ProductRow";
-import { useStyles } from "./styles";
 
 const STOCK_FILTERS = ["all", "lowStock"] as const;
 
 export function ProductList(): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { text, query, setText } = useSearchQuery(SERVER_SEARCH_DELAY_MS);
   const [filter, setFilter] = useState<(typeof STOCK_FILTERS)[number]>("all");
   const isSearching = query !== "";
@@ -35,13 +32,11 @@ export function ProductList(): ReactNode {
 
   return (
     <>
-      <View style={styles.control}>
-        <SearchField
-          label={t("shop.console.products.search")}
-          value={text}
-          onChangeText={setText}
-        />
-      </View>
+      <ConsoleSearchField
+        label={t("shop.console.products.search")}
+        value={text}
+        onChangeText={setText}
+      />
       <QueryList
         // A new query starts at the top.
         key={query}

@@ -1,14 +1,6 @@
-import {
-  createStylesHook,
-  MIN_TOUCH_TARGET,
-  RADII,
-  SCREEN_MARGIN,
-  SPACING,
-} from "@/theme";
+import { createStylesHook, MIN_TOUCH_TARGET, RADII, SPACING } from "@/theme";
 
 export const useStyles = createStylesHook((palette) => ({
-  control: { marginHorizontal: SCREEN_MARGIN, marginVertical: SPACING.xs },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.md },
   summary: {
     gap: 2,
     paddingTop: SPACING.xs,

@@ -6,9 +6,18 @@ import { Screen, ScreenContent, StatusView } from "@/components/ui";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectStaffRole } from "@/store/profile/profileSlice";
 
-export function OperatorGate({ children }: PropsWithChildren): ReactNode {
+const DENIAL_KEYS = {
+  editor: "editor.denied",
+  store: "shop.console.denied",
+} as const;
+
+interface RoleGateProps extends PropsWithChildren {
+  requiredRole: keyof typeof DENIAL_KEYS;
+}
+
+export function RoleGate({ requiredRole, children }: RoleGateProps): ReactNode {
   const { t } = useTranslation();
-  if (useAppSelector(selectStaffRole) === "store") return children;
+  if (useAppSelector(selectStaffRole) === requiredRole) return children;
 
   return (
     <Screen>
@@ -16,8 +25,8 @@ export function OperatorGate({ children }: PropsWithChildren): ReactNode {
       <ScreenContent>
         <StatusView
           pose="concerned"
-          title={t("shop.console.denied.title")}
-          message={t("shop.console.denied.message")}
+          title={t(`${DENIAL_KEYS[requiredRole]}.title`)}
+          message={t(`${DENIAL_KEYS[requiredRole]}.message`)}
         />
       </ScreenContent>
     </Screen>
