@@ -1,6 +1,6 @@
 import sharp from "sharp";
 
-import { composeSvg } from "../../scripts/illustrations/composeIllustration";
+import { composeFittedSvg } from "../../scripts/illustrations/composeIllustration";
 import {
   drawEllipse,
   drawLine,
@@ -17,7 +17,7 @@ const FLOOR_Y = 111;
 /** Where a plant's own drawing has its ground, as a share of its height. */
 const BASELINE_RATIO = 112 / 120;
 /** The side of each plant's drawing, by the number of plants. */
-const PLANT_SIZES = [[108], [100, 84], [66, 100, 76], [58, 90, 76, 56]];
+const PLANT_SIZES = [[104], [90, 74], [56, 92, 64], [48, 84, 66, 46]];
 
 function drawSky(topColor: string, bottomColor: string): string {
   return `<linearGradient id="sky" x2="0" y2="1"><stop stop-color="${topColor}"/><stop offset="0.85" stop-color="${bottomColor}"/></linearGradient><path d="M0 0H160V120H0Z" fill="url(#sky)"/>`;
@@ -72,18 +72,26 @@ const BACKDROPS = {
 /** A backdrop, and the catalogue ids of one to four plants. */
 export type GardenScene = [keyof typeof BACKDROPS, ...string[]];
 
-function drawPlant(plantId: string, index: number, plantIds: string[]): string {
+async function drawPlant(
+  plantId: string,
+  index: number,
+  plantIds: string[]
+): Promise<string> {
   const size = PLANT_SIZES[plantIds.length - 1]?.[index] as number;
   const centerX = (SCENE_WIDTH * (index + 0.65)) / (plantIds.length + 0.3);
-  return `<svg x="${centerX - size / 2}" y="${FLOOR_Y - size * BASELINE_RATIO}" width="${size}" height="${size}">${composeSvg(PLANT_RECIPES[plantId] as Recipe)}</svg>`;
+  const plant = await composeFittedSvg(PLANT_RECIPES[plantId] as Recipe);
+  return `<svg x="${centerX - size / 2}" y="${FLOOR_Y - size * BASELINE_RATIO}" width="${size}" height="${size}">${plant}</svg>`;
 }
 
 /** Returns a 4:3 JPEG. */
-export function drawGardenScene([
+export async function drawGardenScene([
   backdrop,
   ...plantIds
 ]: GardenScene): Promise<Buffer> {
-  const content = stackParts(BACKDROPS[backdrop], plantIds.map(drawPlant));
+  const content = stackParts(
+    BACKDROPS[backdrop],
+    await Promise.all(plantIds.map(drawPlant))
+  );
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" ${SCENE_ATTRIBUTES}>${content}</svg>`;
   return sharp(Buffer.from(svg)).jpeg({ quality: 95 }).toBuffer();
 }

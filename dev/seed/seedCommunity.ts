@@ -13,6 +13,11 @@ import {
 } from "@gharsa/domain";
 
 import { createReport } from "../../functions/src/community/createReport";
+import {
+  copyNameAndAvatar,
+  recountFollows,
+  recountPosts,
+} from "../../functions/src/community/derivedFields";
 import { encodePhoto } from "../../functions/src/media/encodePhoto";
 import { saveMedia } from "../../functions/src/media/mediaStorage";
 import { GARDENER_LOGIN } from "../testLogins";
@@ -180,6 +185,16 @@ async function seedFollows(firestore: Firestore): Promise<void> {
   await batch.commit();
 }
 
+/** The emulator runs triggers one at a time, so their results would lag. */
+async function derivePublicProfile(
+  firestore: Firestore,
+  uid: string
+): Promise<void> {
+  await copyNameAndAvatar(firestore, uid);
+  await recountPosts(firestore, uid);
+  await recountFollows(firestore, uid, uid);
+}
+
 export async function seedCommunity(admin: AdminClient): Promise<void> {
   const { firestore } = admin;
   await Promise.all(
@@ -193,4 +208,9 @@ export async function seedCommunity(admin: AdminClient): Promise<void> {
     )
   );
   await seedFollows(firestore);
+  await Promise.all(
+    DEMO_GARDENER_NAMES.map((_name, index) =>
+      derivePublicProfile(firestore, getDemoUid(index + 1))
+    )
+  );
 }

@@ -30,7 +30,9 @@ test("a new gardener's feeds", async ({ app, page, t }) => {
   await page.route(QUERY_URL, (route) => heldRoutes.push(route));
   await openCommunity({ app, t });
   await app.saveScreenshot("community.loading");
-  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await Promise.all(
+    heldRoutes.map((route) => route.fulfill({ status: 503, json: {} }))
+  );
   await app.getControl(t("common.retry")).first().waitFor();
   await app.saveScreenshot("community.error");
   await page.unroute(QUERY_URL);
@@ -65,7 +67,10 @@ test("a feed, a post and its author", async ({ app, page, t }) => {
   await app.pressControl("Three lemons");
   await app.getText(t("community.comment.title")).waitFor();
   await app.saveScreenshot("post-detail.default");
-  await scrollDown(page, 440);
+  await app.pressControl(t("community.post.photo", { position: 1, total: 2 }));
+  await app.saveScreenshot("post-photo-viewer.default");
+  await app.pressControl(t("common.close"));
+  await app.getText("Omar Haddad").scrollIntoViewIfNeeded();
   await app.fillField(t("community.comment.label"), "جميلة جدًا! ".repeat(26));
   await app.pressControl(t("community.comment.send"));
   await app.saveScreenshot("post-detail.invalid");
@@ -182,8 +187,6 @@ test("the moderator's console", async ({ app, page, t }) => {
     .getText(t("community.moderation.autoHidden"))
     .scrollIntoViewIfNeeded();
   await app.saveScreenshot("moderation.post");
-  await scrollDown(page, 700);
-  await app.saveScreenshot("moderation.scrolled");
 
   await app.pressControl(t("community.moderation.suspendName", seller));
   await app.saveScreenshot("moderation.suspend");

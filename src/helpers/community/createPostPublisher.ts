@@ -7,10 +7,13 @@ import { hasErrorCode } from "../errors/hasErrorCode";
 
 type RequestPhoto = CommunityRequest<"createPost">["photos"][number];
 
-type PublishPost = (
-  draft: PostDraft,
-  onProgress: (uploadedCount: number) => void
-) => Promise<void>;
+interface PublishOptions {
+  onProgress: (uploadedCount: number) => void;
+  /** Checked after each upload. True rejects without publishing. */
+  isCancelled: () => boolean;
+}
+
+type PublishPost = (draft: PostDraft, options: PublishOptions) => Promise<void>;
 
 /**
  * Publishes one draft. However often the returned function is retried, and
@@ -48,7 +51,7 @@ export function createPostPublisher({
     unconfirmedDraft = null;
   }
 
-  return async (draft, onProgress) => {
+  return async (draft, { onProgress, isCancelled }) => {
     if (unconfirmedDraft && !isDeepEqual(draft, unconfirmedDraft)) {
       await deleteUnconfirmedPost();
     }
@@ -56,6 +59,7 @@ export function createPostPublisher({
     onProgress(0);
     for (const photo of draft.photos) {
       photos.push(await uploadPhoto(photo));
+      if (isCancelled()) throw new Error(`Post ${postId} was cancelled.`);
       onProgress(photos.length);
     }
     try {

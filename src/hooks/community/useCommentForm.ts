@@ -22,7 +22,10 @@ interface CommentForm {
   dismissRules: () => void;
 }
 
-export function useCommentForm(postId: string): CommentForm {
+export function useCommentForm(
+  postId: string,
+  onSent: () => void
+): CommentForm {
   const dispatch = useAppDispatch();
   const sendWithRequestId = useRequestId();
   const [areRulesRequired, setAreRulesRequired] = useState(false);
@@ -45,8 +48,11 @@ export function useCommentForm(postId: string): CommentForm {
       if (!hasErrorCode(error, "rulesNotAccepted")) throw error;
       setAreRulesRequired(true);
     }
+    if (!isSent) return;
+
     // Inside `handleSubmit`, a reset would leave the form marked as submitted.
-    if (isSent) reset();
+    reset();
+    onSent();
   });
 
   return {

@@ -37,6 +37,7 @@ export const community: ArabicResource<typeof english> = {
     commentCount_many: "{{count}} تعليقًا",
     commentCount_other: "{{count}} تعليق",
     hidden: "أُخفي بعد بلاغات، ولا يراه إلا صاحبه والمشرفون.",
+    likeRefused: "لم يعد الإعجاب بهذا المنشور ممكنًا.",
     delete: "حذف المنشور",
     deleteMessage: "ستُحذف صوره وإعجاباته وتعليقاته، وتُخصم نقاطه.",
     deleted: "حُذف المنشور",
@@ -120,6 +121,7 @@ export const community: ArabicResource<typeof english> = {
     postCount_many: "{{count}} منشورًا",
     postCount_other: "{{count}} منشور",
     follow: "تابِع",
+    followRefused: "لا يمكنك متابعة هذا الحساب.",
     followed: "تتابعه",
     followName: "تابِع {{name}}",
     unfollowName: "إلغاء متابعة {{name}}",
@@ -168,7 +170,6 @@ export const community: ArabicResource<typeof english> = {
   moderation: {
     title: "الإشراف",
     challenges: "التحديات",
-    challengesHint: "أنشئ التحديات وعدّلها",
     tabs: { open: "البلاغات", actioned: "المخفي", suspended: "الموقوفون" },
     targets: {
       post: "منشور",

@@ -26,6 +26,7 @@ export const community = {
     commentCount_one: "{{count}} comment",
     commentCount_other: "{{count}} comments",
     hidden: "Hidden after reports. Only its author and moderators see it.",
+    likeRefused: "This post can no longer be liked.",
     delete: "Delete post",
     deleteMessage:
       "Its photos, likes and comments will be deleted, and its points taken back.",
@@ -54,7 +55,7 @@ export const community = {
     addPhotos: "Add photos",
     addPhotosHint: "From the camera or your gallery",
     fromGrowth: "From growth history",
-    fromGrowthHint: "A photo you saved for one of your plants",
+    fromGrowthHint: "A photo of one of your plants",
     removePhoto: "Remove photo {{position}}",
     caption: "Caption",
     captionPlaceholder: "What is growing? What did you learn?",
@@ -103,6 +104,7 @@ export const community = {
     postCount_one: "{{count}} post",
     postCount_other: "{{count}} posts",
     follow: "Follow",
+    followRefused: "You cannot follow this gardener.",
     followed: "Following",
     followName: "Follow {{name}}",
     unfollowName: "Unfollow {{name}}",
@@ -153,7 +155,6 @@ export const community = {
   moderation: {
     title: "Moderation",
     challenges: "Challenges",
-    challengesHint: "Create and edit challenges",
     tabs: { open: "Reports", actioned: "Hidden", suspended: "Suspended" },
     targets: {
       post: "Post",

@@ -28,8 +28,9 @@ export function FollowButton({
   const { data: followedIds } = useFollowedIds();
   const { data: blockedIds } = useBlockedIds();
   const isFollowed = followedIds?.includes(gardener.id) ?? false;
-  const { runAction, isRunning } = useToastAction(() =>
-    dispatch(setFollow(gardener.id, !isFollowed))
+  const { runAction, isRunning } = useToastAction(
+    () => dispatch(setFollow(gardener.id, !isFollowed)),
+    t("community.gardener.followRefused")
   );
 
   if (gardener.id === uid) return null;

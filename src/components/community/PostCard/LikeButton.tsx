@@ -42,7 +42,7 @@ export function LikeButton({ post }: { post: FeedPost }): ReactNode {
       );
     }
     return dispatch(setLike(id, !isLiked));
-  });
+  }, t("community.post.likeRefused"));
 
   return (
     <AppPressable

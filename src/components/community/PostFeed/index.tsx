@@ -2,13 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { ListRenderItemInfo } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 
-import { QueryList, SkeletonList } from "@/components/ui";
+import { QueryList } from "@/components/ui";
 import type { FeedPost } from "@/helpers/community/types";
 import { type FeedSource, usePostFeed } from "@/hooks/community/usePostFeed";
 
 import { PostCard } from "../PostCard";
-
-const SKELETON_HEIGHTS = [420, 420];
+import { PostSkeleton } from "../PostSkeleton";
 
 interface PostFeedProps {
   source: FeedSource;
@@ -54,7 +53,7 @@ export function PostFeed({
       items={items}
       header={header}
       emptyState={emptyState}
-      skeleton={<SkeletonList heights={SKELETON_HEIGHTS} />}
+      skeleton={<PostSkeleton />}
       keyExtractor={({ id }) => id}
       renderItem={renderPost}
     />

@@ -5,6 +5,7 @@ import {
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
 
+import { BackendError } from "@/helpers/errors/BackendError";
 import {
   pressControl,
   pullToRefresh,
@@ -204,6 +205,19 @@ describe("a gardener's profile", () => {
     expect(screen.getByRole("button", { name: /Followers/ })).toHaveTextContent(
       "5Followers"
     );
+  });
+
+  it("explains a follow that the rules deny", async () => {
+    const { backend } = await renderAllPosts({ posts: [LEMON_POST] });
+    backend.communityRemote.setFollow = () =>
+      Promise.reject(new BackendError({ code: "forbidden" }));
+    await pressControl(/^Nour/);
+
+    await pressControl("Follow Nour");
+
+    expect(
+      screen.getByText("You cannot follow this gardener.")
+    ).toBeOnTheScreen();
   });
 
   it("lists the followers", async () => {

@@ -47,25 +47,28 @@ export function GrowthPhotoGrid({
 
   return (
     <View style={styles.grid}>
-      {query.data.filter(hasPhoto).map(({ id, at, photo }) => {
-        const date = formatDate(t, at, today);
-        return (
-          <AppPressable
-            key={id}
-            aria-label={t("growth.photoOfDate", { date })}
-            onPress={() => onPick(photo)}
-            style={[styles.cell, styles.thirdCell]}
-          >
-            <PhotoThumbnail
-              uri={resolvePhotoUri(services, photo, "thumbnail")}
-              width="100%"
-            />
-            <AppText variant="caption" color="textSecondary" isCentered>
-              {date}
-            </AppText>
-          </AppPressable>
-        );
-      })}
+      {query.data
+        .filter(hasPhoto)
+        .reverse()
+        .map(({ id, at, photo }) => {
+          const date = formatDate(t, at, today);
+          return (
+            <AppPressable
+              key={id}
+              aria-label={t("growth.photoOfDate", { date })}
+              onPress={() => onPick(photo)}
+              style={[styles.cell, styles.thirdCell]}
+            >
+              <PhotoThumbnail
+                uri={resolvePhotoUri(services, photo, "thumbnail")}
+                width="100%"
+              />
+              <AppText variant="caption" color="textSecondary" isCentered>
+                {date}
+              </AppText>
+            </AppPressable>
+          );
+        })}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -28,6 +29,7 @@ export function PostForm({
 }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const services = useServices();
   const [publishPost] = useState(() => createPostPublisher(services));
   const [progress, setProgress] = useState<UploadProgressProps | null>(null);
@@ -38,9 +40,11 @@ export function PostForm({
 
   async function sharePost(draft: PostDraft): Promise<void> {
     try {
-      await publishPost(draft, (uploadedCount) =>
-        setProgress({ uploadedCount, photoCount: draft.photos.length })
-      );
+      await publishPost(draft, {
+        onProgress: (uploadedCount) =>
+          setProgress({ uploadedCount, photoCount: draft.photos.length }),
+        isCancelled: () => !navigation.isFocused(),
+      });
     } finally {
       setProgress(null);
     }

@@ -6,6 +6,7 @@ import {
   fillField,
   pressControl,
   runExternalEvent,
+  TEST_NOW,
 } from "@/test-utils";
 import {
   buildPost,
@@ -19,13 +20,14 @@ import {
   renderGrowthTab,
   TEST_PHOTO_URL,
 } from "@/test-utils/growthFixtures";
+import { UTC_DAY_MS } from "@gharsa/domain";
 
 import { FAKE_PHOTO_URI } from "../../../../dev/fakes/createFakePhotoCapture";
 
-async function openNewPost({ data = {}, garden = [] } = {}) {
-  const services = await renderCommunity(createCommunityServices(data), {
-    garden,
-  });
+async function openNewPost({ data = {}, garden = [], challenges = [] } = {}) {
+  const services = createCommunityServices(data);
+  services.backend.achievementsRemote.data.challenges = challenges;
+  await renderCommunity(services, { garden });
   const { callables, communityRemote } = services.backend;
   callables.createPost = jest.fn(({ postId, caption }) => {
     communityRemote.data.posts = [
@@ -98,6 +100,24 @@ it("shows the shared post in the feed", async () => {
   expect(await screen.findByText("First tomato")).toBeOnTheScreen();
 });
 
+it("tags the post with the chosen challenge", async () => {
+  const challenge = {
+    id: "c4a11e00-0000-4000-8000-000000000001",
+    titleEn: "First bloom",
+    startsAt: TEST_NOW,
+    endsAt: TEST_NOW + UTC_DAY_MS,
+    points: 50,
+    cover: "sunflower",
+  };
+  const { callables } = await openNewPost({ challenges: [challenge] });
+  await addGalleryPhotos();
+  await pressControl(/^First bloom/, "radio");
+
+  await pressControl("Share");
+
+  expect(callables.createPost.mock.lastCall[0].challengeId).toBe(challenge.id);
+});
+
 it("shows which photo is uploading", async () => {
   const { media, photoCapture } = await openNewPost();
   photoCapture.pickPhotos = async () => [FAKE_PHOTO_URI, `${FAKE_PHOTO_URI}B`];
@@ -109,6 +129,20 @@ it("shows which photo is uploading", async () => {
   await pressControl("Share");
 
   expect(screen.getByText("Uploading photo 2 of 2")).toBeOnTheScreen();
+});
+
+it("does not publish a draft that is discarded during its upload", async () => {
+  const { callables, media } = await openNewPost();
+  let finishUpload;
+  media.upload = () => new Promise((resolve) => (finishUpload = resolve));
+  await addGalleryPhotos();
+  await pressControl("Share");
+
+  await pressControl("Close");
+  await pressControl("Discard");
+  await runExternalEvent(() => finishUpload({ url: TEST_PHOTO_URL }));
+
+  expect(callables.createPost).not.toHaveBeenCalled();
 });
 
 describe("a growth photo", () => {

@@ -21,7 +21,7 @@ import { getTextDirection } from "@/helpers/community/getTextDirection";
 import { getFieldErrorMessage } from "@/helpers/errors/getFieldErrorMessage";
 import { useCommentForm } from "@/hooks/community/useCommentForm";
 import { useLayoutDirection } from "@/hooks/ui/useLayoutDirection";
-import { usePalette } from "@/theme";
+import { SPACING, usePalette } from "@/theme";
 import { MAX_COMMENT_LENGTH } from "@gharsa/domain";
 
 import { useStyles } from "./styles";
@@ -31,11 +31,13 @@ const COUNTER_MIN_LENGTH = 0.8 * MAX_COMMENT_LENGTH;
 interface CommentComposerProps {
   postId: string;
   inputRef: Ref<TextInput>;
+  onSent: () => void;
 }
 
 export function CommentComposer({
   postId,
   inputRef,
+  onSent,
 }: CommentComposerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -44,7 +46,7 @@ export function CommentComposer({
   const tabBarHeight = useBottomTabBarHeight();
   const { direction } = useLayoutDirection();
   const [isFocused, setIsFocused] = useState(false);
-  const form = useCommentForm(postId);
+  const form = useCommentForm(postId, onSent);
   const {
     field: { value: text, onChange },
     fieldState,
@@ -79,6 +81,7 @@ export function CommentComposer({
             <TextInput
               multiline
               ref={inputRef}
+              hitSlop={SPACING.lg}
               aria-label={t("community.comment.label")}
               placeholder={t("community.comment.label")}
               placeholderTextColor={palette.textSecondary}

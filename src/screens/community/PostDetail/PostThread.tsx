@@ -1,4 +1,4 @@
-import type { ListRenderItemInfo } from "@shopify/flash-list";
+import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
@@ -14,6 +14,8 @@ import type { PostComment } from "@gharsa/domain";
 import { CommentComposer } from "./CommentComposer";
 
 const SKELETON_HEIGHTS = [94, 94];
+/** Keeps the heading and the end of the post in view. */
+const NEWEST_COMMENT_TOP_MARGIN = 120;
 
 interface PostThreadProps {
   post: FeedPost;
@@ -34,13 +36,22 @@ export function PostThread({
 }: PostThreadProps): ReactNode {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
+  const listRef = useRef<FlashListRef<WithAuthor<PostComment>>>(null);
   const { query, items } = useUnblockedItems(
     useGetCommentsInfiniteQuery(post.id)
   );
 
+  function scrollToNewestComment(): void {
+    listRef.current?.scrollToOffset({
+      offset: listRef.current.getFirstItemOffset() - NEWEST_COMMENT_TOP_MARGIN,
+      animated: true,
+    });
+  }
+
   return (
     <>
       <QueryList
+        ref={listRef}
         query={{
           ...query,
           refetch: () => Promise.all([query.refetch(), onRefresh()]),
@@ -71,7 +82,13 @@ export function PostThread({
           />
         }
       />
-      {!post.hidden && <CommentComposer postId={post.id} inputRef={inputRef} />}
+      {!post.hidden && (
+        <CommentComposer
+          postId={post.id}
+          inputRef={inputRef}
+          onSent={scrollToNewestComment}
+        />
+      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { PostSkeleton } from "@/components/community/PostSkeleton";
 import { TopBar } from "@/components/navigation/TopBar";
 import type { TabStackScreenProps } from "@/components/navigation/types";
 import {
@@ -8,7 +9,6 @@ import {
   QueryFallback,
   Screen,
   ScreenContent,
-  SkeletonList,
   StatusView,
 } from "@/components/ui";
 import { useBlockedIds } from "@/hooks/community/useRelations";
@@ -16,8 +16,6 @@ import { useGoBackWhen } from "@/hooks/ui/useGoBackWhen";
 import { useGetPostQuery } from "@/store/community/postApi";
 
 import { PostThread } from "./PostThread";
-
-const SKELETON_HEIGHTS = [420, 94, 94];
 
 export function PostDetailScreen({
   navigation,
@@ -56,10 +54,7 @@ export function PostDetailScreen({
             />
           </StatusView>
         ) : (
-          <QueryFallback
-            query={query}
-            skeleton={<SkeletonList heights={SKELETON_HEIGHTS} />}
-          />
+          <QueryFallback query={query} skeleton={<PostSkeleton />} />
         )}
       </ScreenContent>
     );

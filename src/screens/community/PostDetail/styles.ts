@@ -10,8 +10,12 @@ export const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.background,
   },
   inputRow: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.sm },
-  inputBox: { flex: 1, borderRadius: CONTROL_HEIGHT / 2 },
-  input: { maxHeight: 132, paddingVertical: 13 },
+  inputBox: {
+    flex: 1,
+    paddingVertical: SPACING.xs,
+    borderRadius: CONTROL_HEIGHT / 2,
+  },
+  input: { maxHeight: 132, alignSelf: "center", alignContent: "center" },
   sendButton: {
     width: CONTROL_HEIGHT,
     height: CONTROL_HEIGHT,

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { TopBar } from "@/components/navigation/TopBar";
 import type { MainScreenProps } from "@/components/navigation/types";
-import { Button, Screen, SegmentedControl } from "@/components/ui";
+import { IconButton, Screen, SegmentedControl } from "@/components/ui";
 
 import { CaseList } from "./CaseList";
 import { useStyles } from "./styles";
@@ -22,9 +22,7 @@ export function ModeratorConsoleScreen({
   return (
     <Screen>
       <TopBar title={t("community.moderation.title")}>
-        <Button
-          size="compact"
-          variant="secondary"
+        <IconButton
           icon="trophy-outline"
           label={t("community.moderation.challenges")}
           onPress={() => navigation.navigate("ChallengeManager")}
