@@ -18,6 +18,9 @@ import {
   type ShopDependencies,
 } from "./shopDocuments";
 
+/** The default of 5 runs out when 20 confirmations contend for one product. */
+const MAX_TRANSACTION_ATTEMPTS = 10;
+
 type StatusRequest = ShopRequest<"updateOrderStatus">;
 
 type Actor =
@@ -62,7 +65,7 @@ export function changeOrderStatus(
   const { orderId, expectedStatus, status, cashCollectedMinor } = request;
   const orderRef = getOrderRef(firestore, orderId);
 
-  return firestore.runTransaction(async (transaction) => {
+  async function applyChange(transaction: Transaction): Promise<Order> {
     const order = await readOrder(transaction, orderRef);
     if (!order || (actor.role === "buyer" && order.userId !== actor.uid)) {
       throw createCallableError(
@@ -100,5 +103,9 @@ export function changeOrderStatus(
       operatorIds: history.flatMap(({ operator }) => operator?.uid ?? []),
     });
     return { ...order, ...fields };
+  }
+
+  return firestore.runTransaction(applyChange, {
+    maxAttempts: MAX_TRANSACTION_ATTEMPTS,
   });
 }

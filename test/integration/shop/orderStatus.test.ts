@@ -49,6 +49,19 @@ describe("an order of 2 from a stock of 5", () => {
     ).toEqual({ code: "invalidInput", field: "status" });
   });
 
+  it("cannot be cancelled once it is delivered", async () => {
+    order = await shop.advanceOrder(
+      order,
+      "confirmed",
+      "out_for_delivery",
+      "delivered"
+    );
+
+    expect(
+      await getErrorDetails(shop.advanceOrder(order, "cancelled"))
+    ).toEqual({ code: "invalidInput", field: "status" });
+  });
+
   it("refuses a change whose expectedStatus is stale", async () => {
     await shop.advanceOrder(order, "confirmed");
 
