@@ -32,7 +32,7 @@ test("an order goes from the product grid to delivered", async ({
 
   await test.step("the operator delivers it", async () => {
     await app.switchAccount(operator);
-    await app.pressControl("Store", "tab");
+    await app.pressControl("Profile");
     await app.pressControl("Store console");
     await app.fillField("Order number or phone", orderNumber);
     await expect(app.getText("Cash collected today")).toBeHidden();

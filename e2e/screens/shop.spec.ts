@@ -56,9 +56,10 @@ const test = baseTest.extend({
           page.getByRole("progressbar").filter({ visible: true })
         ).toHaveCount(0);
         await page.waitForFunction(() =>
-          [...document.images].every(
-            (image) => image.complete || !image.checkVisibility()
-          )
+          [...document.images].every((image) => {
+            const { top, bottom } = image.getBoundingClientRect();
+            return image.complete || bottom <= 0 || top >= window.innerHeight;
+          })
         );
         await app.saveScreenshot(name);
       },
@@ -184,7 +185,7 @@ test("my orders", async ({ app, shop, t }) => {
 test("console orders", async ({ app, shop, t }) => {
   const account = await app.openSignedIn({ role: "store" });
   const order = await shop.createOrder(account, "placed", 2);
-  await shop.openTab();
+  await app.pressControl(t("garden.profile"));
   await app.pressControl(t("shop.console.title"));
   await shop.captureScreen(
     "shopConsole.orders",
@@ -209,7 +210,7 @@ test("console orders", async ({ app, shop, t }) => {
 
 test("console products and cities", async ({ app, page, shop, t }) => {
   await app.openSignedIn({ role: "store" });
-  await shop.openTab();
+  await app.pressControl(t("garden.profile"));
   await app.pressControl(t("shop.console.title"));
   await app.pressControl(t("shop.console.sections.products"), "tab");
   const name = await shop.readProductName("tomato-seeds");

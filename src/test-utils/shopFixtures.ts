@@ -33,8 +33,8 @@ export const GIZA_DELIVERY = {
 
 type ShopData = TestServices["backend"]["shopRemote"]["data"];
 
-/** Opens the Store tab, which has two products and serves Cairo and Giza. */
-export async function renderShop(
+/** The store has two products, and serves Cairo and Giza. */
+export async function renderAppWithShop(
   data: Partial<ShopData> = {},
   role: StaffRole | null = null
 ) {
@@ -47,8 +47,13 @@ export async function renderShop(
     ...data,
   });
   await renderApp({ services });
-  await pressControl("Store");
   return { services, callables, data: shopRemote.data };
+}
+
+export async function renderShop(data?: Partial<ShopData>) {
+  const shop = await renderAppWithShop(data);
+  await pressControl("Store");
+  return shop;
 }
 
 export function createFailingCallable(details: BackendError["details"]) {

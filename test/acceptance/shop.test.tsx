@@ -15,6 +15,7 @@ import { launchOnEmulators } from "../support/launchOnEmulators";
 const product = {
   ...buildProduct({
     id: randomUUID(),
+    nameAr: "بذور بامية",
     nameEn: "Okra seeds",
     catalogPlantId: "okra",
   }),

@@ -83,6 +83,16 @@ describe("the product grid", () => {
 });
 
 describe("a product page", () => {
+  it("shows the gallery and the description", async () => {
+    const photos = ["/serveMedia/first", "/serveMedia/second"];
+    await renderShop({ products: [{ ...TOMATO_SEEDS, photos }] });
+
+    await pressControl("Tomato seeds");
+
+    expect(screen.getByText("1 of 2")).toBeOnTheScreen();
+    expect(screen.getByText("About 40 seeds.")).toBeOnTheScreen();
+  });
+
   it("adds the chosen quantity", async () => {
     await renderShop();
     await pressControl("Tomato seeds");

@@ -1,9 +1,9 @@
+import { hasErrorCode } from "@/helpers/errors/hasErrorCode";
 import {
   readCart,
   type StoredCart,
   writeCart,
 } from "@/helpers/shop/cartStorage";
-import { hasErrorCode } from "@/helpers/shop/hasErrorCode";
 import {
   addCartLine,
   type CartLimit,

@@ -1,4 +1,4 @@
-import { hasErrorCode } from "@/helpers/shop/hasErrorCode";
+import { hasErrorCode } from "@/helpers/errors/hasErrorCode";
 import type { CallableInput, CallableResponses } from "@gharsa/domain";
 
 import { refreshStaffRole } from "../profile/profileThunks";

@@ -6,12 +6,12 @@ import { Keyboard, View } from "react-native";
 
 import { AmountRow } from "@/components/shop/AmountRow";
 import { Button, Notice, OfflineNotice } from "@/components/ui";
+import { hasErrorCode } from "@/helpers/errors/hasErrorCode";
 import {
   formatDeliveryFee,
   formatMoney,
   getShopErrorMessage,
 } from "@/helpers/shop/formatShop";
-import { hasErrorCode } from "@/helpers/shop/hasErrorCode";
 import { useCartReview } from "@/hooks/shop/useCartReview";
 import { useAsyncAction } from "@/hooks/ui/useAsyncAction";
 import { useLanguage } from "@/hooks/ui/useLanguage";

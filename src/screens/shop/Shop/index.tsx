@@ -10,7 +10,6 @@ import { CartButton } from "@/components/shop/CartButton";
 import { NoSearchResults } from "@/components/shop/NoSearchResults";
 import { ProductGridRow } from "@/components/shop/ProductGridRow";
 import {
-  Button,
   Chip,
   ChipRow,
   IconButton,
@@ -23,8 +22,6 @@ import { SERVER_SEARCH_DELAY_MS } from "@/helpers/shop/filters";
 import { useDeliveryCities } from "@/hooks/shop/useDeliveryCities";
 import { useRefetchOnReturn } from "@/hooks/shop/useRefetchOnReturn";
 import { useSearchQuery } from "@/hooks/ui/useSearchQuery";
-import { useAppSelector } from "@/hooks/useAppStore";
-import { selectStaffRole } from "@/store/profile/profileSlice";
 import {
   useGetOpenOrdersQuery,
   useGetProductsInfiniteQuery,
@@ -44,7 +41,6 @@ export function ShopScreen({
   const [category, setCategory] =
     useState<(typeof CATEGORY_OPTIONS)[number]>("all");
   const { homeCity, homeCityName } = useDeliveryCities();
-  const isOperator = useAppSelector(selectStaffRole) === "store";
   const ordersQuery = useGetOpenOrdersQuery();
   const productsQuery = useGetProductsInfiniteQuery({
     active: true,
@@ -97,15 +93,6 @@ export function ShopScreen({
         skeleton={<ProductGridSkeleton />}
         header={
           <>
-            {isOperator && (
-              <Button
-                variant="secondary"
-                size="compact"
-                icon="storefront-outline"
-                label={t("shop.console.title")}
-                onPress={() => navigation.navigate("ShopConsole")}
-              />
-            )}
             {query === "" && (
               <ActiveOrderCard orders={ordersQuery.data ?? []} />
             )}

@@ -11,7 +11,7 @@ import {
   CAIRO_DELIVERY,
   createFailingCallable,
   queryButton,
-  renderShop,
+  renderAppWithShop,
 } from "@/test-utils/shopFixtures";
 import { UTC_DAY_MS } from "@gharsa/domain";
 
@@ -25,7 +25,8 @@ const ORDER_ACTIONS = [
 ];
 
 async function renderConsole(data = {}) {
-  const shop = await renderShop(data, "store");
+  const shop = await renderAppWithShop(data, "store");
+  await pressControl("Profile");
   await pressControl("Store console");
   return shop;
 }
@@ -44,7 +45,9 @@ async function renderOrder(statuses, overrides = {}) {
 
 describe("access", () => {
   it("is not offered to a gardener", async () => {
-    await renderShop();
+    await renderAppWithShop();
+
+    await pressControl("Profile");
 
     expect(queryButton("Store console")).not.toBeOnTheScreen();
   });
@@ -114,6 +117,19 @@ describe("an order", () => {
     await renderOrder([status]);
 
     expect(ORDER_ACTIONS.filter(queryButton)).toEqual(expectedActions);
+  });
+
+  it("names who made each change, and when", async () => {
+    await renderOrder(["placed", "confirmed"]);
+
+    expect(screen.getByText("Today, 8:00 am · Buyer")).toBeOnTheScreen();
+    expect(screen.getByText("Today, 8:00 am · Karim")).toBeOnTheScreen();
+  });
+
+  it("isolates the phone number as left-to-right text", async () => {
+    await renderOrder(["placed"], { phone: "+201012345678" });
+
+    expect(screen.getByText("\u2066+201012345678\u2069")).toBeOnTheScreen();
   });
 
   it("offers the next action once it is confirmed", async () => {
