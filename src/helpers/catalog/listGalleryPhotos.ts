@@ -4,6 +4,8 @@ import type { CatalogPhoto } from "@gharsa/domain";
 import type { StoredPhoto } from "../database/types";
 import { resolvePhotoUri } from "../photos/resolvePhotoUri";
 
+import { resolveCatalogPhotoUri } from "./resolveCatalogPhotoUri";
+
 export interface GalleryPhoto {
   uri: string;
   /** The author and the licence. Null for the gardener's own photo. */
@@ -22,9 +24,8 @@ export function listGalleryPhotos(
 
   for (const { url, author, license } of catalogPhotos) {
     if (!url) continue;
-    const isMediaPath = url.startsWith("/");
     photos.push({
-      uri: isMediaPath ? services.media.resolveUri(url, "full") : url,
+      uri: resolveCatalogPhotoUri(services.media, url, "full"),
       credit: `${author} · ${license}`,
     });
   }

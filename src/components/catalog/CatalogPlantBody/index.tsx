@@ -14,12 +14,17 @@ import { CatalogPlantHeading } from "./CatalogPlantHeading";
 import { GrowingConditions } from "./GrowingConditions";
 import { OtherNames } from "./OtherNames";
 
+interface CatalogPlantBodyProps {
+  plant: CatalogPlant;
+  /** Removes the links to other screens. */
+  isPreview?: boolean;
+}
+
 /** The children of a plant page's `HeroScreen`. `plant` need not be stored. */
 export function CatalogPlantBody({
   plant,
-}: {
-  plant: CatalogPlant;
-}): ReactNode {
+  isPreview = false,
+}: CatalogPlantBodyProps): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -28,12 +33,12 @@ export function CatalogPlantBody({
       <CareTiles plant={plant} />
       <GuideSummary plant={plant} />
       <SectionHeading title={t("catalog.sowing.title")} />
-      <SowingCalendar plant={plant} />
+      <SowingCalendar plant={plant} isPreview={isPreview} />
       <SectionHeading title={t("catalog.facts.title")} />
       <GrowingConditions plant={plant} />
       <SectionHeading title={t("catalog.guide.title")} />
       <GuideTopics plant={plant} />
-      <CompanionList plant={plant} />
+      <CompanionList plant={plant} isPreview={isPreview} />
       <OtherNames plant={plant} />
     </>
   );

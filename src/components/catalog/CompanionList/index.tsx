@@ -18,7 +18,15 @@ import { SectionHeading } from "../SectionHeading";
 
 const RELATIONS: PairRelation[] = ["companion", "antagonist"];
 
-export function CompanionList({ plant }: { plant: CatalogPlant }): ReactNode {
+interface CompanionListProps {
+  plant: CatalogPlant;
+  isPreview?: boolean;
+}
+
+export function CompanionList({
+  plant,
+  isPreview = false,
+}: CompanionListProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
@@ -61,7 +69,9 @@ export function CompanionList({ plant }: { plant: CatalogPlant }): ReactNode {
               key={pair.plant.id}
               plant={pair.plant}
               subtitle={pair.reason}
-              onPress={() => pushPlantPage(pair.plant.id)}
+              onPress={
+                isPreview ? undefined : () => pushPlantPage(pair.plant.id)
+              }
             />
           ))}
         </Card>

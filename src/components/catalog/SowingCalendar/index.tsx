@@ -17,7 +17,15 @@ import { type CatalogPlant, getSowingMonths } from "@gharsa/domain";
 import { MonthStrip } from "./MonthStrip";
 import { useStyles } from "./styles";
 
-export function SowingCalendar({ plant }: { plant: CatalogPlant }): ReactNode {
+interface SowingCalendarProps {
+  plant: CatalogPlant;
+  isPreview?: boolean;
+}
+
+export function SowingCalendar({
+  plant,
+  isPreview = false,
+}: SowingCalendarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -50,14 +58,16 @@ export function SowingCalendar({ plant }: { plant: CatalogPlant }): ReactNode {
         <AppText variant="caption" color="textSecondary" style={styles.climate}>
           {formatClimate(t, context)}
         </AppText>
-        <Button
-          variant="text"
-          size="compact"
-          label={t("catalog.sowing.change")}
-          accessibleName={t("catalog.sowing.changeClimate")}
-          onPress={() => navigation.navigate("Profile")}
-          style={styles.changeButton}
-        />
+        {!isPreview && (
+          <Button
+            variant="text"
+            size="compact"
+            label={t("catalog.sowing.change")}
+            accessibleName={t("catalog.sowing.changeClimate")}
+            onPress={() => navigation.navigate("Profile")}
+            style={styles.changeButton}
+          />
+        )}
       </View>
     </Card>
   );

@@ -19,6 +19,7 @@ import {
   CatalogGridRow,
   splitIntoGridRows,
 } from "@/components/catalog/CatalogGridRow";
+import { EditorConsoleButton } from "@/components/editor/EditorConsoleButton";
 import { TabHeader } from "@/components/navigation/TabHeader";
 import {
   IconButton,
@@ -107,6 +108,7 @@ export function CatalogScreen(): ReactNode {
         })}
         title={t("catalog.title")}
       >
+        <EditorConsoleButton />
         <IconButton
           icon="scan-outline"
           label={t("catalog.identify")}

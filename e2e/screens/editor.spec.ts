@@ -1,0 +1,132 @@
+import {
+  addCreditedPhoto,
+  openEditorConsole,
+  toggleSection,
+} from "../support/editorSteps";
+import { expect, test } from "../support/test";
+
+const FIRESTORE_QUERY = /:runQuery/;
+const CORS_HEADERS = { "access-control-allow-origin": "*" };
+const BASIL_ROW = /Ocimum basilicum/;
+
+function scrollToTop(locator) {
+  return locator.evaluate((element) =>
+    element.scrollIntoView({ block: "start" })
+  );
+}
+
+/** Answers in place of the server, so that the shared content stays unchanged. */
+function refuseCallable(page, name, getDetails) {
+  return page.route(`**/${name}`, (route) =>
+    route.fulfill({
+      status: 409,
+      headers: CORS_HEADERS,
+      json: {
+        error: {
+          status: "ABORTED",
+          message: "Refused",
+          details: getDetails(route.request().postDataJSON().data),
+        },
+      },
+    })
+  );
+}
+
+test.beforeEach(async ({ app, t }) => {
+  await app.openSignedIn({ role: "editor" });
+  await openEditorConsole({ app, t });
+});
+
+test("plants", async ({ app, page, t }) => {
+  await app.saveScreenshot("editor-console.plants");
+  await app.pressControl(
+    new RegExp(`^${t("editor.plants.filters.unpublished").split("(")[0]}`),
+    "radio"
+  );
+  await app.saveScreenshot("editor-console.unpublished");
+  await app.fillField(t("editor.plants.search"), "qqqq");
+  await app.saveScreenshot("editor-console.no-results");
+
+  await app.pressControl(t("editor.plants.add"));
+  await app.pressControl(t("common.save"));
+  await app.saveScreenshot("editor-plant.invalid");
+  await app.pressControl(t("common.close"));
+
+  await app.fillField(t("editor.plants.search"), "basil");
+  await app.pressControl(BASIL_ROW);
+  await app.saveScreenshot("editor-plant.overview");
+  for (const section of [
+    "names",
+    "photos",
+    "growing",
+    "sowing",
+    "guide",
+    "neighbors",
+  ]) {
+    await toggleSection({ app, t }, section);
+    if (section === "names")
+      await app.fillField(t("editor.fields.nameEn"), "Garden basil");
+    if (section === "neighbors")
+      await app.pressControl(new RegExp(t("editor.pairs.companion")));
+    if (section === "photos") {
+      await app.pressControl(t("editor.photos.remove", { position: 2 }));
+      await addCreditedPhoto({ app, page, t });
+      await app.pressControl(t("editor.photos.moveUp", { position: 2 }));
+    }
+    await scrollToTop(app.getControl(t(`editor.sections.${section}.title`)));
+    await app.saveScreenshot(`editor-plant.${section}`);
+    await toggleSection({ app, t }, section);
+  }
+
+  await app.pressControl(t("editor.plants.preview"));
+  await app.saveScreenshot("editor-plant.preview");
+  await app.pressControl(t("editor.plants.closePreview"));
+
+  await refuseCallable(page, "saveCatalogPlant", ({ expected }) => ({
+    code: "editConflict",
+    current: { ...expected, nameEn: "Sweet basil" },
+  }));
+  await app.pressControl(t("common.save"));
+  await expect(app.getControl(t("editor.conflict.merge"))).toBeVisible();
+  await app.saveScreenshot("editor-plant.conflict");
+  await app.pressControl(t("editor.conflict.merge"));
+  await app.saveScreenshot("editor-plant.combined");
+});
+
+test("tips and badges", async ({ app, page, t }) => {
+  await app.pressControl(t("editor.tips.title"), "tab");
+  await app.saveScreenshot("editor-console.tips");
+  await app.pressControl(new RegExp(t("editor.tips.schedules.rotation")));
+  await app.saveScreenshot("editor-tip.rotation");
+  await app.pressControl(t("editor.tips.schedules.dated"), "radio");
+  await refuseCallable(page, "saveDailyTip", () => ({ code: "tipDateTaken" }));
+  await app.pressControl(t("common.save"));
+  await expect(app.getText(t("errors.tipDateTaken"))).toBeVisible();
+  await app.saveScreenshot("editor-tip.date-taken");
+  await app.pressControl(t("common.close"));
+  await app.pressControl(t("common.discard.confirm"));
+
+  await page.route(FIRESTORE_QUERY, (route) =>
+    route.fulfill({
+      status: 503,
+      headers: CORS_HEADERS,
+      json: { error: { status: "UNAVAILABLE", message: "Unavailable" } },
+    })
+  );
+  await app.pressControl(t("editor.badges.title"), "tab");
+  await expect(app.getControl(t("common.retry"))).toBeVisible();
+  await app.saveScreenshot("editor-console.badges-error");
+  await page.unroute(FIRESTORE_QUERY);
+  await app.pressControl(t("editor.tips.title"), "tab");
+  await app.pressControl(t("editor.badges.title"), "tab");
+
+  const badgeRow = app.getControl(
+    new RegExp(t("achievements.badges.goals.streak", { count: 3 }))
+  );
+  await expect(badgeRow).toBeVisible();
+  await app.saveScreenshot("editor-console.badges");
+  await badgeRow.click();
+  await app.saveScreenshot("editor-badge.filled");
+  await scrollToTop(app.getText(t("editor.fields.threshold")));
+  await app.saveScreenshot("editor-badge.artwork");
+});

@@ -1,0 +1,124 @@
+import { type PropsWithChildren, type ReactNode, useState } from "react";
+import {
+  type FieldValues,
+  FormProvider,
+  type UseFormReturn,
+  useFormState,
+} from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import type { z } from "zod";
+
+import { FormScreen } from "@/components/navigation/FormScreen";
+import { Notice, OfflineNotice } from "@/components/ui";
+import { type EditOverlap, mergeEdits } from "@/helpers/editor/mergeEdits";
+import { BackendError } from "@/helpers/errors/BackendError";
+
+import { ConflictSheet } from "./ConflictSheet";
+
+interface Conflict<Values, Content> {
+  current: Content;
+  merged: Values;
+  overlaps: EditOverlap[];
+}
+
+interface ContentFormScreenProps<
+  Values extends FieldValues,
+  Output,
+  Content,
+> extends PropsWithChildren {
+  title: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  /** The source of the form's default values. Null for new content. */
+  initialContent: Content | null;
+  contentSchema: z.ZodType<Content>;
+  getFormInput: (content: Content | null) => Values;
+  onSave: (fields: Output, expected: Content | null) => Promise<void>;
+  headerAction?: ReactNode;
+}
+
+/** A `FormScreen` that offers a merge when its save meets a newer edit. */
+export function ContentFormScreen<Values extends FieldValues, Output, Content>({
+  form,
+  initialContent,
+  contentSchema,
+  getFormInput,
+  onSave,
+  children,
+  ...screenProps
+}: ContentFormScreenProps<Values, Output, Content>): ReactNode {
+  const { t } = useTranslation();
+  const { errors } = useFormState({ control: form.control });
+  const [expected, setExpected] = useState(initialContent);
+  const [conflict, setConflict] = useState<Conflict<Values, Content> | null>(
+    null
+  );
+  const [resolutionCount, setResolutionCount] = useState(0);
+
+  async function saveFields(fields: Output): Promise<void> {
+    try {
+      await onSave(fields, expected);
+    } catch (error) {
+      if (
+        error instanceof BackendError &&
+        error.details.code === "editConflict"
+      ) {
+        showConflict(contentSchema.parse(error.details.current));
+      }
+      throw error;
+    }
+  }
+
+  function showConflict(current: Content): void {
+    Keyboard.dismiss();
+    setConflict({
+      current,
+      ...mergeEdits({
+        base: getFormInput(expected),
+        local: form.getValues(),
+        remote: getFormInput(current),
+      }),
+    });
+  }
+
+  function resolveConflict(current: Content, merged?: Values): void {
+    form.reset(getFormInput(current));
+    // The form stays dirty, so leaving it still asks.
+    if (merged) form.reset(merged, { keepDefaultValues: true });
+    setExpected(current);
+    setConflict(null);
+    setResolutionCount(resolutionCount + 1);
+  }
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        {...screenProps}
+        // A new instance drops the refused save's error, and starts at the top.
+        key={resolutionCount}
+        form={form}
+        onSave={saveFields}
+        summary={
+          Object.keys(errors).length > 0 ? (
+            <Notice tone="error" message={t("editor.invalidForm")} />
+          ) : (
+            <OfflineNotice message={t("editor.offline")} />
+          )
+        }
+      >
+        {resolutionCount > 0 && (
+          <Notice tone="primary" message={t("editor.conflict.resolved")} />
+        )}
+        {children}
+      </FormScreen>
+      {conflict && (
+        <ConflictSheet
+          overlaps={conflict.overlaps}
+          onMerge={() => resolveConflict(conflict.current, conflict.merged)}
+          onDiscard={() => resolveConflict(conflict.current)}
+          onClose={() => setConflict(null)}
+        />
+      )}
+    </FormProvider>
+  );
+}

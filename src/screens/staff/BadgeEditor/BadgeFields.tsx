@@ -1,0 +1,82 @@
+import type { ReactNode } from "react";
+import { useController, useFormContext, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { BadgeArtwork } from "@/components/achievements/BadgeArtwork";
+import { ChoiceField } from "@/components/shop/ChoiceField";
+import { BilingualFields } from "@/components/staff/BilingualFields";
+import { Card, ListRow, PictureChoice, TextField } from "@/components/ui";
+import { formatBadgeGoal } from "@/helpers/achievements/formatAchievements";
+import { useLanguage } from "@/hooks/ui/useLanguage";
+import {
+  BADGE_ARTWORKS,
+  BADGE_RULES,
+  type BadgeFormInput,
+  badgeFormSchema,
+  getLocalizedField,
+  MAX_BADGE_TITLE_LENGTH,
+} from "@gharsa/domain";
+
+export function BadgeFields(): ReactNode {
+  const { t } = useTranslation();
+  const { control } = useFormContext<BadgeFormInput>();
+  const { field: rule } = useController({ control, name: "rule" });
+  const { field: artwork } = useController({ control, name: "artwork" });
+  const [titleAr, titleEn, thresholdText] = useWatch({
+    control,
+    name: ["titleAr", "titleEn", "threshold"],
+  });
+  const title = getLocalizedField({ titleAr, titleEn }, "title", useLanguage());
+  const threshold =
+    badgeFormSchema.shape.threshold.safeParse(thresholdText).data;
+
+  return (
+    <>
+      <Card isList>
+        <ListRow
+          leading={<BadgeArtwork artwork={artwork.value} size={72} />}
+          title={title || t("editor.untitled")}
+          subtitle={
+            threshold
+              ? formatBadgeGoal(t, { rule: rule.value, threshold })
+              : undefined
+          }
+        />
+      </Card>
+      <BilingualFields
+        names={{ en: "titleEn", ar: "titleAr" }}
+        labels={{
+          en: t("editor.fields.titleEn"),
+          ar: t("editor.fields.titleAr"),
+        }}
+        lengthLimit={MAX_BADGE_TITLE_LENGTH}
+      />
+      <ChoiceField
+        label={t("editor.fields.rule")}
+        options={BADGE_RULES.map((value) => ({
+          value,
+          label: t(`editor.badges.rules.${value}`),
+        }))}
+        value={rule.value}
+        onChange={rule.onChange}
+      />
+      <TextField
+        control={control}
+        name="threshold"
+        label={t("editor.fields.threshold")}
+        hint={t("editor.badges.thresholdHint")}
+        inputMode="numeric"
+      />
+      <PictureChoice
+        label={t("editor.fields.artwork")}
+        options={BADGE_ARTWORKS.map((value) => ({
+          value,
+          label: t(`editor.badges.artworks.${value}`),
+          artwork: <BadgeArtwork artwork={value} size={64} />,
+        }))}
+        value={artwork.value}
+        onChange={artwork.onChange}
+      />
+    </>
+  );
+}

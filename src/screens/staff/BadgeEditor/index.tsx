@@ -1,0 +1,49 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { type ReactNode, useState } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { ContentFormScreen } from "@/components/editor/ContentFormScreen";
+import type { MainScreenProps } from "@/components/navigation/types";
+import { useServices } from "@/context/ServicesContext";
+import { useAppDispatch } from "@/hooks/useAppStore";
+import { saveContent } from "@/store/editor/editorThunks";
+import {
+  badgeFormSchema,
+  badgeSchema,
+  getBadgeFormInput,
+} from "@gharsa/domain";
+
+import { BadgeFields } from "./BadgeFields";
+
+export function BadgeEditorScreen({
+  route: {
+    params: { content },
+  },
+}: MainScreenProps<"BadgeEditor">): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [newId] = useState(useServices().createUuid);
+  const id = content?.id ?? newId;
+  const form = useForm({
+    resolver: zodResolver(badgeFormSchema),
+    defaultValues: getBadgeFormInput(content),
+  });
+
+  return (
+    <ContentFormScreen
+      title={t(`editor.badges.${content ? "editTitle" : "newTitle"}`)}
+      form={form}
+      initialContent={content}
+      contentSchema={badgeSchema}
+      getFormInput={getBadgeFormInput}
+      onSave={(fields, expected) =>
+        dispatch(
+          saveContent("saveBadge", { content: { ...fields, id }, expected })
+        )
+      }
+    >
+      <BadgeFields />
+    </ContentFormScreen>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+import { useController, useFormContext } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { PlantPicture } from "@/components/catalog/PlantPicture";
+import { BilingualFields } from "@/components/staff/BilingualFields";
+import { PictureChoice, TextField } from "@/components/ui";
+import {
+  type CatalogPlantFormInput,
+  MAX_PLANT_NAME_LENGTH,
+  PLANT_CATEGORIES,
+} from "@gharsa/domain";
+
+const SYNONYM_FIELDS = ["synonymsEn", "synonymsAr"] as const;
+
+export function NameFields(): ReactNode {
+  const { t } = useTranslation();
+  const { control } = useFormContext<CatalogPlantFormInput>();
+  const { field: categoryField } = useController({ control, name: "category" });
+
+  return (
+    <>
+      <BilingualFields
+        names={{ en: "nameEn", ar: "nameAr" }}
+        labels={{
+          en: t("editor.fields.nameEn"),
+          ar: t("editor.fields.nameAr"),
+        }}
+        lengthLimit={MAX_PLANT_NAME_LENGTH}
+      />
+      <TextField
+        control={control}
+        name="scientificName"
+        label={t("editor.fields.scientificName")}
+        lengthLimit={MAX_PLANT_NAME_LENGTH}
+        autoCorrect={false}
+        isLeftToRight
+      />
+      {SYNONYM_FIELDS.map((name) => (
+        <TextField
+          key={name}
+          control={control}
+          name={name}
+          label={t(`editor.fields.${name}`)}
+          hint={t("editor.plants.synonymsHint")}
+          isLeftToRight={name === "synonymsEn"}
+          isRightToLeft={name === "synonymsAr"}
+          autoCorrect={false}
+          isOptional
+          multiline
+        />
+      ))}
+      <PictureChoice
+        label={t("editor.fields.category")}
+        hint={t("editor.plants.categoryHint")}
+        options={PLANT_CATEGORIES.map((category) => ({
+          value: category,
+          label: t(`catalog.categories.${category}`),
+          artwork: (
+            <PlantPicture catalogPlant={{ id: category, category }} size={64} />
+          ),
+        }))}
+        value={categoryField.value}
+        onChange={categoryField.onChange}
+      />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { type ReactNode, useState } from "react";
+import { useFieldArray, useFormContext } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { PhotoCaptureSheet } from "@/components/photos/PhotoCaptureSheet";
+import { Button, Notice } from "@/components/ui";
+import { useServices } from "@/context/ServicesContext";
+import type { CapturedPhoto } from "@/services/types";
+import { type CatalogPlantFormInput, MAX_PLANT_PHOTOS } from "@gharsa/domain";
+
+import { PhotoCard } from "./PhotoCard";
+
+export function PhotoFields(): ReactNode {
+  const { t } = useTranslation();
+  const { media, photoCapture } = useServices();
+  const { control } = useFormContext<CatalogPlantFormInput>();
+  const { fields, append, move, remove } = useFieldArray({
+    control,
+    name: "photos",
+  });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  async function uploadPhotos(photos: CapturedPhoto[]): Promise<void> {
+    for (const photo of photos) {
+      const { url } = await media.upload(await photoCapture.readPhoto(photo));
+      append(
+        { fileName: url, url, author: "", license: "" },
+        { shouldFocus: false }
+      );
+    }
+  }
+
+  return (
+    <>
+      {fields.length === 0 && (
+        <Notice icon="image-outline" message={t("editor.photos.empty")} />
+      )}
+      {fields.map(({ id, url }, index) => (
+        <PhotoCard
+          key={id}
+          url={url}
+          index={index}
+          photoCount={fields.length}
+          onMove={(targetIndex) => move(index, targetIndex)}
+          onRemove={() => remove(index)}
+        />
+      ))}
+      {fields.length < MAX_PLANT_PHOTOS ? (
+        <Button
+          variant="secondary"
+          icon="camera"
+          label={t("photos.add")}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      ) : (
+        <Notice message={t("editor.listFull")} />
+      )}
+      {isSheetOpen && (
+        <PhotoCaptureSheet
+          title={t("photos.add")}
+          maxCount={MAX_PLANT_PHOTOS - fields.length}
+          onCapture={uploadPhotos}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
