@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { AppPressable, BottomSheet, Icon, Notice } from "@/components/ui";
 import { createStylesHook, RADII } from "@/theme";
 
+import { AssistantSection } from "./AssistantSection";
 import { LoginSection } from "./LoginSection";
 import { SwitchSection } from "./SwitchSection";
 import type { DevSectionProps } from "./types";
@@ -54,6 +55,7 @@ export function DevMenu(props: Omit<DevSectionProps, "runCommand">): ReactNode {
           {errorMessage && <Notice tone="error" message={errorMessage} />}
           <LoginSection {...sectionProps} />
           <WeatherSection {...sectionProps} />
+          <AssistantSection {...sectionProps} />
           <SwitchSection {...sectionProps} />
         </BottomSheet>
       )}

@@ -1,3 +1,4 @@
+import type { Services } from "@/services/types";
 import {
   getLocalDate,
   type PlantFormValues,
@@ -8,25 +9,29 @@ import type { AppThunk } from "../types";
 
 export type PlantFields = Partial<Omit<UserPlant, "id">>;
 
+export function buildUserPlant(
+  { clock, createUuid }: Services,
+  catalogPlantId: string,
+  values: PlantFormValues
+): UserPlant {
+  const addedAt = clock.getNow();
+  return {
+    ...values,
+    id: createUuid(),
+    catalogPlantId,
+    addedAt,
+    addedDate: getLocalDate(addedAt, clock.getTimeZone()),
+    archived: false,
+    postponement: null,
+  };
+}
+
 export function createUserPlant(
   catalogPlantId: string,
   values: PlantFormValues
 ): AppThunk {
-  return (
-    _dispatch,
-    _getState,
-    { saveMutations, services: { clock, createUuid } }
-  ) => {
-    const addedAt = clock.getNow();
-    const record: UserPlant = {
-      ...values,
-      id: createUuid(),
-      catalogPlantId,
-      addedAt,
-      addedDate: getLocalDate(addedAt, clock.getTimeZone()),
-      archived: false,
-      postponement: null,
-    };
+  return (_dispatch, _getState, { saveMutations, services }) => {
+    const record = buildUserPlant(services, catalogPlantId, values);
     return saveMutations([{ kind: "create", collection: "plants", record }]);
   };
 }

@@ -149,6 +149,19 @@ describe("a question that retrieval cannot answer", () => {
     });
   });
 
+  it("goes to the model without the garden", async () => {
+    const gardener = await createGardener("granted");
+
+    await gardener.askQuestion({
+      text: "Who discovered basil?",
+      garden: GARDEN,
+    });
+
+    expect(
+      JSON.stringify(gardener.model.answerQuestion.mock.lastCall)
+    ).not.toMatch(/Zizo|Balcony/);
+  });
+
   it("asks for consent first, at no cost", async () => {
     const gardener = await createGardener("undetermined");
 

@@ -143,6 +143,23 @@ describe("diagnosePlant", () => {
     expect(diagnoses[0].problemId).toBe("red-palm-weevil");
   });
 
+  it("offers the closest problems, as questions that Ask answers, for an ambiguous symptom", async () => {
+    const gardener = await createGardener();
+    const symptoms = {
+      signs: [{ part: "leaves", symptom: "dropping" }],
+      soil: null,
+    };
+
+    const { responseType, relatedQuestions } = await gardener.diagnoseSymptoms({
+      symptoms,
+    });
+
+    expect(responseType).toBe("notSure");
+    expect(
+      await gardener.askQuestion({ text: relatedQuestions[0] })
+    ).toMatchObject({ responseType: "answer" });
+  });
+
   it("is not sure about a description without a symptom", async () => {
     const gardener = await createGardener();
 

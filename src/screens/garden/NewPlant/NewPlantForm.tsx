@@ -2,14 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AttachedPhotoRow } from "@/components/assistant/AttachedPhotoRow";
 import { PlantFormFields } from "@/components/garden/PlantFormFields";
 import { SchedulePreview } from "@/components/garden/SchedulePreview";
 import { FormScreen } from "@/components/navigation/FormScreen";
 import { showToast } from "@/components/ui";
+import type { NewPlantPhoto } from "@/helpers/assistant/types";
 import { getPlantName } from "@/helpers/garden/gardenPlant";
 import { usePlantForm } from "@/hooks/garden/usePlantForm";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { createUserPlantWithPhoto } from "@/store/assistant/newPlantThunks";
 import { selectToday } from "@/store/device/deviceSlice";
 import { createUserPlant } from "@/store/garden/plantThunks";
 import type { CatalogPlant, PlantFormValues } from "@gharsa/domain";
@@ -17,11 +20,15 @@ import type { CatalogPlant, PlantFormValues } from "@gharsa/domain";
 interface NewPlantFormProps {
   catalogPlant: CatalogPlant;
   spaceId: string;
+  photo: NewPlantPhoto | undefined;
+  onRemovePhoto: () => void;
 }
 
 export function NewPlantForm({
   catalogPlant,
   spaceId,
+  photo,
+  onRemovePhoto,
 }: NewPlantFormProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -38,7 +45,11 @@ export function NewPlantForm({
   });
 
   async function savePlant(values: PlantFormValues): Promise<void> {
-    await dispatch(createUserPlant(catalogPlant.id, values));
+    await dispatch(
+      photo
+        ? createUserPlantWithPhoto(catalogPlant.id, values, photo)
+        : createUserPlant(catalogPlant.id, values)
+    );
     await showToast({
       icon: "leaf",
       message: t("plant.added", {
@@ -67,6 +78,13 @@ export function NewPlantForm({
         />
       }
     >
+      {photo && (
+        <AttachedPhotoRow
+          uri={photo.uri}
+          subtitle={t("assistant.newPlantPhoto.hint")}
+          onRemove={onRemovePhoto}
+        />
+      )}
       <PlantFormFields
         control={form.control}
         catalogPlant={catalogPlant}

@@ -13,6 +13,7 @@ import { selectSpaces } from "@/store/garden/gardenSlice";
 import { NewPlantForm } from "./NewPlantForm";
 
 export function NewPlantScreen({
+  navigation: { setParams },
   route,
 }: NativeStackScreenProps<AddPlantRoutes, "NewPlant">): ReactNode {
   const { t } = useTranslation();
@@ -27,8 +28,16 @@ export function NewPlantScreen({
   const suggestedSpace =
     spaces.find((space) => space.outdoor === prefersOutdoors) ?? spaces[0];
   const spaceId = route.params.spaceId ?? suggestedSpace?.id;
-  if (spaceId)
-    return <NewPlantForm catalogPlant={catalogPlant} spaceId={spaceId} />;
+  if (spaceId) {
+    return (
+      <NewPlantForm
+        catalogPlant={catalogPlant}
+        spaceId={spaceId}
+        photo={route.params.photo}
+        onRemovePhoto={() => setParams({ photo: undefined })}
+      />
+    );
+  }
 
   return (
     <Screen isModal>

@@ -1,26 +1,30 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { FlashList } from "@shopify/flash-list";
-import { type ReactNode, useMemo } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { AttachedPhotoRow } from "@/components/assistant/AttachedPhotoRow";
 import { CatalogPlantRow } from "@/components/catalog/CatalogPlantRow";
 import { TopBar } from "@/components/navigation/TopBar";
 import type { AddPlantRoutes } from "@/components/navigation/types";
+import { PhotoCaptureSheet } from "@/components/photos/PhotoCaptureSheet";
 import {
+  Artwork,
   Button,
   Card,
   LIST_PROPS,
+  ListRow,
   Screen,
   SearchField,
   StatusView,
 } from "@/components/ui";
-import { sortForBrowsing } from "@/helpers/catalog/sortForBrowsing";
-import { useLanguage } from "@/hooks/ui/useLanguage";
+import { useOutgoingMessages } from "@/hooks/assistant/useOutgoingMessages";
+import { useCatalogSearch } from "@/hooks/catalog/useCatalogSearch";
 import { useSearchQuery } from "@/hooks/ui/useSearchQuery";
-import { useAppSelector } from "@/hooks/useAppStore";
-import { selectCatalogSearchResults } from "@/store/catalog/searchSelectors";
+import type { CapturedPhoto } from "@/services/types";
 
+import { PhotoIdentification } from "./PhotoIdentification";
 import { styles } from "./styles";
 
 export function PlantPickerScreen({
@@ -28,14 +32,49 @@ export function PlantPickerScreen({
   route,
 }: NativeStackScreenProps<AddPlantRoutes, "PlantPicker">): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
   const { text, query, setText } = useSearchQuery();
-  const results = useAppSelector((state) =>
-    selectCatalogSearchResults(state, query)
-  );
-  const plants = useMemo(
-    () => (query === "" ? sortForBrowsing(results, language) : results),
-    [results, query, language]
+  const plants = useCatalogSearch(query);
+  const [isCaptureOpen, setIsCaptureOpen] = useState(false);
+  const { outgoingMessages, sendMessage, resendMessage } =
+    useOutgoingMessages();
+  const identification = outgoingMessages.at(-1);
+  const { photo } = route.params;
+
+  function choosePlant(catalogPlantId: string): void {
+    navigation.navigate("NewPlant", { ...route.params, catalogPlantId });
+  }
+
+  function identifyPhoto(capturedPhoto: CapturedPhoto): void {
+    navigation.setParams({ photo: { uri: capturedPhoto.uri } });
+    sendMessage({ mode: "identify", text: "", photo: capturedPhoto });
+  }
+
+  const photoSection = (
+    <View style={styles.photoSection}>
+      {photo ? (
+        <AttachedPhotoRow
+          uri={photo.uri}
+          subtitle={t("assistant.newPlantPhoto.hint")}
+          onRemove={() => navigation.setParams({ photo: undefined })}
+        />
+      ) : (
+        <Card isList>
+          <ListRow
+            leading={<Artwork name="camera" size={56} />}
+            title={t("assistant.newPlantPhoto.start")}
+            subtitle={t("assistant.newPlantPhoto.hint")}
+            onPress={() => setIsCaptureOpen(true)}
+          />
+        </Card>
+      )}
+      {photo && identification && (
+        <PhotoIdentification
+          identification={identification}
+          onResend={resendMessage}
+          onChoose={choosePlant}
+        />
+      )}
+    </View>
   );
 
   return (
@@ -59,15 +98,11 @@ export function PlantPickerScreen({
           <Card isList style={styles.row}>
             <CatalogPlantRow
               plant={item}
-              onPress={() =>
-                navigation.navigate("NewPlant", {
-                  ...route.params,
-                  catalogPlantId: item.id,
-                })
-              }
+              onPress={() => choosePlant(item.id)}
             />
           </Card>
         )}
+        ListHeaderComponent={query === "" ? photoSection : null}
         ListEmptyComponent={
           <StatusView
             size="compact"
@@ -84,6 +119,13 @@ export function PlantPickerScreen({
           </StatusView>
         }
       />
+      {isCaptureOpen && (
+        <PhotoCaptureSheet
+          title={t("assistant.newPlantPhoto.start")}
+          onCapture={([capturedPhoto]) => identifyPhoto(capturedPhoto)}
+          onClose={() => setIsCaptureOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

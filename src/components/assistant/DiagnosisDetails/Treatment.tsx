@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { AppText } from "@/components/ui";
+import { COMPACT_MAX_FONT_SCALE } from "@/theme";
+import type { Diagnosis } from "@gharsa/domain";
+
+import { MessageText } from "../MessageText";
+
+import { useStyles } from "./styles";
+
+export function Treatment({ diagnosis }: { diagnosis: Diagnosis }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <>
+      <MessageText variant="bodySmall" color="textSecondary">
+        {diagnosis.symptoms}
+      </MessageText>
+      <AppText role="heading" variant="labelStrong">
+        {t("assistant.diagnosis.steps")}
+      </AppText>
+      {diagnosis.steps.map((step, index) => (
+        <View key={step} accessible role="listitem" style={styles.step}>
+          <View style={styles.stepNumber}>
+            <AppText
+              variant="labelStrong"
+              color="primary"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
+              {index + 1}
+            </AppText>
+          </View>
+          <MessageText variant="bodySmall" style={styles.stepText}>
+            {step}
+          </MessageText>
+        </View>
+      ))}
+      <View style={styles.section}>
+        <AppText role="heading" variant="labelStrong">
+          {t("assistant.diagnosis.prevention")}
+        </AppText>
+        <MessageText variant="bodySmall">{diagnosis.prevention}</MessageText>
+      </View>
+    </>
+  );
+}

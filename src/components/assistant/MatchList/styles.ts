@@ -1,0 +1,6 @@
+import { StyleSheet } from "react-native";
+
+export const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: 10 },
+  plant: { flex: 1 },
+});

@@ -1,0 +1,94 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+
+import { SuggestedQuestions } from "@/components/assistant/SuggestedQuestions";
+import {
+  AppText,
+  QueryFallback,
+  type RayhanPose,
+  Skeleton,
+  StatusView,
+} from "@/components/ui";
+import { useAppSelector } from "@/hooks/useAppStore";
+import { selectIsOnline } from "@/store/device/deviceSlice";
+import type { AssistantMode } from "@gharsa/domain";
+
+import { useStyles } from "./styles";
+import type { Chat } from "./useChat";
+
+const POSES: Record<AssistantMode, RayhanPose> = {
+  ask: "happy",
+  identify: "thinking",
+  diagnose: "concerned",
+};
+/** In a shorter window, the mascot would push the suggestions out of view. */
+const MIN_WINDOW_HEIGHT_FOR_MASCOT = 720;
+const SKELETON_ANSWER_HEIGHTS = [120, 84];
+
+interface EmptyChatProps {
+  chat: Chat;
+  mode: AssistantMode;
+  onAsk: (question: string) => void;
+}
+
+/** The chat without messages: loading, failed to load, or new. */
+export function EmptyChat({ chat, mode, onAsk }: EmptyChatProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOnline = useAppSelector(selectIsOnline);
+  const windowHeight = useWindowDimensions().height;
+  const message = t(`assistant.intro.${mode}.message`);
+
+  const skeleton = (
+    <View accessible role="progressbar" aria-label={t("common.loading")}>
+      {SKELETON_ANSWER_HEIGHTS.map((height) => (
+        <View key={height} style={styles.row}>
+          <View style={styles.skeletonQuestion}>
+            <Skeleton height={42} width="60%" />
+          </View>
+          <Skeleton height={height} width="90%" />
+        </View>
+      ))}
+    </View>
+  );
+
+  return (
+    <ScrollView
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.emptyChat}
+    >
+      {isOnline && !chat.historyQuery.data ? (
+        <QueryFallback
+          size="compact"
+          query={chat.historyQuery}
+          skeleton={skeleton}
+        />
+      ) : (
+        <>
+          {windowHeight < MIN_WINDOW_HEIGHT_FOR_MASCOT ? (
+            <AppText
+              variant="bodySmall"
+              color="textSecondary"
+              isCentered
+              style={styles.row}
+            >
+              {message}
+            </AppText>
+          ) : (
+            <StatusView
+              size="compact"
+              pose={POSES[mode]}
+              title={t(`assistant.intro.${mode}.title`)}
+              message={message}
+            />
+          )}
+          {mode === "ask" && chat.canSend && (
+            <SuggestedQuestions onAsk={onAsk} />
+          )}
+        </>
+      )}
+    </ScrollView>
+  );
+}
