@@ -2,6 +2,21 @@ import type { ExpoConfig } from "expo/config";
 
 const APPLICATION_ID = "app.gharsa.mobile";
 const BRAND_COLOR = "#1B5E3F";
+/** Both stores require a higher number for each upload. */
+const BUILD_NUMBER = 1;
+
+/** Expo's template and the libraries' manifests would add these. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  "android.permission.ACCESS_FINE_LOCATION",
+  "android.permission.ACCESS_NOTIFICATION_POLICY",
+  "android.permission.ACCESS_WIFI_STATE",
+  "android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS",
+  "android.permission.FOREGROUND_SERVICE",
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.SCHEDULE_EXACT_ALARM",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+];
 
 const config: ExpoConfig = {
   name: "Gharsa",
@@ -16,6 +31,7 @@ const config: ExpoConfig = {
   locales: { ar: "./src/i18n/native/ar.json", en: "./src/i18n/native/en.json" },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
@@ -24,15 +40,15 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
+    // A restored backup would hold the refresh token and replay a stale outbox.
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/app/adaptive-icon.png",
       monochromeImage: "./assets/app/monochrome-icon.png",
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: [
-      "android.permission.ACCESS_FINE_LOCATION",
-      "android.permission.SCHEDULE_EXACT_ALARM",
-    ],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
     "expo-font",
@@ -57,6 +73,9 @@ const config: ExpoConfig = {
           "Gharsa uses your approximate location to time watering by your local weather.",
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        // Never requested, but expo-location links Core Motion, and App Store
+        // Connect rejects a binary that does so without a text (ITMS-90683).
+        motionUsagePermission: "Gharsa does not read your motion activity.",
       },
     ],
     [
@@ -85,6 +104,7 @@ const config: ExpoConfig = {
       },
     ],
     "./plugins/withArabicTextWidth",
+    "./plugins/withDataExtractionRules",
     [
       "./plugins/withNotificationIcon",
       { source: "./assets/app/notification-icon.png" },

@@ -9,7 +9,10 @@ module.exports = {
   projects: [
     createNodeProject("node", [
       "<rootDir>/{content,dev,domain,functions,plugins,scripts,src}/**/*.test.ts",
+      "<rootDir>/test/production/**/*.test.ts",
     ]),
-    createNativeProject("ios", "ios", ["<rootDir>/src/**/*.test.tsx"]),
+    createNativeProject("ios", "ios", [
+      "<rootDir>/{src,test/production}/**/*.test.tsx",
+    ]),
   ],
 };
