@@ -4,9 +4,11 @@ import { badges, catalogPlants, dailyTips } from "@gharsa/content";
 import {
   type CallableName,
   CHALLENGE_COVERS,
+  productFieldsSchema,
   type StaffRole,
 } from "@gharsa/domain";
 
+import { buildProduct } from "../../../domain/src/test-utils/shop";
 import { getMediaUrl } from "../../../functions/src/media/mediaStorage";
 
 interface CallableCase {
@@ -85,17 +87,9 @@ export const CALLABLE_CASES: Record<CallableName, CallableCase> = {
   saveProduct: {
     access: "store",
     input: {
-      id: "basil-seeds",
-      nameAr: "بذور ريحان",
-      nameEn: "Basil seeds",
-      descriptionAr: "مئة بذرة",
-      descriptionEn: "100 seeds",
-      category: "seeds",
-      catalogPlantId: "basil",
-      priceMinor: 2500,
-      currency: "EGP",
-      photos: [createMediaUrl()],
-      active: true,
+      ...productFieldsSchema.parse(
+        buildProduct({ photos: [createMediaUrl()] })
+      ),
       initialStock: 10,
     },
   },
