@@ -8,7 +8,10 @@ import {
   type StaffRole,
 } from "@gharsa/domain";
 
-import { buildProduct } from "../../../domain/src/test-utils/shop";
+import {
+  buildProduct,
+  CAIRO_DELIVERY,
+} from "../../../domain/src/test-utils/shop";
 import { getMediaUrl } from "../../../functions/src/media/mediaStorage";
 
 interface CallableCase {
@@ -99,14 +102,7 @@ export const CALLABLE_CASES: Record<CallableName, CallableCase> = {
   },
   saveDeliveryCity: {
     access: "store",
-    input: {
-      id: "cairo",
-      nameAr: "القاهرة",
-      nameEn: "Cairo",
-      feeMinor: 3000,
-      currency: "EGP",
-      active: true,
-    },
+    input: CAIRO_DELIVERY,
   },
 
   acceptCommunityRules: { access: "signedIn", input: {} },
