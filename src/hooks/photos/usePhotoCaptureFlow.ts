@@ -78,7 +78,7 @@ export function usePhotoCaptureFlow({
     }
   }
 
-  async function openSettings(): Promise<void> {
+  async function openSystemSettings(): Promise<void> {
     await openSettings();
     // Choosing a source again reads the changed permission.
     setStep("source");
@@ -96,7 +96,7 @@ export function usePhotoCaptureFlow({
         photoCapture.requestCameraPermission().then(showCameraStep)
       ),
     openGallery: () => runAction(openGallery),
-    openSettings: () => runAction(openSettings),
+    openSettings: () => runAction(openSystemSettings),
     submitPhotos: (sourceUris) => runAction(() => submitPhotos(sourceUris)),
   };
 }
