@@ -17,6 +17,12 @@ describe("parseConfig", () => {
     expect(() => parseConfig({ ...SETTINGS, [name]: undefined })).toThrow(name);
   });
 
+  it('reads the model key "none" as no key', () => {
+    expect(parseConfig({ ...SETTINGS, ASSISTANT_MODEL_KEY: "none\n" })).toEqual(
+      SETTINGS
+    );
+  });
+
   it("requires a model name with a model address", () => {
     const ASSISTANT_MODEL_URL = "https://model.example.com/v1/chat/completions";
 

@@ -7,6 +7,7 @@ const MIN_CODE_SECRET_LENGTH = 32;
 export const SECRETS = [
   defineSecret("SMTP_URL"),
   defineSecret("SIGN_IN_CODE_SECRET"),
+  defineSecret("ASSISTANT_MODEL_KEY"),
 ];
 
 const optionalHttpUrlSchema = z.preprocess(
@@ -27,8 +28,12 @@ const configSchema = z
     WEATHER_API_URL: optionalHttpUrlSchema,
     ASSISTANT_MODEL_URL: optionalHttpUrlSchema,
     ASSISTANT_MODEL_NAME: z.string().optional(),
-    // Not in SECRETS, because a deployment fails while a declared secret is unset.
-    ASSISTANT_MODEL_KEY: z.string().optional(),
+    // A declared secret cannot be unset or empty, so "none" stands for no key.
+    ASSISTANT_MODEL_KEY: z
+      .string()
+      .trim()
+      .transform((key) => (key === "none" ? undefined : key))
+      .optional(),
   })
   .refine(
     (config) => !config.ASSISTANT_MODEL_URL || config.ASSISTANT_MODEL_NAME,
