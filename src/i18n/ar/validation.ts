@@ -14,12 +14,16 @@ import {
   MAX_ORDER_NOTES_LENGTH,
   MAX_PRODUCT_DESCRIPTION_LENGTH,
   MAX_SHOP_NAME_LENGTH,
+  MAX_QUESTION_LENGTH,
   MAX_SPACE_NAME_LENGTH,
   MAX_STOCK_DELTA,
   type ValidationMessage,
 } from "@gharsa/domain";
 
+import { editorValidation } from "./editorValidation";
+
 export const validation: Record<ValidationMessage, string> = {
+  ...editorValidation,
   emailInvalid: "اكتب عنوانًا مثل name@example.com",
   codeInvalid: "اكتب الأرقام الستة الواردة في الرسالة.",
   displayNameTooShort: "اكتب اسمًا من حرفين على الأقل.",
@@ -59,4 +63,5 @@ export const validation: Record<ValidationMessage, string> = {
   captionTooLong: `الحد الأقصى ${MAX_CAPTION_LENGTH} حرف.`,
   commentRequired: "اكتب تعليقك أولًا.",
   commentTooLong: `الحد الأقصى ${MAX_COMMENT_LENGTH} حرف.`,
+  questionTooLong: `الحد الأقصى ${MAX_QUESTION_LENGTH} حرف.`,
 };

@@ -14,12 +14,16 @@ import {
   MAX_ORDER_NOTES_LENGTH,
   MAX_PRODUCT_DESCRIPTION_LENGTH,
   MAX_SHOP_NAME_LENGTH,
+  MAX_QUESTION_LENGTH,
   MAX_SPACE_NAME_LENGTH,
   MAX_STOCK_DELTA,
   type ValidationMessage,
 } from "@gharsa/domain";
 
+import { editorValidation } from "./editorValidation";
+
 export const validation: Record<ValidationMessage, string> = {
+  ...editorValidation,
   emailInvalid: "Enter an address like name@example.com.",
   codeInvalid: "Enter the six digits from the e-mail.",
   displayNameTooShort: "Enter a name of at least two letters.",
@@ -60,4 +64,5 @@ export const validation: Record<ValidationMessage, string> = {
   captionTooLong: `Use at most ${MAX_CAPTION_LENGTH} characters.`,
   commentRequired: "Write your comment first.",
   commentTooLong: `Use at most ${MAX_COMMENT_LENGTH} characters.`,
+  questionTooLong: `Use at most ${MAX_QUESTION_LENGTH} characters.`,
 };
