@@ -20,8 +20,16 @@ test("a post is shared, followed, liked, commented on, reported and hidden", asy
   // In the emulator, the trigger can queue behind those of seeded gardens.
   await copyNameAndAvatar(connectAdmin().firestore, author.uid);
 
-  async function openCommunityAs(account) {
-    await app.switchAccount(account);
+  async function openCommunityAsNewUser(accountOptions = {}) {
+    // These write to the account's database, which the next switch closes.
+    const startupResponses = Promise.all([
+      page.waitForResponse("**/getWeather"),
+      page.waitForResponse((response) =>
+        /dailyTips/.test(response.request().postData())
+      ),
+    ]);
+    await app.switchAccount(await app.createAccount(accountOptions));
+    await startupResponses;
     await openCommunity({ app, t });
   }
 
@@ -36,7 +44,7 @@ test("a post is shared, followed, liked, commented on, reported and hidden", asy
   });
 
   await test.step("a reader finds the author and follows", async () => {
-    await openCommunityAs(await app.createAccount());
+    await openCommunityAsNewUser();
     await app.pressControl("All", "tab");
     await app.pressControl(authorName);
     await app.pressControl(`Follow ${authorName}`);
@@ -65,7 +73,7 @@ test("a post is shared, followed, liked, commented on, reported and hidden", asy
   });
 
   await test.step("a moderator hides it", async () => {
-    await openCommunityAs(await app.createAccount({ role: "moderator" }));
+    await openCommunityAsNewUser({ role: "moderator" });
     await app.pressControl("Moderation");
     const hideButton = app.getControl("Hide");
     const caseCard = page
@@ -76,7 +84,8 @@ test("a post is shared, followed, liked, commented on, reported and hidden", asy
   });
 
   await test.step("the author sees it marked, with its comment", async () => {
-    await openCommunityAs(author);
+    await app.switchAccount(author);
+    await openCommunity({ app, t });
     await app.pressControl("My public profile");
     await app.pressControl(caption);
     await expect(app.getText("They look perfect")).toBeVisible();

@@ -10,19 +10,21 @@ import { launchOnEmulators } from "../support/launchOnEmulators";
 const ONE_PIXEL_PNG =
   "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==";
 
+const postId = randomUUID();
+
 let accounts;
 beforeAll(async () => {
   accounts = await Promise.all(
     Array.from({ length: 4 }, () => createEmulatorAccount())
   );
 });
-afterAll(() =>
-  Promise.all(accounts.map((account) => account.closeConnections()))
-);
+afterAll(async () => {
+  await accounts[0].backend.callFunction("deletePost", { postId });
+  await Promise.all(accounts.map((account) => account.closeConnections()));
+});
 
 it("hides a post that three users report, and shows it in the moderator's queue", async () => {
   const [author, ...reporters] = accounts;
-  const postId = randomUUID();
   const caption = `Cheap seeds ${postId}`;
   await author.backend.callFunction("acceptCommunityRules", {});
   await author.backend.callFunction("createPost", {
@@ -42,7 +44,7 @@ it("hides a post that three users report, and shows it in the moderator's queue"
     });
   }
   await launchOnEmulators({ claims: { role: "moderator" } });
-  await pressControl("Community");
+  await pressControl("Community", "tab");
   await pressControl("Moderation");
 
   expect(await screen.findByText(caption)).toBeOnTheScreen();
@@ -50,5 +52,4 @@ it("hides a post that three users report, and shows it in the moderator's queue"
   expect(
     await reporters[0].backend.communityRemote.fetchPost(postId)
   ).toBeNull();
-  await author.backend.callFunction("deletePost", { postId });
 });

@@ -31,7 +31,7 @@ export function GardenerLabel({
     <View style={styles.row}>
       <GardenerAvatar gardener={gardener} size={AVATAR_SIZE} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
           {getGardenerName(t, gardener)}
         </AppText>
         {instant !== undefined && <ElapsedTime instant={instant} />}

@@ -50,7 +50,7 @@ export function SuggestedGardeners({
               <View style={styles.avatar}>
                 <GardenerAvatar gardener={profile} size={AVATAR_SIZE} />
               </View>
-              <AppText variant="label" isCentered numberOfLines={1}>
+              <AppText variant="label" isCentered numberOfLines={2}>
                 {getGardenerName(t, profile)}
               </AppText>
               <AppText variant="caption" color="textSecondary" isCentered>
