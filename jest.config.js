@@ -5,7 +5,9 @@ const {
 
 // A `.test.ts` file runs on plain Node, a `.test.tsx` file on React Native.
 module.exports = {
-  testTimeout: 30_000,
+  testTimeout: 60_000,
+  // Each screen test file loads the whole app, and Jest retains some of it.
+  workerIdleMemoryLimit: "1500MB",
   projects: [
     createNodeProject("node", [
       "<rootDir>/{content,dev,domain,functions,plugins,scripts,src}/**/*.test.ts",

@@ -5,7 +5,9 @@ const {
 
 // These suites need the Firebase emulators; `test:integration` starts them.
 module.exports = {
-  testTimeout: 90_000,
+  testTimeout: 120_000,
+  // The emulators need processor time too.
+  maxWorkers: 2,
   projects: [
     createNodeProject("rules", ["<rootDir>/firestore-tests/**/*.test.ts"]),
     createNodeProject("integration", [

@@ -3,14 +3,20 @@ import { setImmediate as waitForNextTick } from "node:timers/promises";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AppState, RefreshControl } from "react-native";
 
+import { findUnlabelledControls } from "./findUnlabelledControls";
+
 /** Each pass lets effects start the work that the next pass completes. */
 const FLUSH_PASS_COUNT = 4;
 
-/** Lets the in-memory services answer, and React render the results. */
+/**
+ * Lets the in-memory services answer and React render the results, then checks
+ * that every control on the screen has a role and a name.
+ */
 export async function flushPendingWork(): Promise<void> {
   for (let pass = 0; pass < FLUSH_PASS_COUNT; pass += 1) {
     await act(() => waitForNextTick());
   }
+  expect(findUnlabelledControls([screen.toJSON()].flat())).toEqual([]);
 }
 
 /** Runs something that happens outside the app, such as a network change. */

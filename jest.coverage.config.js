@@ -1,0 +1,17 @@
+const unitConfig = require("./jest.config");
+const integrationConfig = require("./jest.integration.config");
+
+module.exports = {
+  ...unitConfig,
+  ...integrationConfig,
+  projects: [...unitConfig.projects, ...integrationConfig.projects],
+  collectCoverage: true,
+  collectCoverageFrom: [
+    "{App.tsx,index.ts}",
+    "{src,content/src,domain/src,functions/src}/**/*.{ts,tsx}",
+    "!**/test-utils/**",
+    "!**/*.{d,test}.{ts,tsx}",
+  ],
+  coverageReporters: ["text-summary", "html"],
+  coverageThreshold: { global: { lines: 90 } },
+};
