@@ -32,8 +32,11 @@ service cloud.firestore {
       return value is int && isNumberBetween(value, 0, 9007199254740991);
     }
 
+    // The last condition refuses a day that its month does not have.
     function isDate(value) {
-      return value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+      return value is string
+        && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-[0-9]{2}')
+        && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])).day() == int(value[8:10]);
     }
 
     function isUuid(value) {
@@ -255,6 +258,7 @@ service cloud.firestore {
       allow delete: if isCaller(uid) && hasLiveAccount();
       allow create, update: if isCaller(uid)
         && blockedUserId != uid
+        && isText(blockedUserId, 1, 128)
         && request.resource.data.blockedUserId == blockedUserId
         && isRelationWith(['blockedUserId']);
     }

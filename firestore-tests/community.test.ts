@@ -194,6 +194,15 @@ test("a user cannot block themselves", async () => {
   ).toBe(false);
 });
 
+test("a user cannot block an id that is longer than any uid", async () => {
+  const blockedUserId = "a".repeat(129);
+  const path = `${USER_PATH}/blockedUsers/${blockedUserId}`;
+
+  expect(await canOwnerWrite({ ...BLOCK, path }, { blockedUserId })).toBe(
+    false
+  );
+});
+
 test("only their owner lists a user's likes across posts", async () => {
   const actors = await findAllowedActors(
     LIKE.path,

@@ -57,8 +57,15 @@ const INSTANT = {
   invalid: [-1, 1.5, "1", null],
 };
 const DATE = {
-  valid: ["2027-01-01", "2027-12-31"],
-  invalid: ["2027-13-01", "2027-01-01T00:00", 20270101, null],
+  valid: ["2027-01-01", "2027-12-31", "2028-02-29"],
+  invalid: [
+    "2027-13-01",
+    "2027-02-29",
+    "2027-04-31",
+    "2027-01-01T00:00",
+    20270101,
+    null,
+  ],
 };
 const NOTE = allowNull(sampleText(1, domain.MAX_NOTE_LENGTH));
 const MEDIA_PATH = `/serveMedia/${"a".repeat(32)}`;
