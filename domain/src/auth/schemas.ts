@@ -8,15 +8,12 @@ import type { ValidationMessage } from "../text/validationMessages";
 export const SIGN_IN_CODE_DIGITS = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 
-// `isEmail` throws a URIError on an unpaired surrogate.
-const SURROGATE = /[\uD800-\uDFFF]/;
-
 export const emailSchema = z
   .string()
   .overwrite((email) => normalizeDigits(cleanText(email)))
   .toLowerCase()
   .refine(
-    (email) => !SURROGATE.test(email) && isEmail(email),
+    (email) => isEmail(email),
     "emailInvalid" satisfies ValidationMessage
   );
 

@@ -9,6 +9,13 @@ describe("cleanText", () => {
     expect(cleanText("\u200F شرفة \u202C")).toBe("شرفة");
   });
 
+  it.each(["a🌱\uD83C", "a\uDF31🌱"])(
+    "strips the unpaired surrogate of %j",
+    (text) => {
+      expect(cleanText(text)).toBe("a🌱");
+    }
+  );
+
   it("keeps the joiner inside an emoji", () => {
     expect(cleanText("👩\u200D🌾")).toBe("👩\u200D🌾");
   });

@@ -2,6 +2,10 @@
 const INVISIBLE_MARKS =
   /[\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 
+/** Half of an emoji, which a length limit can leave. Firestore refuses it. */
+const UNPAIRED_SURROGATES =
+  /[\uD800-\uDBFF](?![\uDC00-\uDFFF])|(?<![\uD800-\uDBFF])[\uDC00-\uDFFF]/g;
+
 /** Removes the direction marks and zero-width spaces that pasting brings. */
 export function stripInvisibleMarks(text: string): string {
   return text.replace(INVISIBLE_MARKS, "");
@@ -9,7 +13,7 @@ export function stripInvisibleMarks(text: string): string {
 
 /** Trims `text` and strips its invisible marks. Line breaks are kept. */
 export function cleanMultilineText(text: string): string {
-  return stripInvisibleMarks(text).trim();
+  return stripInvisibleMarks(text).replace(UNPAIRED_SURROGATES, "").trim();
 }
 
 /** Cleans a single-line value: inner whitespace also collapses to a space. */

@@ -23,6 +23,14 @@ describe("createComment", () => {
     ).toMatchObject([{ text: "Lovely", hidden: false }]);
   });
 
+  it("stores a text that a length limit cut inside an emoji", async () => {
+    const { path } = await reader.createComment(post, {
+      text: "Lovely 🌱🌱".slice(0, -1),
+    });
+
+    expect(await readDocument(path)).toMatchObject({ text: "Lovely 🌱" });
+  });
+
   it("refuses a user who has not accepted the rules", async () => {
     expect(await getErrorDetails(createVisitor().createComment(post))).toEqual({
       code: "rulesNotAccepted",
