@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import { instantSchema } from "../calendar/schemas";
 import { catalogIdSchema } from "../catalog/schemas";
+import { userProfileSchema } from "../profile/schemas";
 import { languageSchema } from "../text/language";
 
 import { gardenSummarySchema } from "./answerSchemas";
@@ -18,12 +19,15 @@ const messageRequestSchema = z.object({
   messageId: z.uuid(),
   text: questionFormSchema.shape.text.default(""),
   language: languageSchema,
-  timeZone: z
-    .string()
-    .refine(
-      (timeZone) => Info.normalizeZone(timeZone).isValid,
-      "expected an IANA time zone"
-    ),
+  // Luxon caches each name that it is given, so the length is checked first.
+  timeZone: userProfileSchema.shape.timeZone.pipe(
+    z
+      .string()
+      .refine(
+        (timeZone) => Info.normalizeZone(timeZone).isValid,
+        "expected an IANA time zone"
+      )
+  ),
   catalogPlantId: catalogIdSchema.nullish(),
   garden: gardenSummarySchema.nullish(),
   /** The message whose subject a follow-up question refers to. */

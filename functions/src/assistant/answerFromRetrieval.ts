@@ -30,3 +30,18 @@ export async function answerFromRetrieval(
   });
   return { reply: buildReply({ ...answer, source: "builtIn" }), passages };
 }
+
+/** The reply to the text sent with a photo or with symptoms. Null without text. */
+export async function answerOptionalText(
+  context: AssistantContext,
+  request: MessageRequest
+): Promise<AssistantReply | null> {
+  return request.text
+    ? (await answerFromRetrieval(context, request)).reply
+    : null;
+}
+
+/** A child or pet ate a plant. This reply takes precedence in every mode. */
+export function isEmergencyReply({ subject }: AssistantReply): boolean {
+  return subject.intent === "emergency";
+}

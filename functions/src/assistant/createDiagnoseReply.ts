@@ -5,7 +5,7 @@ import {
   type PlantProblem,
 } from "@gharsa/domain";
 
-import { answerFromRetrieval } from "./answerFromRetrieval";
+import { answerOptionalText, isEmergencyReply } from "./answerFromRetrieval";
 import { recognizePhoto } from "./recognizePhoto";
 import { buildReply, getReplyLanguage, REPLY_TEXTS } from "./replies";
 import { type Match, MAX_MATCH_COUNT, selectMatches } from "./selectMatches";
@@ -117,13 +117,9 @@ export async function createDiagnoseReply(
   context: AssistantContext,
   request: DiagnoseRequest
 ): Promise<ReplyWithPhoto> {
-  const textReply = request.text
-    ? (await answerFromRetrieval(context, request)).reply
-    : null;
-  // A child or pet that ate the plant comes before the plant.
-  if (textReply?.subject.intent === "emergency") {
-    return textReply;
-  }
+  const textReply = await answerOptionalText(context, request);
+  if (textReply && isEmergencyReply(textReply)) return textReply;
+
   return request.photoBase64
     ? diagnosePhoto(context, request, request.photoBase64)
     : diagnoseSymptoms(await context.loadContent(), request, textReply);

@@ -1,5 +1,6 @@
 import { type AssistantRequest, getLocalizedField } from "@gharsa/domain";
 
+import { answerOptionalText, isEmergencyReply } from "./answerFromRetrieval";
 import { recognizePhoto } from "./recognizePhoto";
 import { buildReply, getReplyLanguage, REPLY_TEXTS } from "./replies";
 import { selectMatches } from "./selectMatches";
@@ -9,6 +10,9 @@ export async function createIdentifyReply(
   context: AssistantContext,
   request: AssistantRequest<"identifyPlant">
 ): Promise<ReplyWithPhoto> {
+  const textReply = await answerOptionalText(context, request);
+  if (textReply && isEmergencyReply(textReply)) return textReply;
+
   const { plants } = await context.loadContent();
   const { photo, scores } = await recognizePhoto(
     context,

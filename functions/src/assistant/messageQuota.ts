@@ -8,6 +8,7 @@ import {
   addDays,
   getInstant,
   getLocalDate,
+  HOUR_MS,
   MAX_MESSAGES_PER_DAY,
   type MessageQuota,
 } from "@gharsa/domain";
@@ -21,6 +22,9 @@ import type { AssistantContext } from "./types";
 /** Parallel messages contend for one document; the default is 5 attempts. */
 const RESERVATION_OPTIONS = { maxAttempts: 10 };
 
+/** The client names the time zone, and some zone reaches midnight every hour. */
+const MIN_RESET_INTERVAL_MS = 20 * HOUR_MS;
+
 interface QuotaWindow {
   messageIds: string[];
   /** Fixed when the window opens, so a time zone change cannot move it. */
@@ -31,8 +35,16 @@ function parseWindow(snapshot: DocumentSnapshot): QuotaWindow {
   return { messageIds: [], resetAt: 0, ...snapshot.data() };
 }
 
-function createWindow(now: number, timeZone: string): QuotaWindow {
-  const date = addDays(getLocalDate(now, timeZone), 1);
+function createWindow(
+  previousWindow: QuotaWindow,
+  now: number,
+  timeZone: string
+): QuotaWindow {
+  const earliestResetAt = Math.max(
+    now,
+    previousWindow.resetAt + MIN_RESET_INTERVAL_MS
+  );
+  const date = addDays(getLocalDate(earliestResetAt, timeZone), 1);
   const resetAt = getInstant({ date, hour: 0, minute: 0, timeZone });
   return { messageIds: [], resetAt };
 }
@@ -58,7 +70,9 @@ export function reserveQuota(
     await enforceLiveAccount(transaction, context);
     const storedWindow = parseWindow(await transaction.get(quotaRef));
     const { messageIds, resetAt } =
-      now < storedWindow.resetAt ? storedWindow : createWindow(now, timeZone);
+      now < storedWindow.resetAt
+        ? storedWindow
+        : createWindow(storedWindow, now, timeZone);
 
     if (messageIds.includes(messageId)) {
       return;

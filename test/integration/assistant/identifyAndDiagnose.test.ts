@@ -30,6 +30,16 @@ describe.each([
     }
   );
 
+  it("says to call a vet when the text is about a pet that ate the plant", async () => {
+    const gardener = await createGardener("granted");
+
+    const { text } = await gardener[sendMethod]({
+      text: "My cat ate this plant",
+    });
+
+    expect(text).toMatch(/\bvet\b/);
+  });
+
   it.each([
     { id: knownId, confidence: 0.3 },
     { id: "not-in-the-catalogue", confidence: 0.9 },

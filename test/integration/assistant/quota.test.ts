@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { FieldValue } from "firebase-admin/firestore";
 
-import { getLocalTime, UTC_DAY_MS } from "@gharsa/domain";
+import { getLocalTime, HOUR_MS, UTC_DAY_MS } from "@gharsa/domain";
 
 import { createBarrier } from "../../support/createBarrier";
 import { getErrorDetails } from "../../support/createTestServer";
@@ -94,6 +94,18 @@ describe("the daily quota", () => {
     const { quota } = await gardener.askQuestion();
 
     expect(quota).toEqual({ usedCount: 1, resetAt: resetAt + UTC_DAY_MS });
+  });
+
+  it("opens no short window in a time zone whose midnight is an hour later", async () => {
+    const gardener = await createGardener();
+    const {
+      quota: { resetAt },
+    } = await gardener.askQuestion({ timeZone: "Asia/Dubai" });
+    gardener.server.advanceClock(resetAt - gardener.server.getCurrentTime());
+
+    const { quota } = await gardener.askQuestion({ timeZone: "Asia/Riyadh" });
+
+    expect(quota.resetAt).toBe(resetAt + 25 * HOUR_MS);
   });
 
   it("refunds a call that the model fails", async () => {
