@@ -1,4 +1,9 @@
-import { getDayDifference, getUtcDate } from "../calendar/dates";
+import {
+  getDayDifference,
+  getUtcDate,
+  HOUR_MS,
+  UTC_DAY_MS,
+} from "../calendar/dates";
 import type { CalendarDate } from "../calendar/schemas";
 import type { CareDay, CareLog, DeletionReason } from "../garden/schemas";
 
@@ -12,6 +17,7 @@ import {
 const MAX_LOG_AGE_DAYS = 30;
 /** East of UTC, the local date can be ahead of the server's. */
 const MAX_LOG_LEAD_DAYS = 1;
+const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 const MAX_SCORED_LOG_COUNT = MAX_DAILY_CARE_POINTS / POINTS_PER_CARE_LOG;
 
 /** A care log or its tombstone, with the server's own timestamps. */
@@ -70,6 +76,21 @@ function selectCountedLogs(
   );
 }
 
+/** The log's `at`, limited to its own date and to the time of its arrival. */
+function getScoringInstant({
+  at,
+  localDate,
+  receivedAt,
+}: ReceivedCareLog): number {
+  const utcMidnight = Date.parse(localDate);
+  return Math.min(
+    Math.max(at, utcMidnight - MAX_UTC_OFFSET_MS),
+    utcMidnight + UTC_DAY_MS + MAX_UTC_OFFSET_MS,
+    // A phone whose clock is fast must not score in a week that has not begun.
+    receivedAt
+  );
+}
+
 /** Scores all the logs and tombstones of one local date. */
 export function scoreCareDate(
   logs: readonly ReceivedCareLog[],
@@ -81,9 +102,8 @@ export function scoreCareDate(
     .slice(0, MAX_SCORED_LOG_COUNT);
 
   const pointsByWeek: PointsByWeek = {};
-  for (const { at, receivedAt } of scoredLogs) {
-    // A phone whose clock is fast must not score in a week that has not begun.
-    const weekStart = getWeekStart(Math.min(at, receivedAt));
+  for (const log of scoredLogs) {
+    const weekStart = getWeekStart(getScoringInstant(log));
     pointsByWeek[weekStart] =
       (pointsByWeek[weekStart] ?? 0) + POINTS_PER_CARE_LOG;
   }

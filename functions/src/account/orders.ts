@@ -11,10 +11,9 @@ import {
   type OrderStatus,
 } from "@gharsa/domain";
 
+import { drainQuery } from "../documents/drainQuery";
 import { changeOrderStatus } from "../shop/changeOrderStatus";
 import type { ShopDependencies } from "../shop/shopDocuments";
-
-import { drainQuery } from "./drainQuery";
 
 const CANCELLABLE_STATUSES: OrderStatus[] = ["placed", "confirmed"];
 

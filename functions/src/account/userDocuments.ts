@@ -9,13 +9,8 @@ import {
 
 import { deleteComment, deletePost } from "../community/deleteContent";
 import { deleteCase } from "../community/moderationCases";
-import {
-  deleteMedia,
-  getMediaUrl,
-  MEDIA_COLLECTION,
-} from "../media/mediaStorage";
-
-import { drainQuery } from "./drainQuery";
+import { drainQuery } from "../documents/drainQuery";
+import { deleteUserMedia } from "../media/mediaStorage";
 
 /** Records that outlive an account, and the field of each that holds a uid. */
 const AUDIT_FIELDS = [
@@ -68,10 +63,7 @@ export async function deletePrivateDocuments(
   firestore: Firestore,
   uid: string
 ): Promise<void> {
-  await drainQuery(
-    firestore.collection(MEDIA_COLLECTION).where("ownerUid", "==", uid),
-    ({ id }) => deleteMedia(firestore, { url: getMediaUrl(id), ownerUid: uid })
-  );
+  await deleteUserMedia(firestore, uid);
   await firestore.recursiveDelete(firestore.doc(getUserPath(uid)));
 }
 

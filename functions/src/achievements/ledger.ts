@@ -20,8 +20,7 @@ import {
 } from "@gharsa/domain";
 
 import type { FunctionDependencies } from "../dependencies";
-
-import { getScoreIdentity } from "./scoreIdentity";
+import { getPublicIdentity } from "../profile/publicIdentity";
 
 export type LedgerDependencies = Pick<
   FunctionDependencies,
@@ -131,7 +130,7 @@ function writePointChanges(ledger: Ledger, changes: PointChange[]): void {
     transaction.set(
       firestore.collection(getWeeklyScoresPath(weekStart)).doc(uid),
       {
-        ...getScoreIdentity(user),
+        ...getPublicIdentity(user),
         userId: uid,
         points: FieldValue.increment(delta),
       },

@@ -1,8 +1,9 @@
 import type {
   DocumentReference,
   DocumentSnapshot,
-  QueryDocumentSnapshot,
+  Query,
 } from "firebase-admin/firestore";
+import type { z } from "zod";
 
 import {
   buildWeatherDays,
@@ -10,7 +11,9 @@ import {
   compareDates,
   computeWateringSchedule,
   getLocalDate,
+  getUserCollectionPath,
   getWateringInput,
+  type LastWatering,
   resolveTimeZone,
   spaceSchema,
   userPlantSchema,
@@ -18,45 +21,74 @@ import {
   type WeatherSnapshot,
 } from "@gharsa/domain";
 
+import { resolveCatalogPlant } from "../catalog/resolveCatalogPlant";
 import { getWeatherCellRef } from "../weather/weatherCells";
 
-/** Null for a plant that the app does not show either. */
-async function readWateringInput(
-  userRef: DocumentReference,
-  storedPlant: QueryDocumentSnapshot
-): Promise<WateringInput | null> {
-  const { data: plant } = userPlantSchema.safeParse({
-    ...storedPlant.data(),
-    id: storedPlant.id,
-  });
-  if (!plant) return null;
+async function readLastWatering(
+  { firestore, id: uid }: DocumentReference,
+  plantId: string
+): Promise<LastWatering | null> {
+  const { docs } = await firestore
+    .collection(getUserCollectionPath(uid, "careLogs"))
+    .where("userPlantId", "==", plantId)
+    .where("type", "==", "water")
+    .orderBy("at", "desc")
+    .limit(1)
+    .get();
+  const [log] = docs;
+  return log ? { at: log.get("at"), date: log.get("localDate") } : null;
+}
 
-  const [storedSpace, catalogPlant, waterings] = await Promise.all([
-    userRef.collection("spaces").doc(plant.spaceId).get(),
-    userRef.firestore.doc(`catalogPlants/${plant.catalogPlantId}`).get(),
-    userRef
-      .collection("careLogs")
-      .where("userPlantId", "==", plant.id)
-      .where("type", "==", "water")
-      .orderBy("at", "desc")
-      .limit(1)
-      .get(),
+/** Omits tombstones and invalid documents, which the app does not show either. */
+async function readValidRecords<Entity>(
+  query: Query,
+  schema: z.ZodType<Entity>
+): Promise<Entity[]> {
+  const { docs } = await query.get();
+  return docs.flatMap(
+    (record) => schema.safeParse({ ...record.data(), id: record.id }).data ?? []
+  );
+}
+
+async function readWateringInputs(
+  userRef: DocumentReference
+): Promise<WateringInput[]> {
+  const { firestore, id: uid } = userRef;
+  const [spaces, plants] = await Promise.all([
+    readValidRecords(
+      firestore.collection(getUserCollectionPath(uid, "spaces")),
+      spaceSchema
+    ),
+    readValidRecords(
+      firestore
+        .collection(getUserCollectionPath(uid, "plants"))
+        .where("archived", "==", false),
+      userPlantSchema
+    ),
   ]);
-  const { data: space } = spaceSchema.safeParse({
-    ...storedSpace.data(),
-    id: storedSpace.id,
-  });
-  if (!space || !catalogPlant.exists) return null;
+  const catalogPlantIds = new Set(plants.map((plant) => plant.catalogPlantId));
+  const catalogPlants = await Promise.all(
+    [...catalogPlantIds].map(async (id) =>
+      resolveCatalogPlant(await firestore.doc(`catalogPlants/${id}`).get())
+    )
+  );
 
-  const [watering] = waterings.docs;
-  return getWateringInput({
-    plant,
-    space,
-    catalogBaseWaterDays: catalogPlant.get("baseWaterDays"),
-    lastWatering: watering
-      ? { at: watering.get("at"), date: watering.get("localDate") }
-      : null,
-  });
+  const inputs = await Promise.all(
+    plants.map(async (plant) => {
+      const space = spaces.find(({ id }) => id === plant.spaceId);
+      const catalogPlant = catalogPlants.find(
+        (each) => each?.id === plant.catalogPlantId
+      );
+      if (!space || !catalogPlant) return null;
+      return getWateringInput({
+        plant,
+        space,
+        catalogBaseWaterDays: catalogPlant.baseWaterDays,
+        lastWatering: await readLastWatering(userRef, plant.id),
+      });
+    })
+  );
+  return inputs.filter((input) => input !== null);
 }
 
 async function readStoredWeather(
@@ -75,14 +107,10 @@ export async function readEarliestDueDate(
   now: number
 ): Promise<CalendarDate | null> {
   const timeZone = resolveTimeZone(user.get("timeZone"));
-  const [plants, snapshots] = await Promise.all([
-    user.ref.collection("plants").where("archived", "==", false).get(),
+  const [inputs, snapshots] = await Promise.all([
+    readWateringInputs(user.ref),
     readStoredWeather(user),
   ]);
-  const inputs = await Promise.all(
-    plants.docs.map((plant) => readWateringInput(user.ref, plant))
-  );
-
   const conditions = {
     weatherDays: buildWeatherDays({ snapshots, timeZone, now }),
     today: getLocalDate(now, timeZone),

@@ -1,7 +1,7 @@
 import type {
   DocumentSnapshot,
+  Query,
   QueryDocumentSnapshot,
-  Timestamp,
 } from "firebase-admin/firestore";
 
 import {
@@ -37,31 +37,26 @@ function parseReceivedLog(log: QueryDocumentSnapshot): ReceivedCareLog {
   };
 }
 
-/**
- * The logs of one commit share `updatedAt`. Only the event of the lowest id
- * scores them, so a batch of any size runs one transaction.
- */
+/** A log that was rewritten since belongs to its later commit. */
+function queryCommitLogs(log: DocumentSnapshot): Query {
+  return log.ref.parent.where("updatedAt", "==", log.get("updatedAt"));
+}
+
+/** Only the lowest id's event scores a commit, so it runs one transaction. */
 async function isFirstOfCommit(log: DocumentSnapshot): Promise<boolean> {
-  const { docs } = await log.ref.parent
-    .where("updatedAt", "==", log.get("updatedAt"))
-    .limit(1)
-    .get();
+  const { docs } = await queryCommitLogs(log).limit(1).get();
   return docs.every(({ id }) => id >= log.id);
 }
 
 /** The dates whose score the commit of `log` can have changed. */
 async function readCommitDates(log: DocumentSnapshot): Promise<CalendarDate[]> {
-  const commitTime: Timestamp = log.get("updatedAt");
-  // Not `==`: a cascade may have rewritten some of the commit's logs since.
-  const { docs } = await log.ref.parent
-    .where("updatedAt", ">=", commitTime)
-    .get();
+  const { docs } = await queryCommitLogs(log).get();
   return docs
     .map(parseReceivedLog)
     .filter(
       (changedLog) =>
         isRetractedLog(changedLog) ||
-        isCountableDate(changedLog.localDate, commitTime.toMillis())
+        isCountableDate(changedLog.localDate, changedLog.updatedAt)
     )
     .map(({ localDate }) => localDate);
 }
@@ -129,8 +124,8 @@ export async function scoreCareLogWrite(
   uid: string,
   { before, after }: { before: DocumentSnapshot; after: DocumentSnapshot }
 ): Promise<void> {
-  // Only account deletion removes a log, and a deleted plant keeps its points.
-  if (!after.exists || after.get("deletionReason") === "parentDeleted") return;
+  // Only account deletion removes a log.
+  if (!after.exists) return;
 
   const dates = (await isFirstOfCommit(after))
     ? await readCommitDates(after)

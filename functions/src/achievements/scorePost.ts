@@ -30,7 +30,7 @@ function getPostPoints(post: DocumentSnapshot, points: number): PointsByWeek {
 async function planChallengeAward(
   { firestore, transaction, uid, now }: Ledger,
   challengeId: string
-): Promise<{ event: PointEvent; entry: ChallengeEntry } | null> {
+): Promise<{ event: PointEvent; entry?: ChallengeEntry } | null> {
   const [challenge, storedEntry, { docs: visiblePosts }] = await Promise.all([
     readChallenge(firestore, transaction, challengeId),
     transaction.get(firestore.doc(getChallengeEntryPath(challengeId, uid))),
@@ -42,10 +42,14 @@ async function planChallengeAward(
         .where("hidden", "==", false)
     ),
   ]);
+  const reversal: PointEvent = {
+    cause: "challenge",
+    causeId: challengeId,
+    pointsByWeek: {},
+  };
+  if (!challenge) return { event: reversal };
   const awardedPostId: string | null = storedEntry.get("postId") ?? null;
-  if (!challenge || visiblePosts.some(({ id }) => id === awardedPostId)) {
-    return null;
-  }
+  if (visiblePosts.some(({ id }) => id === awardedPostId)) return null;
 
   const [firstPost] = visiblePosts
     .filter(
@@ -55,11 +59,12 @@ async function planChallengeAward(
   if (!firstPost && awardedPostId === null) return null;
 
   return {
-    event: {
-      cause: "challenge",
-      causeId: challengeId,
-      pointsByWeek: firstPost ? getPostPoints(firstPost, challenge.points) : {},
-    },
+    event: firstPost
+      ? {
+          ...reversal,
+          pointsByWeek: getPostPoints(firstPost, challenge.points),
+        }
+      : reversal,
     entry: {
       challengeId,
       userId: uid,
@@ -96,7 +101,7 @@ export async function scorePostWrite(
       ledger,
       award ? [postEvent, award.event] : [postEvent]
     );
-    if (award) {
+    if (award?.entry) {
       const entryPath = getChallengeEntryPath(challengeId, userId);
       transaction.set(firestore.doc(entryPath), award.entry);
     }

@@ -5,6 +5,7 @@ import {
   onDocumentWritten,
 } from "firebase-functions/firestore";
 
+import { hasIdentityChanged } from "../profile/publicIdentity";
 import { TRIGGER_OPTIONS } from "../runtimeOptions";
 
 import { deletePostDependents } from "./deleteContent";
@@ -49,10 +50,7 @@ export function createCommunityTriggers(
     onUserIdentityWritten: onDocumentWritten(
       { ...TRIGGER_OPTIONS, document: "users/{uid}" },
       async ({ data, params }) => {
-        if (
-          hasFieldChanged(data, "displayName") ||
-          hasFieldChanged(data, "avatarUrl")
-        ) {
+        if (data && hasIdentityChanged(data.before, data.after)) {
           await copyNameAndAvatar(firestore, params.uid);
         }
       }

@@ -23,7 +23,13 @@ export async function deletePostDependents(
   const { firestore } = post.ref;
   const { photos, userId } = post.data() as Post;
   await Promise.all(
-    photos.map((url) => deleteMedia(firestore, { url, ownerUid: userId }))
+    photos.map((url) =>
+      deleteMedia(firestore, {
+        url,
+        ownerUid: userId,
+        documentPath: post.ref.path,
+      })
+    )
   );
   // By the time a delayed event runs, a new post may have the same id.
   if (!(await post.ref.get()).exists) {

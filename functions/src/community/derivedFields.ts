@@ -8,6 +8,8 @@ import {
   type PublicProfile,
 } from "@gharsa/domain";
 
+import { getPublicIdentity } from "../profile/publicIdentity";
+
 import { isAccountDeleted } from "./membership";
 
 // Each function derives its fields from the current documents, inside a
@@ -67,20 +69,13 @@ function updateProfileCounter(
   }));
 }
 
-/** Copies these two fields only: the rest of `users/{uid}` is private. */
 export function copyNameAndAvatar(
   firestore: Firestore,
   uid: string
 ): Promise<void> {
   return updatePublicProfile(firestore, uid, async (transaction) => {
     const user = await transaction.get(firestore.doc(getUserPath(uid)));
-    if (!user.exists) {
-      return {};
-    }
-    return {
-      displayName: user.get("displayName") ?? "",
-      avatarUrl: user.get("avatarUrl") ?? null,
-    };
+    return user.exists ? getPublicIdentity(user) : {};
   });
 }
 

@@ -6,12 +6,10 @@ import type {
   Transaction,
 } from "firebase-admin/firestore";
 
-import { catalogPlants } from "@gharsa/content/catalog";
 import {
   buildPairFields,
   type CatalogPhoto,
   type CatalogPlant,
-  catalogPlantSchema,
   type ContentSaveRequest,
   listPairEntries,
   mediaUrlSchema,
@@ -19,27 +17,10 @@ import {
 } from "@gharsa/domain";
 
 import { createCallableError } from "../callables/createCallableError";
+import { resolveCatalogPlant } from "../catalog/resolveCatalogPlant";
 import { replaceStaffMedia } from "../media/mediaStorage";
 
-import {
-  assertNoEditConflict,
-  parseContent,
-  setContent,
-} from "./contentDocuments";
-
-const storedPlantSchema = catalogPlantSchema.strip();
-
-/** Until a plant is imported, phones show its bundled version. */
-async function readPlant(
-  transaction: Transaction,
-  plantRef: DocumentReference
-): Promise<CatalogPlant | null> {
-  const snapshot = await transaction.get(plantRef);
-  if (snapshot.exists) return parseContent(snapshot, storedPlantSchema);
-
-  const bundledPlant = catalogPlants.find(({ id }) => id === plantRef.id);
-  return bundledPlant ? storedPlantSchema.parse(bundledPlant) : null;
-}
+import { assertNoEditConflict, setContent } from "./contentDocuments";
 
 function findPairEntry(
   plant: CatalogPlant,
@@ -107,7 +88,9 @@ export async function saveCatalogPlant(
   const plants = firestore.collection("catalogPlants");
 
   await firestore.runTransaction(async (transaction) => {
-    const currentPlant = await readPlant(transaction, plants.doc(plant.id));
+    const currentPlant = resolveCatalogPlant(
+      await transaction.get(plants.doc(plant.id))
+    );
     assertNoEditConflict(currentPlant, request);
 
     const neighborIds = Object.keys({
@@ -116,7 +99,9 @@ export async function saveCatalogPlant(
     });
     const changedNeighbors = await Promise.all(
       neighborIds.map(async (neighborId) => {
-        const neighbor = await readPlant(transaction, plants.doc(neighborId));
+        const neighbor = resolveCatalogPlant(
+          await transaction.get(plants.doc(neighborId))
+        );
         if (!neighbor && findPairEntry(plant, neighborId)) {
           throw createCallableError(
             { code: "pairedPlantMissing" },

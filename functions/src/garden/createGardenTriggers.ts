@@ -3,12 +3,10 @@ import { onDocumentWritten } from "firebase-functions/firestore";
 
 import { isTombstone } from "@gharsa/domain";
 
+import { refreshScoreIdentity } from "../achievements/refreshScoreIdentity";
 import { scoreCareLogWrite } from "../achievements/scoreCareLogs";
-import {
-  hasIdentityChanged,
-  refreshScoreIdentity,
-} from "../achievements/scoreIdentity";
 import type { FunctionDependencies } from "../dependencies";
+import { hasIdentityChanged } from "../profile/publicIdentity";
 import { TRIGGER_OPTIONS } from "../runtimeOptions";
 
 import { cascadeDeletion } from "./cascade";

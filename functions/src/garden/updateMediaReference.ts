@@ -24,6 +24,6 @@ export async function updateMediaReference(
   }
   // By the time a delayed event runs, the document may show the photo again.
   if (previousUrl && (await after.ref.get()).get(urlField) !== previousUrl) {
-    await deleteMedia(firestore, { url: previousUrl, ownerUid });
+    await deleteMedia(firestore, { url: previousUrl, ownerUid, documentPath });
   }
 }

@@ -62,11 +62,15 @@ export function createMediaFunctions(
       access: "signedIn",
       limit: { maxRequests: 600, windowMs: MS_PER_HOUR },
       async handleRequest({ url }, uid) {
-        const result = await deleteMedia(firestore, { url, ownerUid: uid });
-        if (result === "otherOwner") {
+        const isDeleted = await deleteMedia(firestore, {
+          url,
+          ownerUid: uid,
+          documentPath: null,
+        });
+        if (!isDeleted) {
           throw createCallableError(
             { code: "forbidden" },
-            "The photo at url has another owner."
+            "The photo at url has another owner, or a document references it."
           );
         }
         return null;

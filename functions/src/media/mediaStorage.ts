@@ -1,16 +1,19 @@
 import { randomBytes } from "node:crypto";
 
-import type {
-  DocumentReference,
-  Firestore,
-  Transaction,
+import {
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Firestore,
+  type Transaction,
 } from "firebase-admin/firestore";
 
 import { mediaUrlSchema } from "@gharsa/domain";
 
+import { drainQuery } from "../documents/drainQuery";
+
 // `media/{id}` holds the owner and the referencing document, and
 // `media/{id}/variants/{variant}` the bytes, so that only serving reads them.
-export const MEDIA_COLLECTION = "media";
+const MEDIA_COLLECTION = "media";
 const MEDIA_URL_PREFIX = "/serveMedia/";
 const MEDIA_ID_BYTES = 16;
 const MEDIA_VARIANTS = ["full", "thumbnail"] as const;
@@ -27,9 +30,11 @@ interface MediaDocument {
   unreferencedSince: number | null;
 }
 
-interface OwnedMedia {
+interface MediaReference {
   url: string;
   ownerUid: string;
+  /** The document that gains or loses the photo. Null for an unused upload. */
+  documentPath: string | null;
 }
 
 export function getMediaUrl(mediaId: string): string {
@@ -62,6 +67,17 @@ function deleteMediaDocuments(
   }
 }
 
+/** False if the photo is missing, or belongs to another user or document. */
+function isAvailableTo(
+  media: DocumentSnapshot,
+  { ownerUid, documentPath }: Omit<MediaReference, "url">
+): boolean {
+  return (
+    media.get("ownerUid") === ownerUid &&
+    [null, documentPath].includes(media.get("documentPath"))
+  );
+}
+
 /** Stores `photo` under a random id and returns its URL. */
 export async function saveMedia(
   firestore: Firestore,
@@ -89,15 +105,15 @@ export async function readMedia(
 
 /**
  * Records that `documentPath` shows the photo, which exempts it from the
- * clean-up. Does nothing if the photo is missing or has another owner.
+ * clean-up. Does nothing unless the photo is available to that document.
  */
 export async function attachMedia(
   firestore: Firestore,
-  { url, ownerUid, documentPath }: OwnedMedia & { documentPath: string }
+  { url, ownerUid, documentPath }: MediaReference & { documentPath: string }
 ): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
     const media = await transaction.get(getMediaRef(firestore, url));
-    if (media.get("ownerUid") === ownerUid) {
+    if (isAvailableTo(media, { ownerUid, documentPath })) {
       transaction.update(media.ref, { documentPath, unreferencedSince: null });
     }
   });
@@ -156,22 +172,31 @@ export async function claimOwnMedia(
   return sources.map(({ claimedUrl }) => claimedUrl);
 }
 
-/** Does nothing if the photo is missing or has another owner. */
+/** Returns false, and keeps the photo, if it belongs to another user or document. */
 export function deleteMedia(
   firestore: Firestore,
-  { url, ownerUid }: OwnedMedia
-): Promise<"deleted" | "missing" | "otherOwner"> {
+  reference: MediaReference
+): Promise<boolean> {
   return firestore.runTransaction(async (transaction) => {
-    const media = await transaction.get(getMediaRef(firestore, url));
-    if (!media.exists) {
-      return "missing";
-    }
-    if (media.get("ownerUid") !== ownerUid) {
-      return "otherOwner";
-    }
+    const media = await transaction.get(getMediaRef(firestore, reference.url));
+    if (!media.exists) return true;
+    if (!isAvailableTo(media, reference)) return false;
     deleteMediaDocuments(transaction, media.ref);
-    return "deleted";
+    return true;
   });
+}
+
+export function deleteUserMedia(
+  firestore: Firestore,
+  ownerUid: string
+): Promise<void> {
+  return drainQuery(
+    firestore.collection(MEDIA_COLLECTION).where("ownerUid", "==", ownerUid),
+    ({ ref }) =>
+      firestore.runTransaction(async (transaction) =>
+        deleteMediaDocuments(transaction, ref)
+      )
+  );
 }
 
 interface StaffMediaChange {
@@ -196,10 +221,8 @@ export async function replaceStaffMedia(
       .filter((url) => !previousUrls.includes(url))
       .map((url) => transaction.get(getMediaRef(firestore, url)))
   );
-  const areUnusedUploads = gainedMedia.every(
-    (media) =>
-      media.get("ownerUid") === uploaderUid &&
-      media.get("documentPath") === null
+  const areUnusedUploads = gainedMedia.every((media) =>
+    isAvailableTo(media, { ownerUid: uploaderUid, documentPath: null })
   );
   if (!areUnusedUploads) {
     return false;

@@ -2,12 +2,12 @@ import type { Firestore } from "firebase-admin/firestore";
 
 import {
   buildProductSearchTerms,
-  catalogPlantSchema,
   productSchema,
   type ShopRequest,
 } from "@gharsa/domain";
 
 import { createCallableError } from "../callables/createCallableError";
+import { resolveCatalogPlant } from "../catalog/resolveCatalogPlant";
 import { replaceStaffMedia } from "../media/mediaStorage";
 
 import {
@@ -16,17 +16,17 @@ import {
   type ShopDependencies,
 } from "./shopDocuments";
 
-const plantNamesSchema = catalogPlantSchema
-  .pick({ nameAr: true, nameEn: true, synonymsAr: true, synonymsEn: true })
-  .strip();
-
 /** Lets a regional name, such as بندورة, find the tomato's products. */
 async function readPlantNames(
   firestore: Firestore,
   catalogPlantId: string
 ): Promise<string[]> {
-  const plant = await firestore.doc(`catalogPlants/${catalogPlantId}`).get();
-  return Object.values(parseSnapshot(plant, plantNamesSchema) ?? {}).flat();
+  const plant = resolveCatalogPlant(
+    await firestore.doc(`catalogPlants/${catalogPlantId}`).get()
+  );
+  return plant
+    ? [plant.nameAr, plant.nameEn, ...plant.synonymsAr, ...plant.synonymsEn]
+    : [];
 }
 
 export async function saveProduct(

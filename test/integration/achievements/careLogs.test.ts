@@ -1,7 +1,9 @@
 import { getWeeklyScoresPath, getWeekStart, UTC_DAY_MS } from "@gharsa/domain";
 
 import { MILD_WEATHER } from "../../../dev/fakes/createFakeWeatherProvider";
+import { buildCatalogPlant } from "../../../domain/src/test-utils/catalog";
 import { checkPublicStreaks } from "../../../functions/src/achievements/publicStreak";
+import { writeContent } from "../../../scripts/admin/writeContent";
 import {
   buildPlantCreation,
   buildSpaceCreation,
@@ -122,6 +124,12 @@ describe("a weekly score", () => {
     expect(await readWeeklyScore(NOW - 7 * UTC_DAY_MS)).toMatchObject({
       points: 4,
     });
+  });
+
+  it("gets no points from an old date whose log claims the current instant", async () => {
+    await syncLogs([buildLog(20, { at: NOW })]);
+
+    expect(await readWeeklyScore()).toBeUndefined();
   });
 
   it("holds nothing private", async () => {
@@ -248,6 +256,15 @@ describe("a care log's event", () => {
     expect(await scoring.readScoredDocuments()).toEqual(expectedDocuments);
   });
 
+  it("does not read the logs of later commits when it is delayed", async () => {
+    const delayedEvents = await commitLogs([buildLog(0)]);
+    await commitLogs([buildLog(1)]);
+
+    await deliverLogEvents(delayedEvents);
+
+    expect(await readProfile()).toMatchObject({ points: 2 });
+  });
+
   it("scores once when it is delivered twice in parallel", async () => {
     const [event] = await commitLogs([buildLog()]);
 
@@ -266,14 +283,20 @@ describe("a care log's event", () => {
 });
 
 describe("the scheduled streak check", () => {
-  /** Waters an outdoor plant that is then due in 4 days. */
-  async function waterPlant() {
+  const STORED_PLANT = buildCatalogPlant({ baseWaterDays: 4 });
+
+  beforeAll(() =>
+    writeContent(scoring.server.firestore, { catalogPlants: [STORED_PLANT] })
+  );
+
+  /** Waters an outdoor plant that is then due after its `baseWaterDays`. */
+  async function waterPlant(catalogPlantId = STORED_PLANT.id) {
     const space = buildSpaceCreation();
     const plant = buildPlantCreation(space.id, {
+      catalogPlantId,
       container: "large",
       addedDate: getPastDate(10),
     });
-    await scoring.writeDocument("catalogPlants/basil", { baseWaterDays: 4 });
     for (const { collection, id, record } of [space, plant]) {
       await scoring.writeDocument(
         `users/${scoring.uid}/${collection}/${id}`,
@@ -294,6 +317,12 @@ describe("the scheduled streak check", () => {
 
     expect(await checkStreakAfter(4)).toBe(1);
     expect(await checkStreakAfter(5)).toBe(0);
+  });
+
+  it("ends the streak of a bundled plant that is not imported yet", async () => {
+    await waterPlant("basil");
+
+    expect(await checkStreakAfter(31)).toBe(0);
   });
 
   it("keeps a streak while rain does the watering", async () => {

@@ -145,6 +145,17 @@ describe("challenge points", () => {
     expect(await readEntry(challengeId)).toMatchObject({ postId: null });
   });
 
+  it("are reversed when the challenge is deleted before the post's event arrives", async () => {
+    const challengeId = await storeChallenge();
+    const postId = await publishPost({ challengeId });
+    const deletionEvent = await scoring.writeDocument(`posts/${postId}`, null);
+    await scoring.writeDocument(getChallengePath(challengeId), null);
+
+    await scoring.functions.scorePost.run(deletionEvent);
+
+    expect(await readPoints()).toBe(0);
+  });
+
   it("pass to the second post when the first is deleted", async () => {
     const challengeId = await storeChallenge();
     const firstPostId = await publishPost({ challengeId });

@@ -154,6 +154,16 @@ it("adds only the name and the avatar to a public profile", async () => {
   });
 });
 
+it("publishes a name without its direction overrides and line breaks", async () => {
+  const deliverEvent = await recordUserUpdate(author, {
+    displayName: "\u202ENour\n\nAli",
+  });
+
+  await deliverEvent();
+
+  expect(await readProfile(author)).toMatchObject({ displayName: "Nour Ali" });
+});
+
 it("does not recreate the profile of a deleted account", async () => {
   const events = [
     await recordUserUpdate(author, { displayName: "Gone" }),

@@ -95,6 +95,15 @@ describe("removeMedia", () => {
     expect(await removePhoto(url)).toBeNull();
   });
 
+  it("refuses a photo that a document shows", async () => {
+    const url = await uploadPhoto();
+    await attachPhoto(url);
+
+    expect(await getErrorDetails(removePhoto(url))).toEqual({
+      code: "forbidden",
+    });
+  });
+
   it("refuses another user and keeps the photo", async () => {
     const url = await uploadPhoto();
 

@@ -7,7 +7,7 @@ import { getProductQueryTerms } from "@gharsa/domain";
 
 import { CAIRO_DELIVERY } from "../../../domain/src/test-utils/shop";
 import {
-  deleteMedia,
+  deleteUserMedia,
   readMedia,
   saveMedia,
 } from "../../../functions/src/media/mediaStorage";
@@ -103,14 +103,13 @@ describe("saveProduct", () => {
     expect(await readPhoto(product.photos[0])).not.toBeNull();
   });
 
-  it("takes a photo out of its uploader's ownership", async () => {
+  it("keeps its photo when the uploader's media is deleted", async () => {
     const url = await uploadPhoto();
     await shop.saveProduct({ photos: [url] });
 
-    const { firestore } = shop.getServer();
-    expect(await deleteMedia(firestore, { url, ownerUid: OPERATOR_UID })).toBe(
-      "otherOwner"
-    );
+    await deleteUserMedia(shop.getServer().firestore, OPERATOR_UID);
+
+    expect(await readPhoto(url)).not.toBeNull();
   });
 
   it("deletes a photo that was removed", async () => {

@@ -6,6 +6,7 @@ import { type DocumentReference, getFirestore } from "firebase-admin/firestore";
 import { cascadeDeletion } from "../../../functions/src/garden/cascade";
 import { updateMediaReference } from "../../../functions/src/garden/updateMediaReference";
 import {
+  attachMedia,
   deleteUnreferencedMedia,
   readMedia,
   saveMedia,
@@ -128,6 +129,22 @@ describe("updateMediaReference", () => {
     const deliverRemoval = await writeAvatar(null);
     await writeAvatar(url);
 
+    await deliverRemoval();
+
+    expect(await isStored(url)).toBe(true);
+  });
+
+  test("keeps a photo that belongs to another of the user's documents", async () => {
+    const url = await savePhoto();
+    await attachMedia(firestore, {
+      url,
+      ownerUid: userRef.id,
+      documentPath: "posts/lemons",
+    });
+    const deliverAttachment = await writeAvatar(url);
+    const deliverRemoval = await writeAvatar(null);
+
+    await deliverAttachment();
     await deliverRemoval();
 
     expect(await isStored(url)).toBe(true);
