@@ -68,6 +68,12 @@ export function QueryList<Item>({
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage?.();
   }
 
+  /** A small screen is scrolled to reach Retry; the items start at the top. */
+  function retryFirstLoad(): Promise<unknown> {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    return query.refetch();
+  }
+
   function renderError(onRetry: () => void): ReactNode {
     return (
       <Notice
@@ -105,7 +111,10 @@ export function QueryList<Item>({
           {items ? (
             emptyState
           ) : (
-            <QueryFallback query={query} skeleton={skeleton} />
+            <QueryFallback
+              query={{ ...query, refetch: retryFirstLoad }}
+              skeleton={skeleton}
+            />
           )}
         </>
       }
