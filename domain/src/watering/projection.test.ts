@@ -63,4 +63,23 @@ describe("planAbsence", () => {
       { date: FRIDAY, plantIds: ["basil"] },
     ]);
   });
+
+  it("keeps the interval of each plant that shares a due date", () => {
+    const dueDate = "2027-05-16";
+
+    const days = planAbsence({
+      plants: [
+        { id: "mint", dueDate, intervalDays: 2 },
+        { id: "lemon", dueDate, intervalDays: 3 },
+      ],
+      today: dueDate,
+      fromDate: "2027-05-17",
+      toDate: "2027-05-19",
+    });
+
+    expect(days).toEqual([
+      { date: "2027-05-18", plantIds: ["mint"] },
+      { date: "2027-05-19", plantIds: ["lemon"] },
+    ]);
+  });
 });

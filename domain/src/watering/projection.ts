@@ -52,8 +52,14 @@ export function planAbsence({
   plants: readonly (Recurrence & { id: string })[];
 } & ProjectionRange): WateringDay[] {
   const daysByDate = new Map<CalendarDate, WateringDay>();
+  // Date arithmetic dominates the cost, and many plants share a recurrence.
+  const datesByRecurrence = new Map<string, CalendarDate[]>();
   for (const { id, dueDate, intervalDays } of plants) {
-    const dates = projectWateringDates({ dueDate, intervalDays, ...range });
+    const recurrenceKey = `${dueDate}/${intervalDays}`;
+    const dates =
+      datesByRecurrence.get(recurrenceKey) ??
+      projectWateringDates({ dueDate, intervalDays, ...range });
+    datesByRecurrence.set(recurrenceKey, dates);
     for (const date of dates) {
       const day = daysByDate.get(date) ?? { date, plantIds: [] };
       day.plantIds.push(id);

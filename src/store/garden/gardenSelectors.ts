@@ -14,6 +14,7 @@ import {
 } from "@gharsa/domain";
 
 import { selectCatalogPlantsById } from "../catalog/catalogSlice";
+import { createDeepEqualSelector } from "../createDeepEqualSelector";
 import { selectToday } from "../device/deviceSlice";
 import type { RootState } from "../types";
 import { selectWeatherDays } from "../weather/weatherSelectors";
@@ -91,7 +92,7 @@ export const selectDuePlants = createSelector(
 );
 
 /** The active plants, in the shape that the domain's planners take. */
-export const selectPlantRecurrences = createSelector(
+export const selectPlantRecurrences = createDeepEqualSelector(
   [selectActivePlants],
   (plants) =>
     plants.map(({ id, schedule }) => ({
