@@ -6,6 +6,7 @@ import {
   fillField,
   pressControl,
   restartApp,
+  runExternalEvent,
 } from "@/test-utils";
 import { attachPhoto } from "@/test-utils/assistantFixtures";
 import { catalogPlants } from "@gharsa/content/catalog";
@@ -19,21 +20,22 @@ const SERVER_WAIT = { timeout: 40_000 };
 
 beforeEach(() => i18n.changeLanguage("en"));
 
+async function setModelPreset(uid, preset) {
+  const devClient = createEmulatorClient();
+  await devClient.callFunction("devSetAssistantModel", { uid, preset });
+  await devClient.closeConnections();
+}
+
 it("shows Not sure, and no match to add, for a confidence of 0.3", async () => {
+  const jpeg = await createSolidImage(40, 30).jpeg().toBuffer();
   const { uid, services, remote } = await launchOnEmulators({
     garden: buildSpaceWithPlants([]),
   });
-  const devClient = createEmulatorClient();
-  await devClient.callFunction("devSetAssistantModel", {
-    uid,
-    preset: "lowConfidence",
-  });
-  await devClient.closeConnections();
-  const jpeg = await createSolidImage(40, 30).jpeg().toBuffer();
+  await runExternalEvent(() => setModelPreset(uid, "lowConfidence"));
   services.photoCapture.pickPhotos = async () => [
     `data:image/jpeg;base64,${jpeg.toString("base64")}`,
   ];
-  await pressControl("Assistant");
+  await pressControl("Assistant", "tab");
   await pressControl("Identify", "radio");
   await attachPhoto();
 
@@ -63,7 +65,7 @@ describe("after switching to Arabic", () => {
     await pressControl("العربية", "radio");
     // A phone reloads the app when its direction changes.
     await restartApp(services);
-    await pressControl("المساعد");
+    await pressControl("المساعد", "tab");
     return services;
   }
 

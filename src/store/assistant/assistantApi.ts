@@ -70,19 +70,16 @@ export const {
 } = assistantApi;
 
 const { invalidateTags, updateQueryData } = assistantApi.util;
-const selectStatusQuery = assistantApi.endpoints.getAssistantStatus.select();
 
 function cacheQuota(quota: MessageQuota): AppThunk<void> {
-  return (dispatch, getState) => {
-    dispatch(
+  return (dispatch) => {
+    const { patches } = dispatch(
       updateQueryData("getAssistantStatus", undefined, (status) => {
         status.quota = quota;
       })
     );
-    // A failed query has nothing to update, and a pending one may be older.
-    if (!selectStatusQuery(getState()).isSuccess) {
-      dispatch(invalidateTags(["AssistantStatus"]));
-    }
+    // A status that never loaded has nothing to patch.
+    if (patches.length === 0) dispatch(invalidateTags(["AssistantStatus"]));
   };
 }
 

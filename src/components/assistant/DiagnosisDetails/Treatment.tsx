@@ -2,11 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { AppText } from "@/components/ui";
+import { DirectionalText, AppText } from "@/components/ui";
 import { COMPACT_MAX_FONT_SCALE } from "@/theme";
 import type { Diagnosis } from "@gharsa/domain";
-
-import { MessageText } from "../MessageText";
 
 import { useStyles } from "./styles";
 
@@ -16,9 +14,9 @@ export function Treatment({ diagnosis }: { diagnosis: Diagnosis }): ReactNode {
 
   return (
     <>
-      <MessageText variant="bodySmall" color="textSecondary">
+      <DirectionalText variant="bodySmall" color="textSecondary">
         {diagnosis.symptoms}
-      </MessageText>
+      </DirectionalText>
       <AppText role="heading" variant="labelStrong">
         {t("assistant.diagnosis.steps")}
       </AppText>
@@ -33,16 +31,18 @@ export function Treatment({ diagnosis }: { diagnosis: Diagnosis }): ReactNode {
               {index + 1}
             </AppText>
           </View>
-          <MessageText variant="bodySmall" style={styles.stepText}>
+          <DirectionalText variant="bodySmall" style={styles.stepText}>
             {step}
-          </MessageText>
+          </DirectionalText>
         </View>
       ))}
       <View style={styles.section}>
         <AppText role="heading" variant="labelStrong">
           {t("assistant.diagnosis.prevention")}
         </AppText>
-        <MessageText variant="bodySmall">{diagnosis.prevention}</MessageText>
+        <DirectionalText variant="bodySmall">
+          {diagnosis.prevention}
+        </DirectionalText>
       </View>
     </>
   );

@@ -4,15 +4,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { PhotoThumbnail } from "@/components/photos/PhotoThumbnail";
-import { AppText, Tag } from "@/components/ui";
+import { DirectionalText, AppText, Tag } from "@/components/ui";
 import { getInlinePlantName } from "@/helpers/assistant/getInlinePlantName";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectCatalogPlantsById } from "@/store/catalog/catalogSlice";
 import { SYMPTOM_PICTURES } from "@assets/symptoms";
 import type { SymptomSelection } from "@gharsa/domain";
-
-import { MessageText } from "../MessageText";
 
 import { useStyles } from "./styles";
 
@@ -75,9 +73,9 @@ export function QuestionBubble({
       ) : null}
       {text ? (
         <View style={styles.bubble}>
-          <MessageText color="onHero" selectable>
+          <DirectionalText color="onHero" selectable>
             {text}
-          </MessageText>
+          </DirectionalText>
         </View>
       ) : null}
       {symptoms && (

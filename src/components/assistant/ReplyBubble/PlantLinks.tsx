@@ -1,27 +1,27 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ChipGroup, IconButton } from "@/components/ui";
 import { getInlinePlantName } from "@/helpers/assistant/getInlinePlantName";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectCatalogPlantsById } from "@/store/catalog/catalogSlice";
 import { selectActivePlants } from "@/store/garden/gardenSelectors";
-import { getLocalizedField } from "@gharsa/domain";
+import { type AssistantMessage, getLocalizedField } from "@gharsa/domain";
 
 import { LinkChip } from "../LinkChip";
 
-interface PlantLinksProps {
+const COLLAPSED_LINK_COUNT = 2;
+
+interface PlantLinkProps {
   catalogPlantId: string;
   /** Omits the guide of an own plant, whose page has the guide too. */
   isCompact: boolean;
 }
 
 /** Links to a plant's guide, and to the gardener's own plant of that kind. */
-export function PlantLinks({
-  catalogPlantId,
-  isCompact,
-}: PlantLinksProps): ReactNode {
+function PlantLink({ catalogPlantId, isCompact }: PlantLinkProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
@@ -61,5 +61,36 @@ export function PlantLinks({
         />
       )}
     </>
+  );
+}
+
+export function PlantLinks({
+  links,
+}: Pick<AssistantMessage, "links">): ReactNode {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleLinks = isExpanded
+    ? links
+    : links.slice(0, COLLAPSED_LINK_COUNT);
+
+  return (
+    <ChipGroup>
+      {visibleLinks.map(({ catalogPlantId }) => (
+        <PlantLink
+          key={catalogPlantId}
+          catalogPlantId={catalogPlantId}
+          isCompact={links.length > 1}
+        />
+      ))}
+      {visibleLinks.length < links.length && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          iconSize={18}
+          variant="tonal"
+          label={t("assistant.moreLinks")}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </ChipGroup>
   );
 }

@@ -1,37 +1,28 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppText, ChipGroup, IconButton } from "@/components/ui";
+import { DirectionalText, AppText, IconButton } from "@/components/ui";
 import type { AssistantMessage } from "@gharsa/domain";
 
 import { Bubble } from "../Bubble";
 import { DiagnosisDetails } from "../DiagnosisDetails";
-import { MessageText } from "../MessageText";
 
 import { IdentifyActions } from "./IdentifyActions";
 import { PlantLinks } from "./PlantLinks";
-import { RelatedQuestions } from "./RelatedQuestions";
 
 interface ReplyBubbleProps {
   message: AssistantMessage;
-  isNewest: boolean;
-  canSend: boolean;
-  onAsk: (question: string) => void;
   onReport: () => void;
 }
 
+/** In a list, key it by the message, to collapse what was expanded. */
 export function ReplyBubble({
   message,
-  isNewest,
-  canSend,
-  onAsk,
   onReport,
 }: ReplyBubbleProps): ReactNode {
   const { t } = useTranslation();
-  const { mode, links, relatedQuestions, matches, diagnoses } = message;
+  const { mode, links, matches, diagnoses } = message;
   const isHeadline = matches.length > 0 || diagnoses.length > 0;
-  // A reply that is not an answer refers to its related questions.
-  const offersQuestions = isNewest || message.responseType !== "answer";
 
   return (
     <Bubble
@@ -45,34 +36,17 @@ export function ReplyBubble({
         />
       }
     >
-      <MessageText variant={isHeadline ? "subheading" : "body"} selectable>
+      <DirectionalText variant={isHeadline ? "subheading" : "body"} selectable>
         {message.text}
-      </MessageText>
+      </DirectionalText>
       {mode === "ask" && message.source === "model" && (
         <AppText variant="caption" color="textSecondary">
           {t("assistant.modelAnswer")}
         </AppText>
       )}
       {mode === "identify" && <IdentifyActions message={message} />}
-      <DiagnosisDetails key={message.id} diagnoses={diagnoses} />
-      {links.length > 0 && (
-        <ChipGroup>
-          {links.map(({ catalogPlantId }, index) => (
-            <PlantLinks
-              key={catalogPlantId}
-              catalogPlantId={catalogPlantId}
-              isCompact={index > 0}
-            />
-          ))}
-        </ChipGroup>
-      )}
-      {offersQuestions && relatedQuestions.length > 0 && (
-        <RelatedQuestions
-          questions={relatedQuestions}
-          isDisabled={!canSend}
-          onAsk={onAsk}
-        />
-      )}
+      <DiagnosisDetails diagnoses={diagnoses} />
+      {links.length > 0 && <PlantLinks links={links} />}
     </Bubble>
   );
 }

@@ -11,7 +11,7 @@ import { ConsentRequest } from "../ConsentRequest";
 interface SendFailureProps {
   draft: MessageDraft;
   error: unknown;
-  /** Shown where the photo cannot be recognized, so a retry is useless. */
+  /** Shown if there is no model, or the gardener has declined it. */
   alternatives: ReactNode;
   onResend: (draft: MessageDraft) => void;
   onDiscard?: (draft: MessageDraft) => void;
@@ -39,12 +39,12 @@ export function SendFailure({
     return <ConsentRequest onDecided={handleDecision} />;
   }
 
-  const isPhotoRefused =
-    isPhotoDeclined || code === "photoRecognitionUnavailable";
+  const isUnavailable = code === "photoRecognitionUnavailable";
+  const isPhotoRefused = isPhotoDeclined || isUnavailable;
   const canOmitPhoto =
     draft.mode === "diagnose" && draft.photo && draft.text !== "";
   const buttons = [
-    !isPhotoRefused && (
+    !isUnavailable && (
       <Button
         key="retry"
         size="compact"

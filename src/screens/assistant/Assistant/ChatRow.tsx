@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Bubble } from "@/components/assistant/Bubble";
 import { PhotoAlternatives } from "@/components/assistant/PhotoAlternatives";
 import { QuestionBubble } from "@/components/assistant/QuestionBubble";
+import { RelatedQuestions } from "@/components/assistant/RelatedQuestions";
 import { ReplyBubble } from "@/components/assistant/ReplyBubble";
 import { SendFailure } from "@/components/assistant/SendFailure";
 import { ThinkingIndicator } from "@/components/assistant/ThinkingIndicator";
@@ -66,13 +67,19 @@ export function ChatRow({
         catalogPlantId={catalogPlantId}
       />
       {item.status === "answered" && (
-        <ReplyBubble
-          message={item.message}
-          canSend={chat.canSend}
-          isNewest={item === chat.items.at(-1)}
-          onAsk={onAsk}
-          onReport={() => onReport(item.id)}
-        />
+        <>
+          <ReplyBubble
+            key={item.id}
+            message={item.message}
+            onReport={() => onReport(item.id)}
+          />
+          <RelatedQuestions
+            message={item.message}
+            canSend={chat.canSend}
+            isNewest={item === chat.items.at(-1)}
+            onAsk={onAsk}
+          />
+        </>
       )}
       {item.status === "sending" && (
         <Bubble>

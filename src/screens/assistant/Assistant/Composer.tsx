@@ -2,11 +2,18 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { Keyboard, ScrollView, View } from "react-native";
 
 import { AttachedPhotoRow } from "@/components/assistant/AttachedPhotoRow";
+import { DiscardGuard } from "@/components/navigation/DiscardGuard";
 import { PhotoCaptureSheet } from "@/components/photos/PhotoCaptureSheet";
-import { Chip, ChipRow, IconButton, type IconName } from "@/components/ui";
+import {
+  Chip,
+  ChipRow,
+  IconButton,
+  type IconName,
+  MessageInput,
+} from "@/components/ui";
 import { getInlinePlantName } from "@/helpers/assistant/getInlinePlantName";
 import type { MessageContent } from "@/helpers/assistant/types";
 import { useAsyncAction } from "@/hooks/ui/useAsyncAction";
@@ -17,12 +24,12 @@ import {
   type AssistantMode,
   type CatalogPlant,
   cleanText,
+  MAX_QUESTION_LENGTH,
   questionFormSchema,
 } from "@gharsa/domain";
 
 import { ComposerNotice } from "./ComposerNotice";
 import { SymptomPickerHint, UnavailableHint } from "./hints";
-import { MessageInput } from "./MessageInput";
 import { useStyles } from "./styles";
 import type { Chat } from "./useChat";
 
@@ -66,14 +73,14 @@ export function Composer({
 
   // Ask sends no photo, but keeps it for a return to the other modes.
   const photo = mode === "ask" ? undefined : capturedPhoto;
-  const hasText = cleanText(typedText) !== "";
-  const offersPicker =
-    mode === "diagnose" && chat.canSend && !hasText && !photo;
+  const hasContent = cleanText(typedText) !== "" || photo !== undefined;
+  const offersPicker = mode === "diagnose" && chat.canSend && !hasContent;
   // The picker's card would cover the diagnosis that the gardener is reading.
   const isPickerCompact =
     chat.outgoingMessages.at(-1)?.draft.mode === "diagnose";
   const hasNoModel = chat.status?.modelStatus === "unavailable";
   const isModeUnavailable = hasNoModel && mode === "identify";
+  const isDisabled = !chat.canCompose || isModeUnavailable;
 
   const { runAction: submitMessage } = useAsyncAction(
     form.handleSubmit(({ text }) => {
@@ -117,9 +124,20 @@ export function Composer({
     );
   }
 
+  const accessory = renderAccessory();
+
   return (
     <View style={styles.composer}>
-      {renderAccessory()}
+      {accessory && (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.accessory}
+          contentContainerStyle={styles.accessoryContent}
+        >
+          {accessory}
+        </ScrollView>
+      )}
       <ChipRow>
         {plant && (
           <Chip
@@ -144,12 +162,22 @@ export function Composer({
       </ChipRow>
       <MessageInput
         control={form.control}
+        label={t("assistant.inputLabel")}
         placeholder={t(`assistant.placeholders.${photo ? "photoNote" : mode}`)}
-        isEditable={chat.canCompose && !isModeUnavailable}
-        canSend={chat.canSend && (hasText || photo !== undefined)}
-        onAttach={requestPhoto}
+        lengthLimit={MAX_QUESTION_LENGTH}
+        isDisabled={isDisabled}
+        sendLabel={t("assistant.send")}
+        canSend={chat.canSend && hasContent}
         onSend={submitMessage}
       >
+        <IconButton
+          icon="camera-outline"
+          iconSize={24}
+          variant="accent"
+          label={t("photos.add")}
+          isDisabled={isDisabled}
+          onPress={requestPhoto}
+        />
         {offersPicker && isPickerCompact && (
           <IconButton
             icon="grid-outline"
@@ -159,6 +187,7 @@ export function Composer({
           />
         )}
       </MessageInput>
+      <DiscardGuard hasUnsavedEdits={hasContent} />
       {isCaptureOpen && (
         <PhotoCaptureSheet
           title={t("photos.add")}

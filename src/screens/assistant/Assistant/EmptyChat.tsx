@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { SuggestedQuestions } from "@/components/assistant/SuggestedQuestions";
 import {
@@ -10,6 +10,7 @@ import {
   Skeleton,
   StatusView,
 } from "@/components/ui";
+import { useIsShortWindow } from "@/hooks/ui/useIsShortWindow";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectIsOnline } from "@/store/device/deviceSlice";
 import type { AssistantMode } from "@gharsa/domain";
@@ -22,8 +23,6 @@ const POSES: Record<AssistantMode, RayhanPose> = {
   identify: "thinking",
   diagnose: "concerned",
 };
-/** In a shorter window, the mascot would push the suggestions out of view. */
-const MIN_WINDOW_HEIGHT_FOR_MASCOT = 720;
 const SKELETON_ANSWER_HEIGHTS = [120, 84];
 
 interface EmptyChatProps {
@@ -37,7 +36,8 @@ export function EmptyChat({ chat, mode, onAsk }: EmptyChatProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useAppSelector(selectIsOnline);
-  const windowHeight = useWindowDimensions().height;
+  // In a short window, the mascot would push the suggestions out of view.
+  const isShortWindow = useIsShortWindow();
   const message = t(`assistant.intro.${mode}.message`);
 
   const skeleton = (
@@ -57,6 +57,7 @@ export function EmptyChat({ chat, mode, onAsk }: EmptyChatProps): ReactNode {
     <ScrollView
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      style={styles.fill}
       contentContainerStyle={styles.emptyChat}
     >
       {isOnline && !chat.historyQuery.data ? (
@@ -67,7 +68,7 @@ export function EmptyChat({ chat, mode, onAsk }: EmptyChatProps): ReactNode {
         />
       ) : (
         <>
-          {windowHeight < MIN_WINDOW_HEIGHT_FOR_MASCOT ? (
+          {isShortWindow ? (
             <AppText
               variant="bodySmall"
               color="textSecondary"

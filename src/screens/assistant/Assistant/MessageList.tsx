@@ -20,9 +20,14 @@ export function MessageList(rowProps: Omit<ChatRowProps, "item">): ReactNode {
   const listRef = useRef<FlashListRef<ChatRowProps["item"]>>(null);
   const newestOutgoing = outgoingMessages.at(-1);
 
-  // Aligns the row's top, so that a long answer is read from its beginning.
+  // A tall row shows its top if it has an answer, and otherwise its buttons.
   const scrollToNewestRow = useEffectEvent(() =>
-    listRef.current?.scrollToIndex({ index: items.length - 1, animated: true })
+    newestOutgoing?.status === "answered"
+      ? listRef.current?.scrollToIndex({
+          index: items.length - 1,
+          animated: true,
+        })
+      : listRef.current?.scrollToEnd({ animated: true })
   );
 
   useEffect(() => {

@@ -1,7 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { BackendError } from "@/helpers/errors/BackendError";
-import { flushPendingWork, pressControl, runExternalEvent } from "@/test-utils";
+import {
+  fillField,
+  flushPendingWork,
+  pressControl,
+  runExternalEvent,
+} from "@/test-utils";
 import {
   attachPhoto,
   JASMINE_REPLY,
@@ -151,8 +156,8 @@ describe("Diagnose", () => {
     expect(screen.getByText(/^This is a suggestion/)).toBeOnTheScreen();
   });
 
-  it("is about the plant that another screen opened it for", async () => {
-    const { diagnosePlant } = await openChat();
+  async function openChatAboutTomato() {
+    const assistant = await openChat();
     const { navigation } = screen.UNSAFE_getByType(AssistantScreen).props;
     await runExternalEvent(() =>
       navigation.push("Assistant", {
@@ -160,6 +165,20 @@ describe("Diagnose", () => {
         catalogPlantId: "tomato",
       })
     );
+    return assistant;
+  }
+
+  it("asks before Back discards a typed description", async () => {
+    await openChatAboutTomato();
+    await fillField("Message to Rayhan", "Sticky leaves");
+
+    await pressControl("Back");
+
+    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+  });
+
+  it("is about the plant that another screen opened it for", async () => {
+    const { diagnosePlant } = await openChatAboutTomato();
 
     await sendText("Sticky leaves");
 

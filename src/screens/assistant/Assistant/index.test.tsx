@@ -94,6 +94,19 @@ describe("Ask", () => {
     ).toBeOnTheScreen();
   });
 
+  it("links two plants, and the others on request", async () => {
+    const links = ["basil", "tomato", "lemon"].map((catalogPlantId) => ({
+      type: "catalogPlant",
+      catalogPlantId,
+    }));
+    await openChat({ history: [{ links }] });
+    expect(screen.queryByText("Lemon guide")).not.toBeOnTheScreen();
+
+    await pressControl("More plants");
+
+    expect(screen.getByText("Lemon guide")).toBeOnTheScreen();
+  });
+
   it("shows Rayhan thinking, and holds the next message meanwhile", async () => {
     const { assistantAsk } = await openChat();
     assistantAsk.mockReturnValue(new Promise(() => {}));
@@ -173,6 +186,14 @@ describe("a message that timed out", () => {
 });
 
 describe("the input", () => {
+  it("aligns an Arabic question to the right in the English app", async () => {
+    await openChat();
+
+    await fillField("Message to Rayhan", "متى أسقي الريحان؟");
+
+    expect(getInput()).toHaveStyle({ textAlign: "right" });
+  });
+
   it("is disabled offline, and keeps its text", async () => {
     const { services } = await openChat();
     await fillField("Message to Rayhan", "Half a question");

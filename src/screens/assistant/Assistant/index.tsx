@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { SymptomPicker } from "@/components/assistant/SymptomPicker";
@@ -33,11 +32,6 @@ export function AssistantScreen({
   const plant = useAppSelector(selectCatalogPlantsById).get(catalogPlantId);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
 
-  function openSheet(nextSheet: OpenSheet): void {
-    Keyboard.dismiss();
-    setSheet(nextSheet);
-  }
-
   function closeSheet(): void {
     setSheet(null);
   }
@@ -62,7 +56,7 @@ export function AssistantScreen({
         <IconButton
           icon="ellipsis-horizontal"
           label={t("assistant.menu")}
-          onPress={() => openSheet({ name: "menu" })}
+          onPress={() => setSheet({ name: "menu" })}
         />
       </ChatHeader>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -70,8 +64,8 @@ export function AssistantScreen({
           <MessageList
             chat={chat}
             onAsk={askQuestion}
-            onReport={(messageId) => openSheet({ name: "report", messageId })}
-            onPickSymptoms={() => openSheet({ name: "symptoms" })}
+            onReport={(messageId) => setSheet({ name: "report", messageId })}
+            onPickSymptoms={() => setSheet({ name: "symptoms" })}
           />
         ) : (
           <EmptyChat chat={chat} mode={mode} onAsk={askQuestion} />
@@ -82,7 +76,7 @@ export function AssistantScreen({
           plant={plant}
           onModeChange={(nextMode) => navigation.setParams({ mode: nextMode })}
           onClearPlant={clearPlant}
-          onPickSymptoms={() => openSheet({ name: "symptoms" })}
+          onPickSymptoms={() => setSheet({ name: "symptoms" })}
           onSend={sendMessage}
         />
       </KeyboardAvoidingView>

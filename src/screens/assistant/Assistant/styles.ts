@@ -1,11 +1,4 @@
-import {
-  createStylesHook,
-  MIN_TOUCH_TARGET,
-  RADII,
-  SCREEN_MARGIN,
-  SPACING,
-  TEXT_VARIANTS,
-} from "@/theme";
+import { createStylesHook, RADII, SCREEN_MARGIN, SPACING } from "@/theme";
 
 export const useStyles = createStylesHook((palette) => ({
   fill: { flex: 1 },
@@ -30,35 +23,13 @@ export const useStyles = createStylesHook((palette) => ({
   },
   skeletonQuestion: { alignItems: "flex-end" },
   composer: {
+    flexShrink: 1,
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: SPACING.sm,
   },
+  // It scrolls where large text or the keyboard would push the input out of view.
+  accessory: { flexGrow: 0, margin: -SPACING.sm },
+  accessoryContent: { padding: SPACING.sm },
   hintPicture: { width: 40, height: 40 },
-  inputBox: {
-    flexDirection: "row",
-    alignItems: "flex-end",
-    padding: 3,
-    borderWidth: 1,
-    borderColor: palette.border,
-    borderRadius: 26,
-    backgroundColor: palette.surface,
-  },
-  disabledInputBox: { backgroundColor: palette.surfaceVariant },
-  invalidInputBox: { borderColor: palette.error },
-  input: {
-    ...TEXT_VARIANTS.body,
-    flex: 1,
-    minHeight: MIN_TOUCH_TARGET,
-    paddingVertical: SPACING.md,
-    paddingHorizontal: SPACING.xs,
-    color: palette.text,
-    outlineStyle: "solid",
-    outlineWidth: 0,
-  },
-  counterRow: {
-    flexDirection: "row",
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-  },
 }));
