@@ -6,6 +6,7 @@ import { NativeDateTimePicker } from "@/components/ui/NativeDateTimePicker";
 import { deleteCachedFiles, shareJsonFile } from "@/services/cachedFiles";
 import { phoneLayoutDirection } from "@/services/layoutDirection";
 import { phoneLocation } from "@/services/location";
+import { waitForModalDismissal } from "@/services/modalDismissal";
 import { phonePhotoCapture } from "@/services/photoCapture";
 import { phonePhotoFiles } from "@/services/photoFiles";
 import { createNotifeePushService } from "@/services/push";
@@ -26,6 +27,7 @@ export function createPhoneServices(): DeviceServices {
     shareText: (message) => Share.share({ message }),
     shareJsonFile,
     deleteCachedFiles,
+    waitForModalDismissal,
     DateTimePicker: NativeDateTimePicker,
   };
 }

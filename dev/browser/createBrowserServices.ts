@@ -74,6 +74,7 @@ export function createBrowserServices(): DeviceServices {
     shareText: async (text) => alert(text),
     shareJsonFile: downloadJsonFile,
     deleteCachedFiles: async () => undefined,
+    waitForModalDismissal: async () => undefined,
     DateTimePicker: BrowserDateTimePicker,
   };
 }

@@ -1,24 +1,13 @@
 import { Camera } from "expo-camera";
 import { File } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
-import { Platform } from "react-native";
 
 import { compressPhoto } from "./compressPhoto";
+import { waitForModalDismissal } from "./modalDismissal";
 import type { PhotoCaptureService } from "./types";
-
-const IOS_PICKER_DISMISSAL_MS = 600;
 
 function getAssetUris({ assets }: ImagePicker.ImagePickerResult): string[] {
   return assets?.map(({ uri }) => uri) ?? [];
-}
-
-/**
- * The iOS picker resolves while it is still closing, and emits no event after.
- * A modal under it that is dismissed meanwhile would stay on the screen.
- */
-async function waitForPickerDismissal(): Promise<void> {
-  if (Platform.OS !== "ios") return;
-  await new Promise((resolve) => setTimeout(resolve, IOS_PICKER_DISMISSAL_MS));
 }
 
 export const phonePhotoCapture: PhotoCaptureService = {
@@ -42,7 +31,8 @@ export const phonePhotoCapture: PhotoCaptureService = {
       orderedSelection: maxCount > 1,
       selectionLimit: maxCount,
     });
-    await waitForPickerDismissal();
+    // The iOS picker resolves while it is still closing.
+    await waitForModalDismissal();
     return getAssetUris(result);
   },
   async recoverPickedPhotos() {

@@ -152,6 +152,8 @@ export interface DeviceServices {
   shareJsonFile: (file: JsonFile) => Promise<void>;
   /** Deletes the last shared file and the downloaded images. */
   deleteCachedFiles: () => Promise<void>;
+  /** Resolves once a sheet that has just been closed is off the screen. */
+  waitForModalDismissal: () => Promise<void>;
   /** Presents itself when it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

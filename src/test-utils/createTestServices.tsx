@@ -126,6 +126,7 @@ export function createTestServices() {
     shareJsonFile: jest.fn(async (_file: JsonFile) => {}),
     openSettings: () => Linking.openSettings(),
     shareText: jest.fn(async (_text: string) => {}),
+    waitForModalDismissal: jest.fn(async () => {}),
     DateTimePicker: TestDateTimePicker,
   };
   return services satisfies Services;

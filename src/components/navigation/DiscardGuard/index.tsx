@@ -5,9 +5,9 @@ import {
 } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 
 import { BottomSheet, Confirmation } from "@/components/ui";
+import { useServices } from "@/context/ServicesContext";
 
 interface DiscardGuardProps {
   hasUnsavedEdits: boolean;
@@ -19,14 +19,20 @@ export function DiscardGuard({
 }: DiscardGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { waitForModalDismissal } = useServices();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null
   );
 
-  usePreventRemove(hasUnsavedEdits, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasUnsavedEdits, ({ data }) =>
+    setBlockedAction(data.action)
+  );
+
+  async function discardEdits(action: NavigationAction): Promise<void> {
+    setBlockedAction(null);
+    await waitForModalDismissal();
+    if (navigation.isFocused()) navigation.dispatch(action);
+  }
 
   return (
     blockedAction && (
@@ -38,10 +44,7 @@ export function DiscardGuard({
           message={t("common.discard.message")}
           confirmLabel={t("common.discard.confirm")}
           cancelLabel={t("common.discard.cancel")}
-          onConfirm={() => {
-            setBlockedAction(null);
-            navigation.dispatch(blockedAction);
-          }}
+          onConfirm={() => discardEdits(blockedAction)}
           onCancel={() => setBlockedAction(null)}
         />
       </BottomSheet>

@@ -1,7 +1,6 @@
 import type { CameraType } from "expo-camera";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 
 import { BottomSheet, Button, Notice, StatusView } from "@/components/ui";
 import { usePhotoCaptureFlow } from "@/hooks/photos/usePhotoCaptureFlow";
@@ -46,8 +45,6 @@ export function PhotoCaptureSheet({
       onClose();
     },
   });
-
-  useEffect(() => Keyboard.dismiss(), []);
 
   function renderStep(): ReactNode {
     switch (flow.step) {

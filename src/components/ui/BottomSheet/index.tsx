@@ -1,6 +1,6 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, ScrollView, View } from "react-native";
+import { Keyboard, Modal, Pressable, ScrollView, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -36,6 +36,8 @@ export function BottomSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useModalRegistration();
+  // No sheet has a text field, and the keyboard would cover its actions.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Modal

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 
 import { BottomSheet } from "../BottomSheet";
 import { Button } from "../Button";
@@ -34,10 +33,7 @@ export function DeleteButton({
         size="compact"
         icon="trash-outline"
         label={label}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsConfirming(true);
-        }}
+        onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <BottomSheet title={confirmationTitle} onClose={closeSheet}>

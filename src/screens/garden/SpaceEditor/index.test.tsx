@@ -1,7 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 
 import {
   buildSpaceWithPlants,
+  createTestServices,
   fillField,
   flushPendingWork,
   pressControl,
@@ -135,5 +137,35 @@ describe("an existing space", () => {
     await pressControl("Delete");
 
     expect(screen.getByText("Add your first space")).toBeOnTheScreen();
+  });
+});
+
+describe("a confirmation sheet over the editor", () => {
+  it.each([
+    ["Close", "Discard"],
+    ["Delete space", "Delete"],
+  ])(
+    "is dismissed before the editor after %s and %s",
+    async (actionLabel, confirmLabel) => {
+      const services = createTestServices();
+      services.waitForModalDismissal.mockReturnValue(new Promise(() => {}));
+      await openBalconyEditor({ services, garden: buildSpaceWithPlants([]) });
+      await fillField("Name", "East side");
+
+      await pressControl(actionLabel);
+      await pressControl(confirmLabel);
+
+      expect(screen.queryByText(confirmLabel)).not.toBeOnTheScreen();
+      expect(screen.queryByText("My garden")).not.toBeOnTheScreen();
+    }
+  );
+
+  it("closes the keyboard", async () => {
+    await openBalconyEditor({ garden: buildSpaceWithPlants([]) });
+    const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+
+    await pressControl("Delete space");
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 });

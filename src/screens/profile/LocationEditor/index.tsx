@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -15,7 +16,6 @@ import {
 } from "@/components/ui";
 import { useDeviceLocation } from "@/hooks/profile/useDeviceLocation";
 import { useAsyncAction } from "@/hooks/ui/useAsyncAction";
-import { useGoBackWhen } from "@/hooks/ui/useGoBackWhen";
 import { useSearchQuery } from "@/hooks/ui/useSearchQuery";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { saveCity } from "@/store/profile/locationThunks";
@@ -29,6 +29,7 @@ const SEARCH_DELAY_MS = 300;
 
 export function LocationEditorScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const location = useAppSelector(selectLocation);
   const { text, query, setText } = useSearchQuery(SEARCH_DELAY_MS);
@@ -39,7 +40,11 @@ export function LocationEditorScreen(): ReactNode {
     setIsCitySaved(true);
   });
 
-  useGoBackWhen(isCitySaved || deviceLocation.status === "found");
+  const isSaved = isCitySaved || deviceLocation.status === "found";
+
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
 
   return (
     <Screen isModal>

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 
 import { RadioList, type RadioOption } from "@/components/profile/RadioList";
 import {
@@ -8,7 +9,10 @@ import {
   ListRow,
   Notice,
 } from "@/components/ui";
+import { useServices } from "@/context/ServicesContext";
 import { useAsyncAction } from "@/hooks/ui/useAsyncAction";
+
+import { styles } from "./styles";
 
 interface ChoiceRowProps<Value> {
   icon: IconName;
@@ -31,11 +35,14 @@ export function ChoiceRow<Value>({
   value,
   onSave,
 }: ChoiceRowProps<Value>): ReactNode {
+  const { waitForModalDismissal } = useServices();
   const [isOpen, setIsOpen] = useState(false);
   const { runAction, errorMessage } = useAsyncAction(
     async (nextValue: Value) => {
-      await onSave(nextValue);
+      // `onSave` can reload the app, which must not happen under an open sheet.
       setIsOpen(false);
+      await waitForModalDismissal();
+      await onSave(nextValue);
     }
   );
 
@@ -47,10 +54,14 @@ export function ChoiceRow<Value>({
         subtitle={subtitle}
         onPress={() => setIsOpen(true)}
       />
+      {errorMessage && (
+        <View style={styles.rowNotice}>
+          <Notice tone="error" message={errorMessage} />
+        </View>
+      )}
       {isOpen && (
         <BottomSheet title={title} onClose={() => setIsOpen(false)}>
           <AppText color="textSecondary">{message}</AppText>
-          {errorMessage && <Notice tone="error" message={errorMessage} />}
           <RadioList
             label={title}
             options={options}
