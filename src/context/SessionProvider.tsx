@@ -1,4 +1,3 @@
-import { Mutex } from "async-mutex";
 import {
   type PropsWithChildren,
   type ReactNode,
@@ -10,12 +9,10 @@ import { Provider } from "react-redux";
 import { GardenSkeleton } from "@/components/garden/GardenSkeleton";
 import { LoadErrorView, Screen, ScreenContent } from "@/components/ui";
 import type { Account } from "@/helpers/firebase/types";
+import { lifecycleMutex } from "@/store/session/lifecycleMutex";
 import { openSession, type Session } from "@/store/session/openSession";
 
 import { useServices } from "./ServicesContext";
-
-// A session must finish closing its database before the next one opens it.
-const lifecycleMutex = new Mutex();
 
 interface SessionProviderProps extends PropsWithChildren {
   account: Account;

@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 
+import { DatabaseClosedError } from "@/helpers/errors/DatabaseClosedError";
 import type { OpenSqlConnection, SqlConnection } from "@/services/types";
 
 import { mergeChanges } from "./changes";
@@ -53,10 +54,17 @@ function createGardenDatabase(connection: SqlConnection): GardenDatabase {
   // inside an open transaction and see its uncommitted rows.
   const mutex = new Mutex();
   const listeners = new Set<GardenChangeListener>();
+  let isClosed = false;
+
+  function runWhileOpen<Result>(task: () => Promise<Result>): Promise<Result> {
+    return isClosed
+      ? Promise.reject(new DatabaseClosedError("The database is closed."))
+      : mutex.runExclusive(task);
+  }
 
   return {
     queryRows: (source, params = []) =>
-      mutex.runExclusive(() => connection.getAllAsync(source, params)),
+      runWhileOpen(() => connection.getAllAsync(source, params)),
 
     async runTransaction(origin, task) {
       const reportedChanges: Partial<GardenChange>[] = [];
@@ -68,7 +76,7 @@ function createGardenDatabase(connection: SqlConnection): GardenDatabase {
         },
         reportChange: (change) => reportedChanges.push(change),
       };
-      const result = await mutex.runExclusive(() =>
+      const result = await runWhileOpen(() =>
         runAtomically(connection, () => task(transaction))
       );
       const change = mergeChanges(reportedChanges);
@@ -84,6 +92,7 @@ function createGardenDatabase(connection: SqlConnection): GardenDatabase {
     },
 
     close() {
+      isClosed = true;
       listeners.clear();
       return mutex.runExclusive(() => connection.closeAsync());
     },

@@ -6,6 +6,7 @@ import {
   readSavedAccount,
   writeSavedAccount,
 } from "@/helpers/settings/savedAccount";
+import { lifecycleMutex } from "@/store/session/lifecycleMutex";
 
 /**
  * The signed-in account, null when signed out, or undefined while unknown.
@@ -25,7 +26,9 @@ export function useAccount(): Account | null | undefined {
   }, [backend]);
 
   useEffect(() => {
-    if (confirmedAccount === null) void push.cancel();
+    // A session that is still opening would schedule its reminders again.
+    if (confirmedAccount === null)
+      void lifecycleMutex.runExclusive(() => push.cancel());
   }, [confirmedAccount, push]);
 
   return confirmedAccount === undefined ? savedAccount : confirmedAccount;

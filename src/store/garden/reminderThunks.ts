@@ -29,14 +29,18 @@ export function selectAreRemindersActive(state: RootState): boolean {
 
 /** Changes only when the scheduled notifications would. */
 export const selectReminderInputs = createDeepEqualSelector(
-  [selectAreRemindersActive, selectActivePlants],
-  (areRemindersActive, plants) =>
+  [selectAreRemindersActive, selectActivePlants, selectTimeZone],
+  (areRemindersActive, plants, timeZone) =>
     areRemindersActive
-      ? plants.map(({ id, nickname, schedule }) => [
-          id,
-          nickname,
-          schedule.dueDate,
-        ])
+      ? {
+          timeZone,
+          plants: plants.map(({ id, nickname, schedule }) => [
+            id,
+            nickname,
+            schedule.dueDate,
+            schedule.intervalDays,
+          ]),
+        }
       : null
 );
 

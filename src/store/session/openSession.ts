@@ -99,7 +99,13 @@ export async function openSession(
       await reloadMutex.waitForUnlock();
     },
   });
-  await store.dispatch(loadStoredState());
+  try {
+    await store.dispatch(loadStoredState());
+  } catch (error) {
+    await syncWorker.stop();
+    await database.close();
+    throw error;
+  }
 
   const subscriptions = [
     database.subscribe((change) =>

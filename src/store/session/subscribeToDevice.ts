@@ -23,8 +23,8 @@ function resumeSession(): AppThunk {
   return async (dispatch) => {
     dispatch(refreshClock());
     dispatch(api.internalActions.onFocus());
-    await dispatch(refreshNotificationPermission());
     await Promise.all([
+      dispatch(refreshNotificationPermission()),
       dispatch(rebuildReminders()),
       dispatch(syncWithBackend()),
     ]);

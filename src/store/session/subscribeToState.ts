@@ -4,12 +4,14 @@ import type { Unsubscribe } from "@/services/types";
 import { checkAccountDeletion } from "../account/accountThunks";
 import { api } from "../api";
 import type { SessionStore } from "../createSessionStore";
+import { selectTimeZone } from "../device/deviceSlice";
 import { selectSortInputs, sortPlantsByDueDate } from "../garden/listThunks";
 import {
   rebuildReminders,
   selectReminderInputs,
 } from "../garden/reminderThunks";
-import { selectLocation } from "../profile/profileSlice";
+import { selectLocation, selectProfile } from "../profile/profileSlice";
+import { updateProfile } from "../profile/profileThunks";
 import { selectCanReachBackend } from "../sync/syncSelectors";
 import { selectRejectedCount } from "../sync/syncSlice";
 import { syncWithBackend } from "../sync/syncThunks";
@@ -33,6 +35,11 @@ function observeStore<Value>(
   });
 }
 
+function selectHasTimeZoneChanged(state: RootState): boolean {
+  const { timeZone } = selectProfile(state);
+  return timeZone !== undefined && timeZone !== selectTimeZone(state);
+}
+
 /** Starts the background work that follows from changes in the store. */
 export function subscribeToState(
   store: SessionStore,
@@ -46,6 +53,10 @@ export function subscribeToState(
     }),
     observeStore(store, selectRejectedCount, (rejectedCount) => {
       if (rejectedCount > 0) void store.dispatch(checkAccountDeletion());
+    }),
+    // The server counts streak days in the profile's zone, which every update sets.
+    observeStore(store, selectHasTimeZoneChanged, (hasChanged) => {
+      if (hasChanged) void store.dispatch(updateProfile({}));
     }),
     observeStore(store, selectLocation, () => store.dispatch(refreshWeather())),
     observeStore(store, selectSortInputs, () =>

@@ -1,3 +1,5 @@
+import { ignoreClosedDatabase } from "@/helpers/errors/DatabaseClosedError";
+
 import { checkAccountDeletion } from "../account/accountThunks";
 import { refreshCatalog } from "../catalog/catalogThunks";
 import { refreshStaffRole } from "../profile/profileThunks";
@@ -22,7 +24,7 @@ export function syncWithBackend(): AppThunk {
     await Promise.all([
       syncWorker.requestSync(),
       dispatch(refreshWeather()),
-      dispatch(refreshCatalog()),
+      dispatch(refreshCatalog()).catch(ignoreClosedDatabase),
       dispatch(refreshAccount()),
     ]);
   };

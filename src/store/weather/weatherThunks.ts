@@ -1,4 +1,5 @@
 import { saveWeather } from "@/helpers/database";
+import { ignoreClosedDatabase } from "@/helpers/errors/DatabaseClosedError";
 import { ignoreBackendError } from "@/helpers/errors/ignoreBackendError";
 import { WEATHER_REFRESH_INTERVAL_MS } from "@gharsa/domain";
 
@@ -33,7 +34,7 @@ export function fetchWeather(): AppThunk {
       snapshots: response.snapshots,
     };
     dispatch(setWeather(weather));
-    await saveWeather(database, weather);
+    await saveWeather(database, weather).catch(ignoreClosedDatabase);
   };
 }
 

@@ -1,0 +1,4 @@
+import { Mutex } from "async-mutex";
+
+/** Orders the opening of a session, its closing, and what follows a sign-out. */
+export const lifecycleMutex = new Mutex();
