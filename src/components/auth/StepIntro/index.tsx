@@ -3,20 +3,18 @@ import { useWindowDimensions, View } from "react-native";
 
 import {
   AppText,
-  Artwork,
   type ArtworkName,
-  Rayhan,
+  IllustrationDisc,
   type RayhanPose,
 } from "@/components/ui";
 
-import { useStyles } from "./styles";
+import { styles } from "./styles";
 
 /** The height that a step needs for everything but its picture. */
 const CONTENT_HEIGHT = 490;
 const CONTENT_HEIGHT_WITH_KEYBOARD = 730;
 const MIN_DISC_SIZE = 72;
 const MAX_DISC_SIZE = 220;
-const PICTURE_TO_DISC_RATIO = 0.78;
 
 interface StepIntroProps {
   title: string;
@@ -35,22 +33,16 @@ export function StepIntro({
   artwork,
   hasKeyboard = false,
 }: StepIntroProps): ReactNode {
-  const styles = useStyles();
   const { height } = useWindowDimensions();
   const spareHeight =
     height - (hasKeyboard ? CONTENT_HEIGHT_WITH_KEYBOARD : CONTENT_HEIGHT);
   const discSize = Math.min(spareHeight, MAX_DISC_SIZE);
-  const pictureSize = Math.round(discSize * PICTURE_TO_DISC_RATIO);
 
   return (
     <View style={[styles.intro, !hasKeyboard && styles.centered]}>
       {discSize >= MIN_DISC_SIZE && (
-        <View style={[styles.disc, { width: discSize, height: discSize }]}>
-          {artwork ? (
-            <Artwork name={artwork} size={pictureSize} />
-          ) : (
-            <Rayhan pose={pose} size={pictureSize} />
-          )}
+        <View style={styles.picture}>
+          <IllustrationDisc size={discSize} pose={pose} artwork={artwork} />
         </View>
       )}
       <AppText role="heading" variant="title" isCentered>

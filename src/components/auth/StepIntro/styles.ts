@@ -1,15 +1,10 @@
-import { createStylesHook, RADII, SPACING } from "@/theme";
+import { StyleSheet } from "react-native";
 
-export const useStyles = createStylesHook((palette) => ({
+import { SPACING } from "@/theme";
+
+export const styles = StyleSheet.create({
   intro: { gap: SPACING.sm },
   centered: { flexGrow: 1, justifyContent: "center" },
   message: { maxWidth: 320, alignSelf: "center" },
-  disc: {
-    alignSelf: "center",
-    alignItems: "center",
-    justifyContent: "center",
-    marginBottom: SPACING.sm,
-    borderRadius: RADII.pill,
-    backgroundColor: palette.greenTint,
-  },
-}));
+  picture: { marginBottom: SPACING.sm },
+});

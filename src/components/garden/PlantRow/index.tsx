@@ -60,7 +60,7 @@ export const PlantRow = memo(function PlantRow({
         />
         <View style={styles.details}>
           <View style={styles.nameRow}>
-            <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+            <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
               {name}
             </AppText>
             <SyncMarker syncState={plant.syncState} />

@@ -12,8 +12,9 @@ export const styles = StyleSheet.create({
   texts: {
     flex: 1,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "baseline",
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
   },
   name: { flexShrink: 1 },
 });

@@ -18,7 +18,10 @@ export const useStyles = createStylesHook((palette) => ({
   weatherText: { flexShrink: 1 },
   week: { flexDirection: "row", gap: SPACING.xs },
   day: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: "12%",
+    paddingHorizontal: 1,
     paddingVertical: 6,
     borderRadius: RADII.sm,
     backgroundColor: palette.heroSurface,

@@ -1,27 +1,21 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import Animated, {
-  interpolate,
   useAnimatedScrollHandler,
-  useAnimatedStyle,
   useSharedValue,
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AppText, PullToRefresh } from "@/components/ui";
+import { PullToRefresh } from "@/components/ui";
 import { useBottomInset } from "@/hooks/ui/useBottomInset";
-import { COMPACT_MAX_FONT_SCALE, SPACING } from "@/theme";
+import { useIsShortWindow } from "@/hooks/ui/useIsShortWindow";
+import { SPACING } from "@/theme";
 
-import { TopBar } from "../TopBar";
-
+import { HeroBar } from "./HeroBar";
 import { useStyles } from "./styles";
 
 /** The picture's height below the status bar. */
-const HERO_HEIGHT = 250;
-/** The scroll offsets between which the top bar's background fades in. */
-const BAR_FADE_RANGE = [110, 165];
-/** The same for `title`, while the content's heading passes under the bar. */
-const TITLE_FADE_RANGE = [190, 220];
+const HERO_HEIGHTS = { regular: 250, short: 170 };
 
 interface HeroScreenProps extends PropsWithChildren {
   /** Fills the area from the top of the screen to behind the content's corners. */
@@ -46,43 +40,17 @@ export function HeroScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const scrollOffset = useSharedValue(0);
+  const heroHeight = HERO_HEIGHTS[useIsShortWindow() ? "short" : "regular"];
+  const contentOffset = useSharedValue(-heroHeight);
   const handleScroll = useAnimatedScrollHandler((event) => {
-    scrollOffset.set(event.contentOffset.y);
+    contentOffset.set(event.contentOffset.y - heroHeight);
   });
-  const barOpacityStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), BAR_FADE_RANGE, [0, 1], "clamp"),
-  }));
-  const titleOpacityStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), TITLE_FADE_RANGE, [0, 1], "clamp"),
-  }));
 
   return (
     <View style={styles.screen}>
-      <View style={[styles.bar, { paddingTop: insets.top }]}>
-        <Animated.View
-          style={[
-            StyleSheet.absoluteFill,
-            styles.barBackground,
-            barOpacityStyle,
-          ]}
-        />
-        <TopBar
-          titleContent={
-            <Animated.View aria-hidden style={titleOpacityStyle}>
-              <AppText
-                variant="subheading"
-                numberOfLines={1}
-                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-              >
-                {title}
-              </AppText>
-            </Animated.View>
-          }
-        >
-          {headerActions}
-        </TopBar>
-      </View>
+      <HeroBar title={title} contentOffset={contentOffset}>
+        {headerActions}
+      </HeroBar>
       <Animated.ScrollView
         onScroll={handleScroll}
         refreshControl={
@@ -94,7 +62,7 @@ export function HeroScreen({
           )
         }
       >
-        <View style={{ height: insets.top + HERO_HEIGHT }}>{hero}</View>
+        <View style={{ height: insets.top + heroHeight }}>{hero}</View>
         <View style={styles.content}>{children}</View>
       </Animated.ScrollView>
       {footer && (

@@ -10,6 +10,9 @@ export const useStyles = createStylesHook((palette) => ({
     zIndex: 1,
     pointerEvents: "box-none",
   },
+  // A tap on the bar must not reach a control that is hidden under it.
+  opaqueBar: { pointerEvents: "auto" },
+  barTitle: { pointerEvents: "none" },
   barBackground: { backgroundColor: palette.background, pointerEvents: "none" },
   content: {
     gap: SPACING.md,

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText, IconButton } from "@/components/ui";
+import { COMPACT_MAX_FONT_SCALE } from "@/theme";
 
 import { styles } from "./styles";
 
@@ -35,7 +36,12 @@ export function TopBar({
       <View style={styles.title}>
         {titleContent}
         {title !== undefined && (
-          <AppText role="heading" variant="heading" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}

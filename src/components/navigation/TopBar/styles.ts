@@ -11,5 +11,5 @@ export const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     pointerEvents: "box-none",
   },
-  title: { flex: 1, paddingHorizontal: SPACING.xs },
+  title: { flex: 1, paddingHorizontal: SPACING.xs, pointerEvents: "box-none" },
 });

@@ -1,14 +1,17 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
-import { AppText } from "../AppText";
-import { Artwork, type ArtworkName } from "../Artwork";
-import { Rayhan, type RayhanPose } from "../Rayhan";
+import { useIsShortWindow } from "@/hooks/ui/useIsShortWindow";
 
-import { useStyles } from "./styles";
+import { AppText } from "../AppText";
+import { type ArtworkName } from "../Artwork";
+import { IllustrationDisc } from "../IllustrationDisc";
+import { type RayhanPose } from "../Rayhan";
+
+import { styles } from "./styles";
 
 const DISC_SIZES = { large: 200, compact: 116 };
-const PICTURE_TO_DISC_RATIO = 0.76;
+const SHORT_WINDOW_DISC_SIZES = { large: 104, compact: 80 };
 
 interface StatusViewProps extends PropsWithChildren {
   title: string;
@@ -28,19 +31,12 @@ export function StatusView({
   size = "large",
   children,
 }: StatusViewProps): ReactNode {
-  const styles = useStyles();
-  const discSize = DISC_SIZES[size];
-  const pictureSize = Math.round(discSize * PICTURE_TO_DISC_RATIO);
+  const isShortWindow = useIsShortWindow();
+  const discSizes = isShortWindow ? SHORT_WINDOW_DISC_SIZES : DISC_SIZES;
 
   return (
-    <View style={styles.container}>
-      <View style={[styles.disc, { width: discSize, height: discSize }]}>
-        {artwork ? (
-          <Artwork name={artwork} size={pictureSize} />
-        ) : (
-          <Rayhan pose={pose} size={pictureSize} />
-        )}
-      </View>
+    <View style={[styles.container, isShortWindow && styles.shortContainer]}>
+      <IllustrationDisc size={discSizes[size]} pose={pose} artwork={artwork} />
       <View style={styles.texts}>
         <AppText
           role="heading"

@@ -1,22 +1,18 @@
-import { createStylesHook, RADII, SPACING } from "@/theme";
+import { StyleSheet } from "react-native";
 
-export const useStyles = createStylesHook((palette) => ({
+import { SPACING } from "@/theme";
+
+export const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     justifyContent: "center",
     gap: SPACING.md,
     paddingVertical: SPACING.xl,
   },
-  disc: {
-    alignSelf: "center",
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADII.pill,
-    backgroundColor: palette.greenTint,
-  },
+  shortContainer: { gap: SPACING.sm, paddingVertical: SPACING.sm },
   texts: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-}));
+});

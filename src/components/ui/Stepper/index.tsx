@@ -1,6 +1,8 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
 import { AppText } from "../AppText";
 import { IconButton } from "../IconButton";
@@ -24,6 +26,15 @@ export function Stepper({
 }: StepperProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [wasPressed, setWasPressed] = useState(false);
+
+  // iOS has no live regions.
+  useAnnouncement(wasPressed ? valueText : undefined);
+
+  function changeValue(delta: number): void {
+    setWasPressed(true);
+    onChange(value + delta);
+  }
 
   return (
     <View style={styles.stepper}>
@@ -32,14 +43,9 @@ export function Stepper({
         variant="tonal"
         label={t("common.decrease")}
         isDisabled={value <= minimum}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(-1)}
       />
-      <AppText
-        aria-live="polite"
-        variant="bodyStrong"
-        isCentered
-        style={styles.value}
-      >
+      <AppText variant="bodyStrong" isCentered style={styles.value}>
         {valueText}
       </AppText>
       <IconButton
@@ -47,7 +53,7 @@ export function Stepper({
         variant="tonal"
         label={t("common.increase")}
         isDisabled={value >= maximum}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(1)}
       />
     </View>
   );
