@@ -20,7 +20,9 @@ interface AbsencePlanOptions extends AbsenceFormValues {
 }
 
 export interface AbsencePlanDay {
+  date: CalendarDate;
   heading: string;
+  plants: GardenPlant[];
   /** One line for each space, such as "Balcony: Basil ×2, Lemon". */
   lines: string[];
 }
@@ -63,7 +65,12 @@ export function buildAbsencePlanDays({
         .map((plant) => getPlantName(plant, language));
       return formatSpaceLine(space.name, names, t);
     });
-    return { heading: formatLongDate(t, date, range.today), lines };
+    return {
+      date,
+      heading: formatLongDate(t, date, range.today),
+      plants: duePlants,
+      lines,
+    };
   });
 }
 

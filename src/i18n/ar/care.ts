@@ -29,6 +29,12 @@ export const care: ArabicResource<typeof english> = {
     pieces_other: "{{count}} حبة",
   },
   note: "ملاحظة",
+  notePrompts: {
+    water: "كيف كانت رطوبة التربة؟",
+    fertilize: "ما نوع السماد وكميته؟",
+    harvest: "كيف كان شكل المحصول وطعمه؟",
+  },
+  lastWatered: "آخر ري كان {{when}}",
   all: "الكل",
   showOlder: "اعرض الأقدم",
   emptyTitle: "لم تسجّل شيئًا بعد",

@@ -41,8 +41,8 @@ export const garden: ArabicResource<typeof english> = {
   restore: {
     title: "نستعيد حديقتك",
     progress: "السجلات المستعادة: {{restored}} من {{total}}",
-    failedTitle: "لم تصل حديقتك إلى هذا الهاتف بعد",
-    failedMessage: "هي محفوظة في حسابك، وستظهر فور الاتصال بالإنترنت.",
+    failedTitle: "لم تكتمل المزامنة بعد",
+    failedMessage: "سيظهر كل ما حفظته في حسابك فور الاتصال بالإنترنت.",
   },
   notices: {
     offline: "لا يوجد اتصال. تُحفظ تغييراتك على هذا الهاتف.",
@@ -82,6 +82,7 @@ export const garden: ArabicResource<typeof english> = {
     firstDay: "أول أيام الغياب",
     lastDay: "آخر أيام الغياب",
     language: "لغة الخطة",
+    wateringDays: "أيام الري",
     share: "شارك الخطة",
     emptyTitle: "لا حاجة إلى الري في هذه الأيام",
     emptyMessage: "التزم بالمواعيد حتى تغادر، ورحلة سعيدة.",

@@ -22,6 +22,12 @@ export const care = {
     pieces_other: "{{count}} pieces",
   },
   note: "Note",
+  notePrompts: {
+    water: "How dry was the soil?",
+    fertilize: "Which fertilizer, and how much?",
+    harvest: "How did it look and taste?",
+  },
+  lastWatered: "Last watered {{when}}",
   all: "All",
   showOlder: "Show older",
   emptyTitle: "Nothing logged yet",

@@ -27,9 +27,9 @@ export const garden = {
   restore: {
     title: "Bringing your garden back",
     progress: "{{restored}} of {{total}} records",
-    failedTitle: "Your garden is not on this phone yet",
+    failedTitle: "Your garden has not synced yet",
     failedMessage:
-      "It is safe in your account, and will appear when you are connected.",
+      "Anything saved in your account will appear when you are connected.",
   },
   notices: {
     offline: "You are offline. Changes are saved on this phone.",
@@ -67,6 +67,7 @@ export const garden = {
     firstDay: "First day away",
     lastDay: "Last day away",
     language: "Language of the plan",
+    wateringDays: "Days to water",
     share: "Share the plan",
     emptyTitle: "Nothing needs water on those days",
     emptyMessage: "Keep to the schedule until you leave, and enjoy the trip.",

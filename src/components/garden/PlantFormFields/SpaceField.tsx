@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { NeighborAdvice } from "@/components/catalog/NeighborAdvice";
-import { Chip, ChipGroup, Field, IconButton } from "@/components/ui";
+import { Button, Chip, ChipGroup, Field } from "@/components/ui";
 import type { PlantFormControl } from "@/hooks/garden/usePlantForm";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectSpaces } from "@/store/garden/gardenSlice";
@@ -23,6 +23,23 @@ export function SpaceField({
   const navigation = useNavigation();
   const spaces = useAppSelector(selectSpaces);
   const { field } = useController({ control, name: "spaceId" });
+  // The ids of the spaces that existed when the space editor was opened.
+  const knownIdsRef = useRef<string[]>(null);
+  const selectSpaceId = field.onChange;
+
+  useEffect(() => {
+    const knownIds = knownIdsRef.current;
+    const addedSpace =
+      knownIds && spaces.find(({ id }) => !knownIds.includes(id));
+    if (!addedSpace) return;
+    knownIdsRef.current = null;
+    selectSpaceId(addedSpace.id);
+  }, [spaces, selectSpaceId]);
+
+  function openSpaceEditor(): void {
+    knownIdsRef.current = spaces.map(({ id }) => id);
+    navigation.navigate("SpaceEditor", {});
+  }
 
   return (
     <Field label={t("plant.space")}>
@@ -36,11 +53,12 @@ export function SpaceField({
             onPress={() => field.onChange(id)}
           />
         ))}
-        <IconButton
+        <Button
+          variant="secondary"
+          size="compact"
           icon="add"
-          variant="tonal"
           label={t("space.add")}
-          onPress={() => navigation.navigate("SpaceEditor", {})}
+          onPress={openSpaceEditor}
         />
       </ChipGroup>
       <NeighborAdvice catalogPlant={catalogPlant} spaceId={field.value} />

@@ -4,13 +4,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { PlantPicture } from "@/components/catalog/PlantPicture";
+import { PlantSummaryRow } from "@/components/garden/PlantSummaryRow";
 import { TopBar } from "@/components/navigation/TopBar";
 import {
   Button,
   Card,
   LIST_PROPS,
-  ListRow,
   Screen,
   ScreenContent,
   StatusView,
@@ -32,17 +31,8 @@ function ArchivedPlantRow({ plant }: { plant: GardenPlant }): ReactNode {
   return (
     <Card isList style={styles.row}>
       <View style={styles.link}>
-        <ListRow
-          leading={
-            <PlantPicture
-              catalogPlant={plant.catalogPlant}
-              photo={plant.latestPhoto}
-              size={56}
-            />
-          }
-          title={name}
-          subtitle={plant.space.name}
-          trailing={null}
+        <PlantSummaryRow
+          plant={plant}
           onPress={() =>
             navigation.navigate("PlantDetail", { plantId: plant.id })
           }

@@ -4,15 +4,20 @@ import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { PlantSummaryRow } from "@/components/garden/PlantSummaryRow";
 import { FormScreen } from "@/components/navigation/FormScreen";
 import {
+  Card,
   DeleteButton,
   PictureChoice,
   SegmentedControl,
   TextField,
 } from "@/components/ui";
 import { useServices } from "@/context/ServicesContext";
-import { useAppDispatch } from "@/hooks/useAppStore";
+import { formatDatePhrase } from "@/helpers/calendar/formatDate";
+import type { GardenPlant } from "@/helpers/garden/gardenPlant";
+import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { selectToday } from "@/store/device/deviceSlice";
 import { deleteCareLogs, saveCareLog } from "@/store/garden/careLogThunks";
 import {
   CARE_TYPES,
@@ -26,20 +31,22 @@ import { CareTimeField } from "./CareTimeField";
 import { styles } from "./styles";
 
 interface CareLogFormProps {
-  plantId: string;
+  plant: GardenPlant;
   /** Undefined for a new log. */
   careLog: CareLog | undefined;
   onDeleted: () => void;
 }
 
 export function CareLogForm({
-  plantId,
+  plant,
   careLog,
   onDeleted,
 }: CareLogFormProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const dispatch = useAppDispatch();
+  const today = useAppSelector(selectToday);
+  const lastWateredDate = plant.lastWatering?.date ?? plant.initialWateredDate;
   const form = useForm({
     resolver: zodResolver(createCareLogFormSchema(clock.getNow)),
     defaultValues: {
@@ -58,8 +65,20 @@ export function CareLogForm({
     <FormScreen
       title={t(careLog ? "care.editTitle" : "care.log")}
       form={form}
-      onSave={(values) => dispatch(saveCareLog(plantId, values, careLog))}
+      onSave={(values) => dispatch(saveCareLog(plant.id, values, careLog))}
     >
+      <Card isList>
+        <PlantSummaryRow
+          plant={plant}
+          subtitle={
+            lastWateredDate
+              ? t("care.lastWatered", {
+                  when: formatDatePhrase(t, lastWateredDate, today),
+                })
+              : undefined
+          }
+        />
+      </Card>
       <PictureChoice
         label={t("care.type")}
         options={CARE_TYPES.map((value) => ({
@@ -93,6 +112,7 @@ export function CareLogForm({
         control={control}
         name="note"
         label={t("care.note")}
+        placeholder={t(`care.notePrompts.${type.value}`)}
         isOptional
         multiline
         lengthLimit={MAX_NOTE_LENGTH}

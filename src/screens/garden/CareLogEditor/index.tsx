@@ -17,7 +17,7 @@ export function CareLogEditorScreen({
 
   return plant && !isDeleted ? (
     <CareLogForm
-      plantId={plantId}
+      plant={plant}
       careLog={careLog}
       onDeleted={() => setIsDeleted(true)}
     />

@@ -1,8 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { Card, ListRow, StatusView } from "@/components/ui";
+import { AppText, StatusView } from "@/components/ui";
 import type { AbsencePlanDay } from "@/helpers/garden/absencePlan";
+
+import { PlanDayCard } from "./PlanDayCard";
+import { useStyles } from "./styles";
 
 interface PlanPreviewProps {
   days: AbsencePlanDay[];
@@ -10,6 +14,7 @@ interface PlanPreviewProps {
 
 export function PlanPreview({ days }: PlanPreviewProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
 
   if (days.length === 0) {
     return (
@@ -23,16 +28,13 @@ export function PlanPreview({ days }: PlanPreviewProps): ReactNode {
   }
 
   return (
-    <Card isList>
-      {days.map(({ heading, lines }) => (
-        <ListRow
-          key={heading}
-          icon="water"
-          tone="water"
-          title={heading}
-          subtitle={lines.join("\n")}
-        />
+    <View style={styles.plan}>
+      <AppText role="heading" variant="subheading">
+        {t("garden.away.wateringDays")}
+      </AppText>
+      {days.map((day) => (
+        <PlanDayCard key={day.date} day={day} />
       ))}
-    </Card>
+    </View>
   );
 }

@@ -30,12 +30,13 @@ import { selectActivePlants } from "@/store/garden/gardenSelectors";
 import { absenceFormSchema, addDays } from "@gharsa/domain";
 
 import { PlanPreview } from "./PlanPreview";
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 const DEFAULT_ABSENCE_DAYS = 7;
 
 export function GoingAwayScreen(): ReactNode {
   const { t, i18n } = useTranslation();
+  const styles = useStyles();
   const { shareText } = useServices();
   const language = useLanguage();
   const [planLanguage, setPlanLanguage] = useState(language);
@@ -96,8 +97,8 @@ export function GoingAwayScreen(): ReactNode {
         }
       >
         <View style={styles.intro}>
-          <Artwork name="travel" size={76} />
-          <AppText color="textSecondary" style={styles.introText}>
+          <Artwork name="travel" size={56} />
+          <AppText variant="bodySmall" style={styles.introText}>
             {t("garden.away.intro")}
           </AppText>
         </View>

@@ -50,6 +50,16 @@ describe("Add plant", () => {
     expect(screen.getByText("Today")).toBeOnTheScreen();
   });
 
+  it("selects a space that is added from the form", async () => {
+    await openBasilForm();
+
+    await pressControl("Add a space");
+    await fillField("Name", "East side");
+    await pressControl("Save");
+
+    expect(screen.getByRole("radio", { name: "East side" })).toBeChecked();
+  });
+
   it("previews the interval of the chosen container", async () => {
     await openBasilForm();
 
