@@ -1,21 +1,23 @@
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../Button";
 import { StatusView } from "../StatusView";
 
-interface LoadErrorViewProps {
+interface LoadErrorViewProps extends PropsWithChildren {
   onRetry: () => void;
   title?: string;
   message?: string;
   size?: "large" | "compact";
 }
 
+/** `children` are further actions, under Retry. */
 export function LoadErrorView({
   onRetry,
   title,
   message,
   size,
+  children,
 }: LoadErrorViewProps): ReactNode {
   const { t } = useTranslation();
 
@@ -32,6 +34,7 @@ export function LoadErrorView({
         label={t("common.retry")}
         onPress={onRetry}
       />
+      {children}
     </StatusView>
   );
 }

@@ -16,6 +16,7 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocusChange?: (isFocused: boolean) => void;
   autoFocus?: boolean;
   /** Keeps the groups of a phone number in order in Arabic. */
   isLeftToRight?: boolean;
@@ -27,6 +28,7 @@ export function SearchField({
   label,
   value,
   onChangeText,
+  onFocusChange,
   autoFocus,
   isLeftToRight = false,
   trailing,
@@ -37,6 +39,11 @@ export function SearchField({
   const { direction, inputStartAlign } = useLayoutDirection();
   const [isFocused, setIsFocused] = useState(false);
 
+  function changeFocus(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
+
   return (
     <View style={[styles.box, isFocused && styles.focused]}>
       <Icon name="search" color="textSecondary" />
@@ -46,8 +53,8 @@ export function SearchField({
         placeholder={label}
         value={value}
         onChangeText={onChangeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => changeFocus(true)}
+        onBlur={() => changeFocus(false)}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}

@@ -7,34 +7,32 @@ import {
 import {
   type ReactElement,
   type ReactNode,
-  useEffect,
   useMemo,
   useRef,
   useState,
 } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { View } from "react-native";
 
 import {
   CatalogGridRow,
   splitIntoGridRows,
 } from "@/components/catalog/CatalogGridRow";
-import { EditorConsoleButton } from "@/components/editor/EditorConsoleButton";
 import { TabHeader } from "@/components/navigation/TabHeader";
 import {
   IconButton,
   LIST_PROPS,
-  Notice,
+  OfflineNotice,
   PullToRefresh,
   Screen,
   SearchField,
 } from "@/components/ui";
 import { useCatalogSearch } from "@/hooks/catalog/useCatalogSearch";
+import { useScrollReset } from "@/hooks/ui/useScrollReset";
 import { useSearchQuery } from "@/hooks/ui/useSearchQuery";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { selectPublishedPlants } from "@/store/catalog/catalogSlice";
 import { selectSowingContext } from "@/store/catalog/sowingSelectors";
-import { selectIsOnline } from "@/store/device/deviceSlice";
 import { syncWithBackend } from "@/store/sync/syncThunks";
 import {
   type CatalogFilters,
@@ -58,7 +56,6 @@ export function CatalogScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const isOnline = useAppSelector(selectIsOnline);
   const catalogSize = useAppSelector(selectPublishedPlants).length;
   const sowingContext = useAppSelector(selectSowingContext);
   const { text, query, setText } = useSearchQuery();
@@ -78,20 +75,14 @@ export function CatalogScreen(): ReactNode {
   const filterProps = { filters, onChange: setFilters };
 
   useScrollToTop(listRef);
-  useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
-  }, [query, filters]);
+  useScrollReset(listRef, query);
+  useScrollReset(listRef, filters);
 
   function openIdentifyMode(): void {
     navigation.navigate("Tabs", {
       screen: "AssistantTab",
       params: { screen: "Assistant", params: { mode: "identify" }, pop: true },
     });
-  }
-
-  function openFilterSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
   }
 
   /** Keeps a query that has matches. */
@@ -108,7 +99,6 @@ export function CatalogScreen(): ReactNode {
         })}
         title={t("catalog.title")}
       >
-        <EditorConsoleButton />
         <IconButton
           icon="scan-outline"
           label={t("catalog.identify")}
@@ -125,7 +115,7 @@ export function CatalogScreen(): ReactNode {
               icon={hasFilters ? "options" : "options-outline"}
               variant={hasFilters ? "tonal" : "plain"}
               label={t("catalog.filters.title")}
-              onPress={openFilterSheet}
+              onPress={() => setIsSheetOpen(true)}
             />
           }
         />
@@ -141,12 +131,7 @@ export function CatalogScreen(): ReactNode {
         ListHeaderComponent={
           <View style={styles.listHeader}>
             <QuickFilters {...filterProps} />
-            {!isOnline && (
-              <Notice
-                icon="cloud-offline-outline"
-                message={t("catalog.offline")}
-              />
-            )}
+            <OfflineNotice message={t("catalog.offline")} />
             {showsSummary && (
               <ResultSummary {...filterProps} resultCount={plants.length} />
             )}

@@ -14,6 +14,7 @@ const MIN_FILTERABLE_PLANT_COUNT = 10;
 interface GardenFilterBarProps {
   text: string;
   onChangeText: (text: string) => void;
+  onFocusChange: (isFocused: boolean) => void;
   isDueOnly: boolean;
   onChangeDueOnly: (isDueOnly: boolean) => void;
 }
@@ -21,6 +22,7 @@ interface GardenFilterBarProps {
 export function GardenFilterBar({
   text,
   onChangeText,
+  onFocusChange,
   isDueOnly,
   onChangeDueOnly,
 }: GardenFilterBarProps): ReactNode {
@@ -37,6 +39,7 @@ export function GardenFilterBar({
           label={t("garden.search")}
           value={text}
           onChangeText={onChangeText}
+          onFocusChange={onFocusChange}
         />
       </View>
       <Chip

@@ -15,6 +15,7 @@ import { LIST_PROPS, PullToRefresh } from "@/components/ui";
 import type { StoredSpace } from "@/helpers/database";
 import type { GardenPlant } from "@/helpers/garden/gardenPlant";
 import { useWaterPlants } from "@/hooks/garden/useWaterPlants";
+import { useScrollReset } from "@/hooks/ui/useScrollReset";
 import { useSearchQuery } from "@/hooks/ui/useSearchQuery";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import {
@@ -33,6 +34,8 @@ export function GardenList(): ReactNode {
   const dispatch = useAppDispatch();
   const waterPlants = useWaterPlants();
   const { text, query, setText } = useSearchQuery();
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const isSearching = isSearchFocused || text !== "";
   const [isDueOnly, setIsDueOnly] = useState(false);
   const [menuSpace, setMenuSpace] = useState<StoredSpace | null>(null);
   const [wetPlant, setWetPlant] = useState<GardenPlant | null>(null);
@@ -41,6 +44,7 @@ export function GardenList(): ReactNode {
   const listRef = useRef<FlashListRef<GardenListItem>>(null);
 
   useScrollToTop(listRef);
+  useScrollReset(listRef, isSearching);
   useFocusEffect(
     useCallback(() => dispatch(sortPlantsByDueDate()), [dispatch])
   );
@@ -79,11 +83,12 @@ export function GardenList(): ReactNode {
         refreshControl={<PullToRefresh onRefresh={refreshGarden} />}
         ListHeaderComponent={
           <>
-            {/* Hidden during a search, so that results fit above the keyboard. */}
-            {text === "" && <GardenOverview onWater={waterPlants} />}
+            {/* Hidden so that the field and its results fit above the keyboard. */}
+            {!isSearching && <GardenOverview onWater={waterPlants} />}
             <GardenFilterBar
               text={text}
               onChangeText={setText}
+              onFocusChange={setIsSearchFocused}
               isDueOnly={isDueOnly}
               onChangeDueOnly={setIsDueOnly}
             />

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { RestoreCard } from "@/components/garden/RestoreCard";
 import { SyncNotice } from "@/components/garden/SyncNotice";
 import { TipCard } from "@/components/garden/TipCard";
 import { TodayCard } from "@/components/garden/TodayCard";
@@ -17,6 +18,7 @@ export function GardenOverview({ onWater }: GardenOverviewProps): ReactNode {
   return (
     <View style={styles.overview}>
       <TodayCard onWater={onWater} />
+      <RestoreCard />
       <SyncNotice />
       <WeatherNotice />
       <TipCard />

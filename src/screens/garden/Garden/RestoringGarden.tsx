@@ -1,9 +1,10 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { GardenSkeleton } from "@/components/garden/GardenSkeleton";
 import { RestoreCard } from "@/components/garden/RestoreCard";
-import { LoadErrorView, ScreenContent } from "@/components/ui";
+import { Button, LoadErrorView, ScreenContent } from "@/components/ui";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { selectIsOnline } from "@/store/device/deviceSlice";
 import { selectSyncStatus } from "@/store/sync/syncSlice";
@@ -11,6 +12,7 @@ import { syncWithBackend } from "@/store/sync/syncThunks";
 
 export function RestoringGarden(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const hasFailed = useAppSelector(
     (state) =>
@@ -24,7 +26,15 @@ export function RestoringGarden(): ReactNode {
           title={t("garden.restore.failedTitle")}
           message={t("garden.restore.failedMessage")}
           onRetry={() => dispatch(syncWithBackend())}
-        />
+        >
+          <Button
+            variant="text"
+            size="compact"
+            icon="add"
+            label={t("space.add")}
+            onPress={() => navigation.navigate("SpaceEditor", {})}
+          />
+        </LoadErrorView>
       ) : (
         <>
           <RestoreCard />

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { BackendError } from "@/helpers/errors/BackendError";
 import {
@@ -185,16 +185,14 @@ it("follows midnight while it is open", async () => {
 it("pulls another phone's changes on pull to refresh", async () => {
   const [space, plant] = buildSpaceWithPlants([{}]);
   const { backend } = await renderApp({ garden: [space, plant] });
-  await backend
-    .createGardenRemote(TEST_ACCOUNT.uid)
-    .commitWrites([
-      {
-        kind: "update",
-        collection: "plants",
-        id: plant.id,
-        fields: { nickname: "Renamed" },
-      },
-    ]);
+  await backend.createGardenRemote(TEST_ACCOUNT.uid).commitWrites([
+    {
+      kind: "update",
+      collection: "plants",
+      id: plant.id,
+      fields: { nickname: "Renamed" },
+    },
+  ]);
 
   await pullToRefresh();
 
@@ -222,6 +220,14 @@ describe("a large garden", () => {
     expect(screen.getAllByRole("button", { name: /^Water .+ now$/ })).toEqual([
       queryPlantRow("Tomato"),
     ]);
+  });
+
+  it("hides the overview as soon as the search field has the focus", async () => {
+    await renderApp({ garden: buildSpaceWithPlants(TEN_PLANTS) });
+
+    fireEvent(screen.getByLabelText("Search my plants"), "focus");
+
+    expect(screen.queryByText("Water all")).not.toBeOnTheScreen();
   });
 
   it("offers to clear a search without results", async () => {
@@ -254,6 +260,17 @@ describe("a new phone", () => {
 
     expect(screen.getByText("Bringing your garden back")).toBeOnTheScreen();
     expect(screen.queryByText("Add your first space")).not.toBeOnTheScreen();
+  });
+
+  it("can start a garden before its first sync", async () => {
+    const services = await prepareSignedInPhone();
+    services.network.setValue(false);
+    await launchApp({ ...services, openSqlConnection: createSqlJsStorage() });
+
+    await pressControl("Add a space");
+    await pressControl("Save");
+
+    expect(screen.getByRole("heading", { name: "Balcony" })).toBeOnTheScreen();
   });
 
   it("retries a failed restore", async () => {

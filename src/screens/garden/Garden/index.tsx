@@ -23,9 +23,9 @@ export function GardenScreen(): ReactNode {
   const hasSpaces = useAppSelector((state) => selectSpaces(state).length > 0);
 
   function renderBody(): ReactNode {
-    // Until its logs have arrived, a restored plant would look overdue.
-    if (!hasRestored) return <RestoringGarden />;
-    return hasSpaces ? <GardenList /> : <EmptyGarden />;
+    // Spaces are restored last, so their plants already have their logs.
+    if (hasSpaces) return <GardenList />;
+    return hasRestored ? <EmptyGarden /> : <RestoringGarden />;
   }
 
   return (

@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import { FlashList } from "@shopify/flash-list";
-import { type ReactNode, useState } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -21,8 +21,10 @@ import {
 } from "@/components/ui";
 import { useOutgoingMessages } from "@/hooks/assistant/useOutgoingMessages";
 import { useCatalogSearch } from "@/hooks/catalog/useCatalogSearch";
+import { useScrollReset } from "@/hooks/ui/useScrollReset";
 import { useSearchQuery } from "@/hooks/ui/useSearchQuery";
 import type { CapturedPhoto } from "@/services/types";
+import type { CatalogPlant } from "@gharsa/domain";
 
 import { PhotoIdentification } from "./PhotoIdentification";
 import { styles } from "./styles";
@@ -39,6 +41,9 @@ export function PlantPickerScreen({
     useOutgoingMessages();
   const identification = outgoingMessages.at(-1);
   const { photo } = route.params;
+  const listRef = useRef<FlashListRef<CatalogPlant>>(null);
+
+  useScrollReset(listRef, query);
 
   function choosePlant(catalogPlantId: string): void {
     navigation.navigate("NewPlant", { ...route.params, catalogPlantId });
@@ -90,8 +95,7 @@ export function PlantPickerScreen({
       </View>
       <FlashList
         {...LIST_PROPS}
-        // A new query starts at the top, with its best match.
-        key={query}
+        ref={listRef}
         data={plants}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
