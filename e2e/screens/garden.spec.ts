@@ -76,6 +76,8 @@ test("a lived-in garden", async ({ app, t, language }) => {
   await app.pressControl(t("common.back"));
   await app.pressControl(t("garden.away.title"));
   await app.saveScreenshot("going-away.default");
+  await app.getText(`${balcony}:`).last().scrollIntoViewIfNeeded();
+  await app.saveScreenshot("going-away.plan");
 });
 
 test("a garden that is offline in a heat wave", async ({ app, t }) => {
@@ -115,15 +117,6 @@ test("a plant and its care log", async ({ app, t, language }) => {
   await app.getControl(t("care.entries.water")).nth(1).scrollIntoViewIfNeeded();
   await app.saveScreenshot("plant-detail.care-log");
 
-  await app.pressControl(t("care.log"));
-  await app.saveScreenshot("care-log-editor.default");
-  await app.pressControl(t("care.types.harvest"), "radio");
-  await app.fillField(t("care.quantity"), "1,500");
-  await app.pressControl(t("common.save"));
-  await app.saveScreenshot("care-log-editor.invalid");
-  await app.fillField(t("care.quantity"), "١٥٠");
-  await app.pressControl(t("common.save"));
-
   await app.pressControl(t("plant.options"));
   await app.saveScreenshot("plant-detail.menu");
   await app.pressControl(t("plant.move.action"));
@@ -133,6 +126,16 @@ test("a plant and its care log", async ({ app, t, language }) => {
   await app.pressControl(t("plant.delete.action"));
   await app.saveScreenshot("plant-detail.destructive");
   await app.pressControl(t("common.cancel"));
+
+  await app.pressControl(t("care.log"));
+  await app.saveScreenshot("care-log-editor.default");
+  await app.pressControl(t("care.types.harvest"), "radio");
+  await app.fillField(t("care.quantity"), "1,500");
+  await app.pressControl(t("common.save"));
+  await app.saveScreenshot("care-log-editor.invalid");
+  await app.fillField(t("care.quantity"), "١٥٠");
+  await app.pressControl(t("common.save"));
+
   await app.pressControl(t("plant.options"));
   await app.pressControl(t("plant.editTitle"));
   await app.saveScreenshot("plant-editor.default");

@@ -68,7 +68,6 @@ export const account: ArabicResource<typeof english> = {
   about: {
     title: "عن غرسة",
     hint: "الخصوصية وقواعد المجتمع والمصادر",
-    appName: "غرسة",
     tagline: "اعرف متى تسقي، مهما كان الطقس.",
     version: "الإصدار {{version}}",
     rules: "قواعد المجتمع",

@@ -66,7 +66,6 @@ export const account = {
   about: {
     title: "About Gharsa",
     hint: "Privacy, community rules and credits",
-    appName: "Gharsa",
     tagline: "Know when to water, whatever the weather.",
     version: "Version {{version}}",
     rules: "Community rules",

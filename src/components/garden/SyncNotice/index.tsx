@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Notice } from "@/components/ui";
+import { Notice, OfflineNotice } from "@/components/ui";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectIsOnline } from "@/store/device/deviceSlice";
 import { selectRejectedCount } from "@/store/sync/syncSlice";
@@ -13,13 +13,7 @@ export function SyncNotice(): ReactNode {
   const isOnline = useAppSelector(selectIsOnline);
   const rejectedCount = useAppSelector(selectRejectedCount);
 
-  if (!isOnline)
-    return (
-      <Notice
-        icon="cloud-offline-outline"
-        message={t("garden.notices.offline")}
-      />
-    );
+  if (!isOnline) return <OfflineNotice message={t("garden.notices.offline")} />;
 
   return (
     rejectedCount > 0 && (

@@ -30,7 +30,7 @@ export function AboutScreen({
         <View style={styles.identity}>
           <Rayhan size={96} pose="happy" />
           <AppText variant="title" isCentered>
-            {t("account.about.appName")}
+            {t("common.appName")}
           </AppText>
           <AppText color="textSecondary" isCentered>
             {t("account.about.tagline")}

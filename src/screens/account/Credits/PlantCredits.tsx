@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { AppText, Card } from "@/components/ui";
 import { isolateLeftToRight } from "@/helpers/text/isolateLeftToRight";
 import { useLanguage } from "@/hooks/ui/useLanguage";
-import type { CatalogPlant } from "@gharsa/domain";
+import { type CatalogPlant, getLocalizedField } from "@gharsa/domain";
 
 import { styles } from "./styles";
 
@@ -14,7 +14,7 @@ export function PlantCredits({ plant }: { plant: CatalogPlant }): ReactNode {
   return (
     <Card style={styles.plant}>
       <AppText role="heading" variant="subheading" color="primary">
-        {language === "ar" ? plant.nameAr : plant.nameEn}
+        {getLocalizedField(plant, "name", language)}
       </AppText>
       {plant.photos.map(({ fileName, author, license }, index) => (
         // An index key lets the list recycle these views.

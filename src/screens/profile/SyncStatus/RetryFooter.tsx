@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Notice } from "@/components/ui";
+import { Button, Notice, OfflineNotice } from "@/components/ui";
 import { useAsyncAction } from "@/hooks/ui/useAsyncAction";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { selectIsOnline } from "@/store/device/deviceSlice";
@@ -19,12 +19,7 @@ export function RetryFooter(): ReactNode {
 
   return (
     <>
-      {!isOnline && (
-        <Notice
-          icon="cloud-offline-outline"
-          message={t("garden.notices.offline")}
-        />
-      )}
+      <OfflineNotice message={t("garden.notices.offline")} />
       {isOnline && phase === "failed" && (
         <Notice tone="warning" message={t("profile.sync.failed")} />
       )}
