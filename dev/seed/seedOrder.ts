@@ -3,12 +3,12 @@ import type { Firestore } from "firebase-admin/firestore";
 import {
   COLLECTION_PATHS,
   type DeliveryDetails,
+  HOUR_MS,
   type NextOrderStatus,
   type Order,
   type OrderStatus,
 } from "@gharsa/domain";
 
-import { MS_PER_HOUR } from "../../functions/src/durations";
 import { changeOrderStatus } from "../../functions/src/shop/changeOrderStatus";
 import { placeOrder } from "../../functions/src/shop/placeOrder";
 import { getProductRef } from "../../functions/src/shop/shopDocuments";
@@ -18,7 +18,7 @@ export const SAMPLE_OPERATOR = {
   uid: "test-store",
   name: "Karim",
 } as const;
-const STEP_DURATION_MS = 1.4 * MS_PER_HOUR;
+const STEP_DURATION_MS = 1.4 * HOUR_MS;
 
 const STATUS_CHANGES: Record<OrderStatus, NextOrderStatus[]> = {
   placed: [],
@@ -45,8 +45,7 @@ export async function seedOrder(
   { buyer: { uid, ...details }, quantities, status, ageHours }: SampleOrder
 ): Promise<Order> {
   const changes = STATUS_CHANGES[status];
-  let now =
-    Date.now() - ageHours * MS_PER_HOUR - changes.length * STEP_DURATION_MS;
+  let now = Date.now() - ageHours * HOUR_MS - changes.length * STEP_DURATION_MS;
   const dependencies = { firestore, getCurrentTime: () => Math.round(now) };
 
   const items = Object.entries(quantities).map(([productId, qty]) => ({

@@ -1,6 +1,7 @@
 import type { Firestore } from "firebase-admin/firestore";
 
-import { MS_PER_DAY } from "../../functions/src/durations";
+import { UTC_DAY_MS } from "@gharsa/domain";
+
 import { encodePhoto } from "../../functions/src/media/encodePhoto";
 import { saveMedia } from "../../functions/src/media/mediaStorage";
 import { saveDeliveryCity } from "../../functions/src/shop/saveDeliveryCity";
@@ -77,7 +78,7 @@ export async function seedShop({ firestore }: AdminClient): Promise<void> {
           seedProduct(
             firestore,
             product,
-            now - index * MS_PER_DAY - categoryIndex
+            now - index * UTC_DAY_MS - categoryIndex
           )
         )
     )

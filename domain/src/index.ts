@@ -37,7 +37,7 @@ export * from "./watering/weatherDays";
 export * from "./weather/conditions";
 export * from "./weather/roundCoordinates";
 export * from "./weather/schemas";
-export * from "./account";
+export * from "./account/callables";
 export * from "./achievements";
 export * from "./assistant";
 export * from "./community";

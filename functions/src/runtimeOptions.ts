@@ -12,3 +12,12 @@ export const TRIGGER_OPTIONS = {
   maxInstances: MAX_FUNCTION_INSTANCES,
   retry: true,
 };
+
+/** Decoding 25 megapixels can take 200 MB. */
+export const PHOTO_FUNCTION_OPTIONS = {
+  memory: "1GiB",
+  concurrency: 4,
+} as const;
+
+/** The default of 5 attempts runs out when 20 requests write one document. */
+export const CONTENDED_TRANSACTION_OPTIONS = { maxAttempts: 10 };

@@ -2,14 +2,12 @@ import { setTimeout } from "node:timers/promises";
 
 import { z } from "zod";
 
-import type { CatalogPhoto } from "@gharsa/domain";
-
-import { MS_PER_SECOND } from "../../functions/src/durations";
+import { type CatalogPhoto, SECOND_MS } from "@gharsa/domain";
 
 /** Commons serves only a fixed set of widths, and this is one of them. */
 const PHOTO_WIDTH_PIXELS = 1280;
-const REQUEST_TIMEOUT_MS = 30 * MS_PER_SECOND;
-const DEFAULT_RETRY_DELAY_MS = 10 * MS_PER_SECOND;
+const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+const DEFAULT_RETRY_DELAY_MS = 10 * SECOND_MS;
 const MAX_REQUEST_ATTEMPTS = 5;
 
 export interface CommonsSettings {
@@ -35,7 +33,7 @@ const queryResponseSchema = z.object({
 function getRetryDelayMs(response: Response): number {
   const retryAfter = response.headers.get("Retry-After") ?? "";
   if (/^\d+$/.test(retryAfter)) {
-    return Number(retryAfter) * MS_PER_SECOND;
+    return Number(retryAfter) * SECOND_MS;
   }
   const delayMs = Date.parse(retryAfter) - Date.now();
   return Number.isNaN(delayMs) ? DEFAULT_RETRY_DELAY_MS : Math.max(delayMs, 0);

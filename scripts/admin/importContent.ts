@@ -4,6 +4,7 @@ import { initializeApp } from "firebase-admin/app";
 import { getFirestore } from "firebase-admin/firestore";
 
 import { badges, catalogPlants, dailyTips } from "@gharsa/content";
+import { getCatalogPlantPath } from "@gharsa/domain";
 
 import { importPlantPhotos } from "./importPlantPhotos";
 import { linkImportedPhotos } from "./linkImportedPhotos";
@@ -51,7 +52,7 @@ async function importContent(): Promise<void> {
     dailyTips,
   });
   for (const { plant } of results) {
-    if (report.edited.includes(`catalogPlants/${plant.id}`)) {
+    if (report.edited.includes(getCatalogPlantPath(plant.id))) {
       await linkImportedPhotos(firestore, plant);
     }
   }

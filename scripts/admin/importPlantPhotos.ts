@@ -1,9 +1,13 @@
-import { createHash } from "node:crypto";
-
 import type { Firestore } from "firebase-admin/firestore";
 
-import type { CatalogPhoto, CatalogPlant } from "@gharsa/domain";
+import {
+  type CatalogPhoto,
+  type CatalogPlant,
+  COLLECTION_PATHS,
+  getCatalogPlantPath,
+} from "@gharsa/domain";
 
+import { hashDocumentId } from "../../functions/src/documents/hashDocumentId";
 import { encodePhoto } from "../../functions/src/media/encodePhoto";
 import {
   type EncodedPhoto,
@@ -25,10 +29,13 @@ async function importPhoto(
   plantId: string,
   photo: CatalogPhoto
 ): Promise<{ photo: CatalogPhoto; failure?: string }> {
-  const recordId = createHash("sha256")
-    .update(JSON.stringify([plantId, photo.fileName, photo.license]))
-    .digest("hex");
-  const record = await firestore.doc(`importedPhotos/${recordId}`).get();
+  const recordId = hashDocumentId(
+    JSON.stringify([plantId, photo.fileName, photo.license])
+  );
+  const record = await firestore
+    .collection(COLLECTION_PATHS.importedPhotos)
+    .doc(recordId)
+    .get();
   if (record.exists) {
     return { photo: { ...photo, url: record.get("url") } };
   }
@@ -47,7 +54,7 @@ async function importPhoto(
 
   const url = await saveMedia(firestore, encodedPhoto, {
     ownerUid: null,
-    documentPath: `catalogPlants/${plantId}`,
+    documentPath: getCatalogPlantPath(plantId),
     unreferencedSince: null,
   });
   await record.ref.set({ url });

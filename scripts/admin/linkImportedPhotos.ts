@@ -1,7 +1,11 @@
 import isEqual from "fast-deep-equal";
 import { FieldValue, type Firestore } from "firebase-admin/firestore";
 
-import type { CatalogPhoto, CatalogPlant } from "@gharsa/domain";
+import {
+  type CatalogPhoto,
+  type CatalogPlant,
+  getCatalogPlantPath,
+} from "@gharsa/domain";
 
 /**
  * Copies the URLs of `importedPlant` to the stored photos that have none, for a
@@ -11,7 +15,7 @@ export function linkImportedPhotos(
   firestore: Firestore,
   importedPlant: CatalogPlant
 ): Promise<void> {
-  const plantRef = firestore.doc(`catalogPlants/${importedPlant.id}`);
+  const plantRef = firestore.doc(getCatalogPlantPath(importedPlant.id));
   const urlsByFileName = new Map(
     importedPlant.photos.map(({ fileName, url }) => [fileName, url])
   );

@@ -6,7 +6,12 @@ import {
   type Firestore,
 } from "firebase-admin/firestore";
 
-import type { Badge, CatalogPlant, DailyTip } from "@gharsa/domain";
+import {
+  type Badge,
+  type CatalogPlant,
+  COLLECTION_PATHS,
+  type DailyTip,
+} from "@gharsa/domain";
 
 const DOCUMENTS_PER_TRANSACTION = 50;
 
@@ -90,7 +95,7 @@ export async function writeContent(
   const documents = Object.entries(content).flatMap(([collection, entities]) =>
     entities.map(({ id, ...fields }) => ({
       path: `${collection}/${id}`,
-      importRecordPath: `importedContent/${collection}_${id}`,
+      importRecordPath: `${COLLECTION_PATHS.importedContent}/${collection}_${id}`,
       fields,
     }))
   );

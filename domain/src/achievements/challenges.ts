@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { addDays } from "../calendar/dates";
 import { calendarDateSchema } from "../calendar/schemas";
-import { getInstant, getLocalDate } from "../calendar/timeZones";
+import { getLocalDate, getStartOfDay } from "../calendar/timeZones";
 import { cleanMultilineText, cleanText } from "../text/cleanText";
 import { parseDecimal } from "../text/parseDecimal";
 import { limitTextLength } from "../text/textSchemas";
@@ -93,8 +93,6 @@ export function getChallengePeriod(
   timeZone: string,
   storedPeriod?: ChallengePeriod
 ): ChallengePeriod {
-  const getMidnight = (date: string): number =>
-    getInstant({ date, hour: 0, minute: 0, timeZone });
   const stored = storedPeriod && {
     ...storedPeriod,
     ...getChallengeDates(storedPeriod, timeZone),
@@ -104,10 +102,10 @@ export function getChallengePeriod(
     startsAt:
       stored?.firstDate === firstDate
         ? stored.startsAt
-        : getMidnight(firstDate),
+        : getStartOfDay(firstDate, timeZone),
     endsAt:
       stored?.lastDate === lastDate
         ? stored.endsAt
-        : getMidnight(addDays(lastDate, 1)),
+        : getStartOfDay(addDays(lastDate, 1), timeZone),
   };
 }

@@ -2,7 +2,6 @@ export * from "./badges";
 export * from "./callables";
 export * from "./careScoring";
 export * from "./challenges";
-export * from "./paths";
 export * from "./points";
 export * from "./publicStreak";
 export * from "./schemas";

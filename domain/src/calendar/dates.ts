@@ -3,7 +3,9 @@ import type { CalendarDate } from "./schemas";
 // `Date` parses `YYYY-MM-DD` as UTC midnight, and every UTC day has the same
 // length, so nothing in this module depends on a time zone.
 
-export const HOUR_MS = 60 * 60 * 1000;
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
 export const UTC_DAY_MS = 24 * HOUR_MS;
 
 export interface DateParts {

@@ -1,9 +1,7 @@
 import { DateTime, type DateTimeMaybeValid } from "luxon";
 
-import { getDateParts, getUtcDate, UTC_DAY_MS } from "./dates";
+import { getDateParts, getUtcDate, MINUTE_MS, UTC_DAY_MS } from "./dates";
 import type { CalendarDate } from "./schemas";
-
-const MINUTE_MS = 60 * 1000;
 
 export interface LocalTime {
   hour: number;
@@ -49,6 +47,10 @@ export function getInstant({
     { zone: timeZone }
   );
   return requireValid(dateTime).toMillis();
+}
+
+export function getStartOfDay(date: CalendarDate, timeZone: string): number {
+  return getInstant({ date, hour: 0, minute: 0, timeZone });
 }
 
 /**

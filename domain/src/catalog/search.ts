@@ -11,7 +11,7 @@ import {
 } from "./searchQueries";
 
 /** Text past either limit is ignored, which bounds the cost of a search. */
-export const MAX_CATALOG_QUERY_LENGTH = 80;
+const MAX_CATALOG_QUERY_LENGTH = 80;
 const MAX_QUERY_TOKEN_COUNT = 5;
 
 const FIELD_BOOSTS = { names: 3, synonyms: 2, scientificName: 1 };

@@ -1,6 +1,6 @@
 import type { Query } from "minisearch";
 
-import { tokenizeSearchText } from "../text/searchText";
+import { getTranspositions, tokenizeSearchText } from "../text/searchText";
 
 const MIN_ONE_TYPO_LENGTH = 3;
 const MIN_TWO_TYPOS_LENGTH = 7;
@@ -29,18 +29,6 @@ function getSingulars(word: string): string[] {
 
 export function getWordForms(word: string): string[] {
   return [word, ...getSingulars(word)];
-}
-
-/** MiniSearch counts two swapped letters as two edits, not as one typo. */
-function getTranspositions(token: string): string[] {
-  return Array.from(
-    { length: token.length - 1 },
-    (_, index) =>
-      token.slice(0, index) +
-      token.charAt(index + 1) +
-      token.charAt(index) +
-      token.slice(index + 2)
-  );
 }
 
 function buildTypoQueries(token: string): Query[] {

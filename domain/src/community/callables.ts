@@ -4,11 +4,11 @@ import { mediaUrlSchema } from "../media/schemas";
 
 import { commentFormSchema, postFormSchema } from "./formSchemas";
 import {
+  pathSegmentSchema,
   reportReasonSchema,
   reportResolutionSchema,
   reportTargetSchema,
 } from "./moderationSchemas";
-import { pathSegmentSchema } from "./paths";
 import { MAX_POST_PHOTO_COUNT } from "./postSchemas";
 
 const postPhotosSchema = z

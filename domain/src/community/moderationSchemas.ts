@@ -3,8 +3,6 @@ import { z } from "zod";
 import { instantSchema } from "../calendar/schemas";
 import { mediaUrlSchema } from "../media/schemas";
 
-import { pathSegmentSchema } from "./paths";
-
 export const AUTO_HIDE_REPORT_COUNT = 3;
 
 export const REPORT_REASONS = [
@@ -17,6 +15,9 @@ export const REPORT_REASONS = [
 ] as const;
 export const reportReasonSchema = z.enum(REPORT_REASONS);
 export type ReportReason = z.infer<typeof reportReasonSchema>;
+
+/** An id from a request. It has no slash, so it cannot name another path. */
+export const pathSegmentSchema = z.string().regex(/^[a-z0-9][\w-]{0,127}$/i);
 
 export const reportTargetSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("post"), postId: z.uuid() }),

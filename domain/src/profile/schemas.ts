@@ -26,7 +26,7 @@ export const citySchema = coordinatesSchema.extend({
 export type City = z.infer<typeof citySchema>;
 
 /** The city names are null where no listed city is near the coordinates. */
-export const gardenLocationSchema = coordinatesSchema.extend({
+const gardenLocationSchema = coordinatesSchema.extend({
   cityNameAr: cityNameSchema.nullable(),
   cityNameEn: cityNameSchema.nullable(),
 });

@@ -1,6 +1,6 @@
 import { addDays } from "../calendar/dates";
 import type { CalendarDate } from "../calendar/schemas";
-import { getInstant } from "../calendar/timeZones";
+import { getStartOfDay } from "../calendar/timeZones";
 
 import type { Currency } from "./money";
 import type { Order } from "./orderSchemas";
@@ -28,10 +28,9 @@ export function getLocalDayRange(
   date: CalendarDate,
   timeZone: string
 ): InstantRange {
-  const midnight = { hour: 0, minute: 0, timeZone };
   return {
-    start: getInstant({ ...midnight, date }),
-    end: getInstant({ ...midnight, date: addDays(date, 1) }),
+    start: getStartOfDay(date, timeZone),
+    end: getStartOfDay(addDays(date, 1), timeZone),
   };
 }
 

@@ -61,3 +61,15 @@ export function tokenizeSearchText(text: string): string[] {
     .map((word) => word.replace(ARABIC_ARTICLE, ""))
     .filter((token) => token !== "");
 }
+
+/** MiniSearch counts two swapped letters as two edits, not as one typo. */
+export function getTranspositions(token: string): string[] {
+  return Array.from(
+    { length: token.length - 1 },
+    (_, index) =>
+      token.slice(0, index) +
+      token.charAt(index + 1) +
+      token.charAt(index) +
+      token.slice(index + 2)
+  );
+}

@@ -1,8 +1,9 @@
 import { z } from "zod";
 
+import { HOUR_MS } from "../calendar/dates";
 import { instantSchema } from "../calendar/schemas";
 
-export const WEATHER_REFRESH_INTERVAL_MS = 3 * 60 * 60 * 1000;
+export const WEATHER_REFRESH_INTERVAL_MS = 3 * HOUR_MS;
 export const WEATHER_RETENTION_DAYS = 45;
 
 export const coordinatesSchema = z.object({

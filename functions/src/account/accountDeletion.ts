@@ -3,6 +3,7 @@ import * as logger from "firebase-functions/logger";
 import {
   COLLECTION_PATHS,
   getDeletionMarkerPath,
+  MINUTE_MS,
   type OrderStatus,
 } from "@gharsa/domain";
 
@@ -10,7 +11,6 @@ import { deleteSignInCodes } from "../auth/signInCodes";
 import { createCallableError } from "../callables/createCallableError";
 import { deleteCallerRateLimits } from "../callables/defineCallable";
 import type { FunctionDependencies } from "../dependencies";
-import { MS_PER_MINUTE } from "../durations";
 
 import {
   anonymizeBuyerOrders,
@@ -25,7 +25,7 @@ import {
 } from "./userDocuments";
 
 /** Exceeds every callable's timeout, so no earlier request is still writing. */
-const SWEEP_DELAY_MS = 10 * MS_PER_MINUTE;
+const SWEEP_DELAY_MS = 10 * MINUTE_MS;
 
 interface DeletionMarker {
   deletedAt: number;

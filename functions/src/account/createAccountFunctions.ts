@@ -4,9 +4,10 @@ import {
   type ScheduleFunction,
 } from "firebase-functions/scheduler";
 
+import { HOUR_MS } from "@gharsa/domain";
+
 import { type Callable, defineCallable } from "../callables/defineCallable";
 import type { FunctionDependencies } from "../dependencies";
-import { MS_PER_HOUR } from "../durations";
 import { SCHEDULED_FUNCTION_OPTIONS } from "../runtimeOptions";
 
 import {
@@ -30,7 +31,7 @@ export function createAccountFunctions(
       name: "deleteUserAccount",
       access: "signedIn",
       allowsDeletedCaller: true,
-      limit: { maxRequests: 20, windowMs: MS_PER_HOUR },
+      limit: { maxRequests: 20, windowMs: HOUR_MS },
       options: { timeoutSeconds: DELETION_TIMEOUT_SECONDS },
       async handleRequest(_input, uid) {
         await writeDeletionMarker(dependencies, uid);

@@ -2,9 +2,9 @@ import type { Firestore } from "firebase-admin/firestore";
 
 import {
   COLLECTION_PATHS,
+  getPublicProfilePath,
   getSuspensionPath,
   getUserPath,
-  MODERATION_PATHS,
 } from "@gharsa/domain";
 
 import { deleteComment, deletePost } from "../community/deleteContent";
@@ -15,10 +15,10 @@ import { deleteUserMedia } from "../media/mediaStorage";
 /** Records that outlive an account, and the field of each that holds a uid. */
 const AUDIT_FIELDS = [
   [COLLECTION_PATHS.reports, "reporterId"],
-  [MODERATION_PATHS.actions, "userId"],
-  [MODERATION_PATHS.actions, "moderatorId"],
-  [MODERATION_PATHS.cases, "moderatorId"],
-  ["stockAdjustments", "operatorId"],
+  [COLLECTION_PATHS.moderationActions, "userId"],
+  [COLLECTION_PATHS.moderationActions, "moderatorId"],
+  [COLLECTION_PATHS.moderationCases, "moderatorId"],
+  [COLLECTION_PATHS.stockAdjustments, "operatorId"],
 ] as const;
 
 /** The documents' triggers correct the counts on other posts and profiles. */
@@ -26,7 +26,7 @@ export async function deleteSharedDocuments(
   firestore: Firestore,
   uid: string
 ): Promise<void> {
-  const { challengeEntries, follows, posts, profiles } = COLLECTION_PATHS;
+  const { challengeEntries, follows, posts } = COLLECTION_PATHS;
 
   await drainQuery(
     firestore.collection(posts).where("userId", "==", uid),
@@ -38,7 +38,9 @@ export async function deleteSharedDocuments(
   );
   // The remaining cases hold copies of the user's chat with the assistant.
   await drainQuery(
-    firestore.collection(MODERATION_PATHS.cases).where("userId", "==", uid),
+    firestore
+      .collection(COLLECTION_PATHS.moderationCases)
+      .where("userId", "==", uid),
     ({ ref }) =>
       firestore.runTransaction((transaction) => deleteCase(transaction, ref))
   );
@@ -55,7 +57,7 @@ export async function deleteSharedDocuments(
     await drainQuery(query, ({ ref }) => ref.delete());
   }
   await firestore.doc(getSuspensionPath(uid)).delete();
-  await firestore.collection(profiles).doc(uid).delete();
+  await firestore.doc(getPublicProfilePath(uid)).delete();
 }
 
 /** Deletes the user's photos, and everything under `users/{uid}`. */

@@ -11,6 +11,7 @@ import {
 } from "@gharsa/domain";
 
 import { createCallableError } from "../callables/createCallableError";
+import { parseDocument } from "../documents/parseDocument";
 
 import type { Ledger } from "./ledger";
 
@@ -22,9 +23,7 @@ export async function readChallenge(
   const challenge = await transaction.get(
     firestore.doc(getChallengePath(challengeId))
   );
-  return challenge.exists
-    ? challengeSchema.parse({ ...challenge.data(), id: challengeId })
-    : null;
+  return parseDocument(challenge, challengeSchema);
 }
 
 export async function joinChallenge(

@@ -7,14 +7,13 @@ import {
 
 import {
   type AchievementsResponses,
-  COLLECTION_PATHS,
   getChallengePath,
   getUserCollectionPath,
+  HOUR_MS,
 } from "@gharsa/domain";
 
 import { type Callable, defineCallable } from "../callables/defineCallable";
 import type { FunctionDependencies } from "../dependencies";
-import { MS_PER_HOUR } from "../durations";
 import { SCHEDULED_FUNCTION_OPTIONS, TRIGGER_OPTIONS } from "../runtimeOptions";
 
 import { deleteChallenge, joinChallenge, leaveChallenge } from "./challenges";
@@ -22,7 +21,7 @@ import { runLedgerTransaction } from "./ledger";
 import { checkPublicStreaks } from "./publicStreak";
 import { scorePostWrite } from "./scorePost";
 
-const REQUEST_LIMIT = { maxRequests: 60, windowMs: MS_PER_HOUR };
+const REQUEST_LIMIT = { maxRequests: 60, windowMs: HOUR_MS };
 
 type AchievementsFunctions = {
   [Name in keyof AchievementsResponses]: Callable<Name>;
@@ -85,7 +84,8 @@ export function createAchievementsFunctions(
       limit: REQUEST_LIMIT,
       async handleRequest({ badgeId }, uid) {
         const badge = await firestore
-          .doc(`${getUserCollectionPath(uid, "badges")}/${badgeId}`)
+          .collection(getUserCollectionPath(uid, "badges"))
+          .doc(badgeId)
           .get();
         if (badge.exists) await badge.ref.update({ isCelebrated: true });
         return null;
@@ -93,7 +93,7 @@ export function createAchievementsFunctions(
     }),
 
     scorePost: onDocumentWritten(
-      { ...TRIGGER_OPTIONS, document: `${COLLECTION_PATHS.posts}/{id}` },
+      { ...TRIGGER_OPTIONS, document: "posts/{postId}" },
       ({ data }) => data && scorePostWrite(dependencies, data)
     ),
 

@@ -13,12 +13,14 @@ import {
   COLLECTION_PATHS,
   findReachedBadges,
   getAchievementStatePath,
+  getPublicProfilePath,
   getUserCollectionPath,
   getUserPath,
   getWeeklyScoresPath,
   type PointsByWeek,
 } from "@gharsa/domain";
 
+import { isAccountDeleted } from "../account/deletionMarker";
 import type { FunctionDependencies } from "../dependencies";
 import { getPublicIdentity } from "../profile/publicIdentity";
 
@@ -59,12 +61,12 @@ export function runLedgerTransaction(
   updateLedger: (ledger: Ledger) => Promise<void>
 ): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
-    const [deletionMarker, user, storedState] = await Promise.all([
-      transaction.get(firestore.doc(`${COLLECTION_PATHS.deletedUsers}/${uid}`)),
+    const [isDeleted, user, storedState] = await Promise.all([
+      isAccountDeleted({ firestore, uid }, transaction),
       transaction.get(firestore.doc(getUserPath(uid))),
       transaction.get(firestore.doc(getAchievementStatePath(uid))),
     ]);
-    if (deletionMarker.exists) return;
+    if (isDeleted) return;
 
     const state = achievementStateSchema.parse(storedState.data() ?? {});
     const now = getCurrentTime();
@@ -76,7 +78,7 @@ export function mergePublicProfile(
   { firestore, transaction, uid }: Ledger,
   fields: object
 ): void {
-  const profileRef = firestore.doc(`${COLLECTION_PATHS.profiles}/${uid}`);
+  const profileRef = firestore.doc(getPublicProfilePath(uid));
   transaction.set(profileRef, fields, { merge: true });
 }
 

@@ -46,7 +46,7 @@ async function checkPublicStreak(ledger: Ledger): Promise<void> {
 }
 
 /**
- * Ends the streaks of gardeners who stopped, since no log of theirs will.
+ * Recomputes the streaks of inactive users, for whom no care log trigger runs.
  * Returns the number of streaks checked.
  */
 export async function checkPublicStreaks(

@@ -10,6 +10,7 @@ import {
   type CalendarDate,
   compareDates,
   computeWateringSchedule,
+  getCatalogPlantPath,
   getLocalDate,
   getUserCollectionPath,
   getWateringInput,
@@ -69,7 +70,7 @@ async function readWateringInputs(
   const catalogPlantIds = new Set(plants.map((plant) => plant.catalogPlantId));
   const catalogPlants = await Promise.all(
     [...catalogPlantIds].map(async (id) =>
-      resolveCatalogPlant(await firestore.doc(`catalogPlants/${id}`).get())
+      resolveCatalogPlant(await firestore.doc(getCatalogPlantPath(id)).get())
     )
   );
 

@@ -28,7 +28,7 @@ async function requestModelAnswer(
   try {
     return await access.model.answerQuestion(question);
   } catch (error) {
-    logger.error("The model failed on a question", { reason: String(error) });
+    logger.error("The model failed on a question", { error: String(error) });
     return null;
   }
 }

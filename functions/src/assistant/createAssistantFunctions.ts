@@ -1,9 +1,14 @@
 import { catalogPlants, gardeningTopics, plantProblems } from "@gharsa/content";
-import type { AssistantResponses, CatalogPlant } from "@gharsa/domain";
+import {
+  type AssistantResponses,
+  type CatalogPlant,
+  HOUR_MS,
+  UTC_DAY_MS,
+} from "@gharsa/domain";
 
 import { type Callable, defineCallable } from "../callables/defineCallable";
 import type { FunctionDependencies } from "../dependencies";
-import { MS_PER_DAY, MS_PER_HOUR } from "../durations";
+import { PHOTO_FUNCTION_OPTIONS } from "../runtimeOptions";
 
 import { createBuiltInAssistant } from "./builtIn";
 import { createAskReply } from "./createAskReply";
@@ -17,10 +22,8 @@ import { processMessage } from "./processMessage";
 import type { AssistantContext, IndexedContent } from "./types";
 
 /** Bounds the retries and refunded failures, which the quota does not count. */
-const ATTEMPT_LIMIT = { maxRequests: 200, windowMs: MS_PER_DAY };
-const STATUS_LIMIT = { maxRequests: 600, windowMs: MS_PER_HOUR };
-/** Decoding 25 megapixels can take 200 MB. */
-const PHOTO_OPTIONS = { memory: "1GiB", concurrency: 4 } as const;
+const ATTEMPT_LIMIT = { maxRequests: 200, windowMs: UTC_DAY_MS };
+const STATUS_LIMIT = { maxRequests: 600, windowMs: HOUR_MS };
 
 type AssistantFunctions = {
   [Name in keyof AssistantResponses]: Callable<Name>;
@@ -74,7 +77,7 @@ export function createAssistantFunctions(
       name: "identifyPlant",
       access: "signedIn",
       limit: ATTEMPT_LIMIT,
-      options: PHOTO_OPTIONS,
+      options: PHOTO_FUNCTION_OPTIONS,
       handleRequest: (request, uid) =>
         processMessage(createContext(uid), {
           mode: "identify",
@@ -87,7 +90,7 @@ export function createAssistantFunctions(
       name: "diagnosePlant",
       access: "signedIn",
       limit: ATTEMPT_LIMIT,
-      options: PHOTO_OPTIONS,
+      options: PHOTO_FUNCTION_OPTIONS,
       handleRequest: (request, uid) =>
         processMessage(createContext(uid), {
           mode: "diagnose",

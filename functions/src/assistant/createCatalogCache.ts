@@ -1,11 +1,14 @@
 import type { Firestore } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
 
-import { type CatalogPlant, catalogPlantSchema } from "@gharsa/domain";
+import {
+  type CatalogPlant,
+  catalogPlantSchema,
+  COLLECTION_PATHS,
+  MINUTE_MS,
+} from "@gharsa/domain";
 
-import { MS_PER_MINUTE } from "../durations";
-
-const DEFAULT_TTL_MS = 5 * MS_PER_MINUTE;
+const DEFAULT_TTL_MS = 5 * MINUTE_MS;
 
 interface CatalogCacheOptions<Value> {
   firestore: Firestore;
@@ -28,7 +31,9 @@ export function createCatalogCache<Value>({
   buildValue,
 }: CatalogCacheOptions<Value>): () => Promise<Value> {
   const plantsById = new Map(bundledPlants.map((plant) => [plant.id, plant]));
-  let changesQuery = firestore.collection("catalogPlants").orderBy("updatedAt");
+  let changesQuery = firestore
+    .collection(COLLECTION_PATHS.catalogPlants)
+    .orderBy("updatedAt");
   let value: Value | undefined;
   let refreshedAt = 0;
   let pendingRefresh: Promise<Value> | undefined;

@@ -6,8 +6,9 @@ import {
 } from "@gharsa/domain";
 
 import { answerOptionalText, isEmergencyReply } from "./answerFromRetrieval";
+import { chooseLanguage } from "./builtIn";
 import { recognizePhoto } from "./recognizePhoto";
-import { buildReply, getReplyLanguage, REPLY_TEXTS } from "./replies";
+import { buildReply, REPLY_TEXTS } from "./replies";
 import { type Match, MAX_MATCH_COUNT, selectMatches } from "./selectMatches";
 import type { AssistantContext, IndexedContent, ReplyWithPhoto } from "./types";
 
@@ -19,7 +20,7 @@ function buildDiagnosisReply(
   matches: Match<PlantProblem>[],
   source: AssistantReply["source"]
 ): AssistantReply | null {
-  const language = getReplyLanguage(request);
+  const language = chooseLanguage(request.text, request.language);
   const diagnoses = matches.map(({ candidate, confidence }) => ({
     problemId: candidate.id,
     confidence,
@@ -63,7 +64,7 @@ async function diagnosePhoto(
         candidates: problems.map(({ id, nameEn }) => ({ id, name: nameEn })),
       })
   );
-  const language = getReplyLanguage(request);
+  const language = chooseLanguage(request.text, request.language);
   const reply =
     buildDiagnosisReply(request, selectMatches(scores, problems), "model") ??
     buildReply({
@@ -95,7 +96,7 @@ function diagnoseSymptoms(
     id: problem.id,
     confidence,
   }));
-  const language = getReplyLanguage(request);
+  const language = chooseLanguage(request.text, request.language);
   const texts = REPLY_TEXTS[language];
 
   return (

@@ -1,8 +1,9 @@
 import { type AssistantRequest, getLocalizedField } from "@gharsa/domain";
 
 import { answerOptionalText, isEmergencyReply } from "./answerFromRetrieval";
+import { chooseLanguage } from "./builtIn";
 import { recognizePhoto } from "./recognizePhoto";
-import { buildReply, getReplyLanguage, REPLY_TEXTS } from "./replies";
+import { buildReply, REPLY_TEXTS } from "./replies";
 import { selectMatches } from "./selectMatches";
 import type { AssistantContext, ReplyWithPhoto } from "./types";
 
@@ -29,7 +30,7 @@ export async function createIdentifyReply(
   );
   const matches = selectMatches(scores, plants);
   const bestPlant = matches[0]?.candidate;
-  const language = getReplyLanguage(request);
+  const language = chooseLanguage(request.text, request.language);
   const texts = REPLY_TEXTS[language];
 
   const reply = buildReply({

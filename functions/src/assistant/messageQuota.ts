@@ -6,21 +6,19 @@ import {
 
 import {
   addDays,
-  getInstant,
   getLocalDate,
+  getStartOfDay,
   HOUR_MS,
   MAX_MESSAGES_PER_DAY,
   type MessageQuota,
 } from "@gharsa/domain";
 
+import { enforceLiveAccount } from "../account/deletionMarker";
 import { createCallableError } from "../callables/createCallableError";
-import { enforceLiveAccount } from "../community/membership";
+import { CONTENDED_TRANSACTION_OPTIONS } from "../runtimeOptions";
 
 import { getMessageRef, getStateRef } from "./documentRefs";
 import type { AssistantContext } from "./types";
-
-/** Parallel messages contend for one document; the default is 5 attempts. */
-const RESERVATION_OPTIONS = { maxAttempts: 10 };
 
 /** The client names the time zone, and some zone reaches midnight every hour. */
 const MIN_RESET_INTERVAL_MS = 20 * HOUR_MS;
@@ -45,8 +43,7 @@ function createWindow(
     previousWindow.resetAt + MIN_RESET_INTERVAL_MS
   );
   const date = addDays(getLocalDate(earliestResetAt, timeZone), 1);
-  const resetAt = getInstant({ date, hour: 0, minute: 0, timeZone });
-  return { messageIds: [], resetAt };
+  return { messageIds: [], resetAt: getStartOfDay(date, timeZone) };
 }
 
 export async function readQuota(
@@ -67,7 +64,7 @@ export function reserveQuota(
   const quotaRef = getStateRef(context, "assistantQuota");
 
   return firestore.runTransaction(async (transaction) => {
-    await enforceLiveAccount(transaction, context);
+    await enforceLiveAccount(context, transaction);
     const storedWindow = parseWindow(await transaction.get(quotaRef));
     const { messageIds, resetAt } =
       now < storedWindow.resetAt
@@ -87,7 +84,7 @@ export function reserveQuota(
       messageIds: [...messageIds, messageId],
       resetAt,
     } satisfies QuotaWindow);
-  }, RESERVATION_OPTIONS);
+  }, CONTENDED_TRANSACTION_OPTIONS);
 }
 
 /** Counts `messageId` again if a parallel attempt failed and refunded it. */
@@ -107,7 +104,7 @@ export function refundQuota(
   messageId: string
 ): Promise<void> {
   return context.firestore.runTransaction(async (transaction) => {
-    await enforceLiveAccount(transaction, context);
+    await enforceLiveAccount(context, transaction);
     const message = await transaction.get(getMessageRef(context, messageId));
     if (!message.exists) {
       transaction.update(getStateRef(context, "assistantQuota"), {

@@ -1,9 +1,8 @@
-import type { DocumentSnapshot } from "firebase-admin/firestore";
-
 import { type AssistantMessage, assistantMessageSchema } from "@gharsa/domain";
 
+import { enforceLiveAccount } from "../account/deletionMarker";
 import { createCallableError } from "../callables/createCallableError";
-import { enforceLiveAccount } from "../community/membership";
+import { parseDocument } from "../documents/parseDocument";
 import {
   claimOwnMedia,
   type EncodedPhoto,
@@ -15,17 +14,14 @@ import { getMessageRef } from "./documentRefs";
 import { confirmQuota } from "./messageQuota";
 import type { AssistantContext } from "./types";
 
-function parseMessage(snapshot: DocumentSnapshot): AssistantMessage | null {
-  return snapshot.exists
-    ? assistantMessageSchema.parse({ ...snapshot.data(), id: snapshot.id })
-    : null;
-}
-
 export async function readMessage(
   context: AssistantContext,
   messageId: string
 ): Promise<AssistantMessage | null> {
-  return parseMessage(await getMessageRef(context, messageId).get());
+  return parseDocument(
+    await getMessageRef(context, messageId).get(),
+    assistantMessageSchema
+  );
 }
 
 /** The daily clean-up deletes the photo unless a document attaches it. */
@@ -51,8 +47,11 @@ export async function saveMessage(
   const photoUrl = photo ? await saveUnreferencedPhoto(context, photo) : null;
 
   return firestore.runTransaction(async (transaction) => {
-    await enforceLiveAccount(transaction, context);
-    const storedMessage = parseMessage(await transaction.get(messageRef));
+    await enforceLiveAccount(context, transaction);
+    const storedMessage = parseDocument(
+      await transaction.get(messageRef),
+      assistantMessageSchema
+    );
     if (storedMessage) {
       return storedMessage;
     }

@@ -1,7 +1,7 @@
 import { type ModelStatus, PHOTO_REFUSAL_CODES } from "@gharsa/domain";
 
+import { enforceLiveAccount } from "../account/deletionMarker";
 import { createCallableError } from "../callables/createCallableError";
-import { enforceLiveAccount } from "../community/membership";
 
 import { getStateRef } from "./documentRefs";
 import type { AssistantModel } from "./model/types";
@@ -46,7 +46,7 @@ export function saveConsent(
   isGranted: boolean
 ): Promise<void> {
   return context.firestore.runTransaction(async (transaction) => {
-    await enforceLiveAccount(transaction, context);
+    await enforceLiveAccount(context, transaction);
     transaction.set(getStateRef(context, "assistantConsent"), {
       isGranted,
       decidedAt: context.now,

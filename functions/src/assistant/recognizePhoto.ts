@@ -25,7 +25,7 @@ export async function recognizePhoto(
   try {
     return { photo, scores: await requestScores(model, jpeg) };
   } catch (error) {
-    logger.error("The model failed on a photo", { reason: String(error) });
+    logger.error("The model failed on a photo", { error: String(error) });
     throw createCallableError(
       { code: "photoRecognitionFailed" },
       "The model server failed or sent an invalid reply."

@@ -1,8 +1,4 @@
-import {
-  type AssistantReply,
-  detectLanguage,
-  type Language,
-} from "@gharsa/domain";
+import type { AssistantReply } from "@gharsa/domain";
 
 export const REPLY_TEXTS = {
   en: {
@@ -28,14 +24,6 @@ export const REPLY_TEXTS = {
       "أساعدك في أمور الزراعة فقط. اسألني عن الري أو البذر أو الآفات أو عن أي نبتة عندك.",
   },
 };
-
-/** The chosen `language`, unless the gardener wrote in Arabic. */
-export function getReplyLanguage(request: {
-  text: string;
-  language: Language;
-}): Language {
-  return detectLanguage(request.text) === "ar" ? "ar" : request.language;
-}
 
 export function buildReply(
   fields: Partial<AssistantReply> &

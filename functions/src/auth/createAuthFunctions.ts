@@ -2,12 +2,11 @@ import { randomInt } from "node:crypto";
 
 import * as logger from "firebase-functions/logger";
 
-import { SIGN_IN_CODE_DIGITS } from "@gharsa/domain";
+import { HOUR_MS, SECOND_MS, SIGN_IN_CODE_DIGITS } from "@gharsa/domain";
 
 import { createCallableError } from "../callables/createCallableError";
 import { type Callable, defineCallable } from "../callables/defineCallable";
 import type { FunctionDependencies } from "../dependencies";
-import { MS_PER_HOUR, MS_PER_SECOND } from "../durations";
 
 import { buildSignInMail } from "./buildSignInMail";
 import { findOrCreateUser } from "./findOrCreateUser";
@@ -19,7 +18,7 @@ import {
 } from "./signInCodes";
 
 /** Generous, because mobile carriers put many phones behind one address. */
-const IP_ADDRESS_LIMIT = { maxRequests: 300, windowMs: MS_PER_HOUR };
+const IP_ADDRESS_LIMIT = { maxRequests: 300, windowMs: HOUR_MS };
 
 interface AuthFunctions {
   requestCode: Callable<"requestCode">;
@@ -67,7 +66,7 @@ export function createAuthFunctions(
         }
         // Only a counted mail may reset the attempts.
         await activateCode(dependencies, { email, code });
-        return { resendAfterSeconds: Math.ceil(resendAfterMs / MS_PER_SECOND) };
+        return { resendAfterSeconds: Math.ceil(resendAfterMs / SECOND_MS) };
       },
     }),
 

@@ -3,7 +3,13 @@ import { createHmac, timingSafeEqual } from "node:crypto";
 import { type DocumentReference, FieldValue } from "firebase-admin/firestore";
 import type { HttpsError } from "firebase-functions/https";
 
-import { SIGN_IN_CODE_LIFETIME_MINUTES } from "@gharsa/domain";
+import {
+  COLLECTION_PATHS,
+  HOUR_MS,
+  MINUTE_MS,
+  SIGN_IN_CODE_LIFETIME_MINUTES,
+  UTC_DAY_MS,
+} from "@gharsa/domain";
 
 import { createCallableError } from "../callables/createCallableError";
 import {
@@ -11,15 +17,14 @@ import {
   type RequestLimit,
 } from "../callables/enforceRateLimit";
 import type { FunctionDependencies } from "../dependencies";
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from "../durations";
 
 const MAX_CODE_ATTEMPTS = 5;
 
 /** Sliding windows, for each address. */
 const SEND_LIMITS: RequestLimit[] = [
-  { maxRequests: 1, windowMs: MS_PER_MINUTE },
-  { maxRequests: 5, windowMs: MS_PER_HOUR },
-  { maxRequests: 10, windowMs: MS_PER_DAY },
+  { maxRequests: 1, windowMs: MINUTE_MS },
+  { maxRequests: 5, windowMs: HOUR_MS },
+  { maxRequests: 10, windowMs: UTC_DAY_MS },
 ];
 
 /** `authCodes/{keyed hash of the address}`. */
@@ -53,7 +58,9 @@ function getAuthCodeRef(
   email: string
 ): DocumentReference<AuthCodeDocument> {
   const addressHash = computeHmac(dependencies, email).toString("hex");
-  return dependencies.firestore.collection("authCodes").doc(addressHash);
+  return dependencies.firestore
+    .collection(COLLECTION_PATHS.authCodes)
+    .doc(addressHash);
 }
 
 /** Returns the limit that delays the next code longest, and by how much. */
@@ -82,7 +89,7 @@ export function reserveSend(
   return dependencies.firestore.runTransaction(async (transaction) => {
     const stored = (await transaction.get(authCodeRef)).data();
     const earlierTimes = (stored?.sendTimes ?? []).filter(
-      (time) => time > sendTime - MS_PER_DAY
+      (time) => time > sendTime - UTC_DAY_MS
     );
     const { limit, delayMs } = findLongestDelay(earlierTimes, sendTime);
     if (delayMs > 0) {
@@ -91,7 +98,7 @@ export function reserveSend(
 
     const fields = {
       sendTimes: [...earlierTimes, sendTime],
-      expiresAt: new Date(sendTime + MS_PER_DAY),
+      expiresAt: new Date(sendTime + UTC_DAY_MS),
     };
     transaction.set(authCodeRef, fields, { merge: true });
     return findLongestDelay(fields.sendTimes, sendTime).delayMs;
@@ -118,7 +125,7 @@ export async function activateCode(
       hash: hashCode(dependencies, addressedCode),
       validUntil:
         dependencies.getCurrentTime() +
-        SIGN_IN_CODE_LIFETIME_MINUTES * MS_PER_MINUTE,
+        SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS,
       attemptCount: 0,
     },
   } satisfies AuthCodeDocument);
@@ -133,7 +140,7 @@ function createAttemptError(remainingAttempts: number): HttpsError {
   );
 }
 
-/** Uses the code up, or throws `codeExpired`, `codeWrong` or `codeLocked`. */
+/** Deletes a correct code, or throws `codeExpired`, `codeWrong` or `codeLocked`. */
 export async function consumeCode(
   dependencies: FunctionDependencies,
   addressedCode: AddressedCode

@@ -12,10 +12,10 @@ import {
   type CallableName,
   callableRequestSchemas,
   type CallableResponses,
-  getDeletionMarkerPath,
   type StaffRole,
 } from "@gharsa/domain";
 
+import { enforceLiveAccount } from "../account/deletionMarker";
 import type { FunctionDependencies } from "../dependencies";
 import { MAX_FUNCTION_INSTANCES } from "../runtimeOptions";
 
@@ -58,19 +58,6 @@ function getCallerUid({ auth }: CallableRequest): string {
     );
   }
   return auth.uid;
-}
-
-/** A deleted user's ID token stays valid for up to an hour. */
-async function refuseDeletedCaller(
-  firestore: Firestore,
-  uid: string
-): Promise<void> {
-  if ((await firestore.doc(getDeletionMarkerPath(uid)).get()).exists) {
-    throw createCallableError(
-      { code: "forbidden" },
-      "The caller's account is deleted."
-    );
-  }
 }
 
 /** Reads the user record, because a token keeps a revoked role for an hour. */
@@ -145,7 +132,7 @@ export function defineCallable<Name extends CallableName>(
           ? getCallerIpAddress(request)
           : getCallerUid(request);
       if (access !== "public" && !allowsDeletedCaller) {
-        await refuseDeletedCaller(firestore, callerId);
+        await enforceLiveAccount({ firestore, uid: callerId });
       }
       if (access !== "public" && access !== "signedIn") {
         await enforceRole(auth, callerId, access);

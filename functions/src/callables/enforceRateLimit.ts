@@ -1,5 +1,3 @@
-import { createHash } from "node:crypto";
-
 import {
   FieldPath,
   FieldValue,
@@ -7,13 +5,15 @@ import {
 } from "firebase-admin/firestore";
 import type { HttpsError } from "firebase-functions/https";
 
-import type { CallableErrorDetails } from "@gharsa/domain";
+import {
+  type CallableErrorDetails,
+  COLLECTION_PATHS,
+  SECOND_MS,
+} from "@gharsa/domain";
 
-import { MS_PER_SECOND } from "../durations";
+import { hashDocumentId } from "../documents/hashDocumentId";
 
 import { createCallableError } from "./createCallableError";
-
-const COUNTER_COLLECTION = "rateLimits";
 
 export interface RequestLimit {
   maxRequests: number;
@@ -26,16 +26,11 @@ export function createRateLimitError(
   { maxRequests, windowMs, errorDetails }: RequestLimit,
   retryAfterMs: number
 ): HttpsError {
-  const retryAfterSeconds = Math.ceil(retryAfterMs / MS_PER_SECOND);
+  const retryAfterSeconds = Math.ceil(retryAfterMs / SECOND_MS);
   return createCallableError(
     errorDetails ?? { code: "rateLimited", retryAfterSeconds },
-    `The limit is ${maxRequests} per ${windowMs / MS_PER_SECOND} s; retry in ${retryAfterSeconds} s.`
+    `The limit is ${maxRequests} per ${windowMs / SECOND_MS} s; retry in ${retryAfterSeconds} s.`
   );
-}
-
-/** `key` can hold an IP address, or characters that a document id forbids. */
-function hashKey(key: string): string {
-  return createHash("sha256").update(key).digest("hex");
 }
 
 /** Counts one request for `key` in a fixed window, and throws past `limit`. */
@@ -45,8 +40,8 @@ export async function enforceRateLimit(
 ): Promise<void> {
   const windowEnd = now - (now % limit.windowMs) + limit.windowMs;
   const counterRef = firestore
-    .collection(COUNTER_COLLECTION)
-    .doc(`${hashKey(key)}_${windowEnd}`);
+    .collection(COLLECTION_PATHS.rateLimits)
+    .doc(`${hashDocumentId(key)}_${windowEnd}`);
 
   // An increment and a read take no lock, unlike a transaction. Parallel
   // requests can read too high a count, but never too low a one.
@@ -65,9 +60,9 @@ export async function deleteRateLimitCounters(
   firestore: Firestore,
   key: string
 ): Promise<void> {
-  const idPrefix = hashKey(key);
+  const idPrefix = hashDocumentId(key);
   const counters = await firestore
-    .collection(COUNTER_COLLECTION)
+    .collection(COLLECTION_PATHS.rateLimits)
     .where(FieldPath.documentId(), ">=", idPrefix)
     .where(FieldPath.documentId(), "<", `${idPrefix}\uf8ff`)
     .get();

@@ -1,8 +1,9 @@
 import { readFileSync } from "node:fs";
 
+import { MINUTE_MS } from "@gharsa/domain";
+
 import { type Callable, defineCallable } from "../callables/defineCallable";
 import type { FunctionDependencies } from "../dependencies";
-import { MS_PER_MINUTE } from "../durations";
 
 import type { CityData, CityRecord } from "./cityData";
 import { type CitySearch, createCitySearch } from "./citySearch";
@@ -10,7 +11,7 @@ import { findNearestCity } from "./findNearestCity";
 
 const CITY_CALLABLE_SETTINGS = {
   access: "signedIn",
-  limit: { maxRequests: 120, windowMs: MS_PER_MINUTE },
+  limit: { maxRequests: 120, windowMs: MINUTE_MS },
   options: { memory: "512MiB" },
 } as const;
 

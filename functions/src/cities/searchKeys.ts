@@ -1,4 +1,8 @@
-import { normalizeSearchText, tokenizeSearchText } from "@gharsa/domain";
+import {
+  getTranspositions,
+  normalizeSearchText,
+  tokenizeSearchText,
+} from "@gharsa/domain";
 
 /** Transliterated articles and kinds of place, which people add or omit. */
 const OPTIONAL_WORDS = new Set(
@@ -40,11 +44,5 @@ export function getPhoneticKeys(name: string): string[] {
 
 /** The keys of `name` with each pair of adjacent letters swapped in turn. */
 export function getTransposedKeys(name: string): string[] {
-  return getNameKeys(name).flatMap((key) =>
-    Array.from(
-      { length: key.length - 1 },
-      (_, index) =>
-        key.slice(0, index) + key[index + 1] + key[index] + key.slice(index + 2)
-    )
-  );
+  return getNameKeys(name).flatMap(getTranspositions);
 }

@@ -1,8 +1,7 @@
-import type { CommunityResponses } from "@gharsa/domain";
+import { type CommunityResponses, HOUR_MS } from "@gharsa/domain";
 
 import { type Callable, defineCallable } from "../callables/defineCallable";
 import type { FunctionDependencies } from "../dependencies";
-import { MS_PER_HOUR } from "../durations";
 
 import { createComment } from "./createComment";
 import {
@@ -51,7 +50,7 @@ export function createCommunityFunctions(
       access,
       limit: {
         maxRequests: MAX_REQUESTS_PER_HOUR[name],
-        windowMs: MS_PER_HOUR,
+        windowMs: HOUR_MS,
       },
       async handleRequest(input, uid) {
         await runCommand(input, { firestore, uid, now: getCurrentTime() });

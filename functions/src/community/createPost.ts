@@ -1,8 +1,6 @@
 import type { DocumentSnapshot, Transaction } from "firebase-admin/firestore";
 
 import {
-  type Challenge,
-  COLLECTION_PATHS,
   type CommunityRequest,
   getChallengePhase,
   getPostPath,
@@ -11,27 +9,23 @@ import {
   type Post,
 } from "@gharsa/domain";
 
+import { readChallenge } from "../achievements/challenges";
 import { createCallableError } from "../callables/createCallableError";
 import { claimOwnMedia } from "../media/mediaStorage";
 
 import { authorizeAuthor, enforceAuthorship } from "./membership";
 import type { RequestContext } from "./types";
 
-async function enforceRunningChallenge(
+async function enforceActiveChallenge(
   transaction: Transaction,
   challengeId: string,
   { firestore, now }: RequestContext
 ): Promise<void> {
-  const challenge = await transaction.get(
-    firestore.collection(COLLECTION_PATHS.challenges).doc(challengeId)
-  );
-  const isRunning =
-    challenge.exists &&
-    getChallengePhase(challenge.data() as Challenge, now) === "active";
-  if (!isRunning) {
+  const challenge = await readChallenge(firestore, transaction, challengeId);
+  if (!challenge || getChallengePhase(challenge, now) !== "active") {
     throw createCallableError(
       { code: "postChallengeClosed" },
-      `challengeId ${challengeId} names no running challenge.`
+      `challengeId ${challengeId} names no active challenge.`
     );
   }
 }
@@ -69,7 +63,7 @@ export function createPost(
     const membership = await authorizeAuthor(transaction, context);
     const quotaUsage = getNextQuotaUsage(membership, now);
     if (challengeId) {
-      await enforceRunningChallenge(transaction, challengeId, context);
+      await enforceActiveChallenge(transaction, challengeId, context);
     }
     const photoUrls = await claimOwnMedia(transaction, {
       photos,

@@ -6,9 +6,9 @@ import {
   type ModerationCase,
 } from "@gharsa/domain";
 
+import { enforceLiveAccount } from "../account/deletionMarker";
 import { createCallableError } from "../callables/createCallableError";
 
-import { enforceLiveAccount } from "./membership";
 import { getCaseRef, getReportRef, getTargetPath } from "./moderationCases";
 import type { RequestContext } from "./types";
 
@@ -36,7 +36,7 @@ export function createReport(
       transaction.get(targetRef),
       transaction.get(caseRef),
       transaction.get(reportRef),
-      enforceLiveAccount(transaction, context),
+      enforceLiveAccount(context, transaction),
     ]);
     if (!content.exists) {
       throw createCallableError(

@@ -4,13 +4,13 @@ import {
   COLLECTION_PATHS,
   getPostCollectionPath,
   getPostPath,
+  getPublicProfilePath,
   getUserPath,
   type PublicProfile,
 } from "@gharsa/domain";
 
+import { isAccountDeleted } from "../account/deletionMarker";
 import { getPublicIdentity } from "../profile/publicIdentity";
-
-import { isAccountDeleted } from "./membership";
 
 // Each function derives its fields from the current documents, inside a
 // transaction. So a repeated, delayed or reordered event gives the same result.
@@ -45,10 +45,10 @@ function updatePublicProfile(
   uid: string,
   readFields: (transaction: Transaction) => Promise<Partial<PublicProfile>>
 ): Promise<void> {
-  const profileRef = firestore.collection(COLLECTION_PATHS.profiles).doc(uid);
+  const profileRef = firestore.doc(getPublicProfilePath(uid));
 
   return firestore.runTransaction(async (transaction) => {
-    if (await isAccountDeleted(transaction, firestore, uid)) {
+    if (await isAccountDeleted({ firestore, uid }, transaction)) {
       return;
     }
     const fields = await readFields(transaction);

@@ -1,42 +1,11 @@
-import type {
-  DocumentSnapshot,
-  Firestore,
-  Transaction,
-} from "firebase-admin/firestore";
+import type { DocumentSnapshot, Transaction } from "firebase-admin/firestore";
 
-import {
-  COLLECTION_PATHS,
-  getMembershipPath,
-  getSuspensionPath,
-} from "@gharsa/domain";
+import { getMembershipPath, getSuspensionPath } from "@gharsa/domain";
 
+import { enforceLiveAccount } from "../account/deletionMarker";
 import { createCallableError } from "../callables/createCallableError";
 
 import type { RequestContext } from "./types";
-
-export async function isAccountDeleted(
-  transaction: Transaction,
-  firestore: Firestore,
-  uid: string
-): Promise<boolean> {
-  const markerRef = firestore
-    .collection(COLLECTION_PATHS.deletedUsers)
-    .doc(uid);
-  return (await transaction.get(markerRef)).exists;
-}
-
-/** A deleted user's ID token stays valid for up to an hour. */
-export async function enforceLiveAccount(
-  transaction: Transaction,
-  { firestore, uid }: RequestContext
-): Promise<void> {
-  if (await isAccountDeleted(transaction, firestore, uid)) {
-    throw createCallableError(
-      { code: "forbidden" },
-      "The caller's account is deleted."
-    );
-  }
-}
 
 /** Throws unless the caller may post and comment. Returns their membership. */
 export async function authorizeAuthor(
@@ -47,7 +16,7 @@ export async function authorizeAuthor(
   const [membership, suspension] = await Promise.all([
     transaction.get(firestore.doc(getMembershipPath(uid))),
     transaction.get(firestore.doc(getSuspensionPath(uid))),
-    enforceLiveAccount(transaction, context),
+    enforceLiveAccount(context, transaction),
   ]);
   if (suspension.exists) {
     throw createCallableError(
@@ -72,7 +41,7 @@ export function acceptCommunityRules(
   const membershipRef = firestore.doc(getMembershipPath(uid));
 
   return firestore.runTransaction(async (transaction) => {
-    await enforceLiveAccount(transaction, context);
+    await enforceLiveAccount(context, transaction);
     if (!(await transaction.get(membershipRef)).exists) {
       transaction.create(membershipRef, { rulesAcceptedAt: now });
     }

@@ -1,5 +1,3 @@
-import { createHash } from "node:crypto";
-
 import type {
   DocumentReference,
   Firestore,
@@ -11,15 +9,13 @@ import {
   getCommentPath,
   getPostPath,
   getUserCollectionPath,
-  MODERATION_PATHS,
   type ReportStatus,
   type ReportTarget,
 } from "@gharsa/domain";
 
-/** Document ids are hashes, because they outlive a deleted account's uid. */
-function createDocumentId(key: string): string {
-  return createHash("sha256").update(key).digest("hex");
-}
+import { hashDocumentId } from "../documents/hashDocumentId";
+
+// Case and report ids are hashes, because they outlive a deleted account's uid.
 
 export function getTargetPath(
   target: ReportTarget,
@@ -37,8 +33,8 @@ export function getTargetPath(
 
 export function getCaseRef(targetRef: DocumentReference): DocumentReference {
   return targetRef.firestore
-    .collection(MODERATION_PATHS.cases)
-    .doc(createDocumentId(targetRef.path));
+    .collection(COLLECTION_PATHS.moderationCases)
+    .doc(hashDocumentId(targetRef.path));
 }
 
 /** The id is derived, so a user has at most one report per target. */
@@ -48,7 +44,7 @@ export function getReportRef(
 ): DocumentReference {
   return caseRef.firestore
     .collection(COLLECTION_PATHS.reports)
-    .doc(createDocumentId(`${caseRef.id}/${reporterId}`));
+    .doc(hashDocumentId(`${caseRef.id}/${reporterId}`));
 }
 
 /** Reads and then writes, so it must follow the transaction's other reads. */
@@ -83,7 +79,7 @@ export async function deletePostCases(
   postId: string
 ): Promise<void> {
   const cases = await firestore
-    .collection(MODERATION_PATHS.cases)
+    .collection(COLLECTION_PATHS.moderationCases)
     .where("target.postId", "==", postId)
     .get();
   for (const { ref } of cases.docs) {

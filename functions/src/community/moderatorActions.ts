@@ -2,18 +2,18 @@ import type { Transaction } from "firebase-admin/firestore";
 
 import {
   applyResolution,
+  COLLECTION_PATHS,
   type CommunityRequest,
   getSuspensionPath,
   getUserPath,
-  MODERATION_PATHS,
   type ModerationCase,
   type ReportResolution,
   type Suspension,
 } from "@gharsa/domain";
 
+import { isAccountDeleted } from "../account/deletionMarker";
 import { createCallableError } from "../callables/createCallableError";
 
-import { isAccountDeleted } from "./membership";
 import { closeOpenReports, getTargetPath } from "./moderationCases";
 import type { RequestContext } from "./types";
 
@@ -31,7 +31,7 @@ function runAuditedAction(
   applyAction: (transaction: Transaction) => Promise<ActionRecord>
 ): Promise<void> {
   const actionRef = firestore
-    .collection(MODERATION_PATHS.actions)
+    .collection(COLLECTION_PATHS.moderationActions)
     .doc(actionId);
 
   return firestore.runTransaction(async (transaction) => {
@@ -52,7 +52,9 @@ export function resolveReports(
   context: RequestContext
 ): Promise<void> {
   const { firestore, uid } = context;
-  const caseRef = firestore.collection(MODERATION_PATHS.cases).doc(caseId);
+  const caseRef = firestore
+    .collection(COLLECTION_PATHS.moderationCases)
+    .doc(caseId);
 
   return runAuditedAction(actionId, context, async (transaction) => {
     const snapshot = await transaction.get(caseRef);
@@ -103,7 +105,7 @@ export function setSuspension(
     const user = await transaction.get(firestore.doc(getUserPath(userId)));
     if (
       !user.exists ||
-      (await isAccountDeleted(transaction, firestore, userId))
+      (await isAccountDeleted({ firestore, uid: userId }, transaction))
     ) {
       throw createCallableError(
         { code: "contentUnavailable" },

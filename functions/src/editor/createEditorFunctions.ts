@@ -1,8 +1,7 @@
-import type { EditorResponses } from "@gharsa/domain";
+import { type EditorResponses, HOUR_MS } from "@gharsa/domain";
 
 import { type Callable, defineCallable } from "../callables/defineCallable";
 import type { FunctionDependencies } from "../dependencies";
-import { MS_PER_HOUR } from "../durations";
 
 import { saveBadge } from "./saveBadge";
 import { saveCatalogPlant } from "./saveCatalogPlant";
@@ -10,7 +9,7 @@ import { saveDailyTip } from "./saveDailyTip";
 
 const EDITOR_ACCESS = {
   access: "editor",
-  limit: { maxRequests: 600, windowMs: MS_PER_HOUR },
+  limit: { maxRequests: 600, windowMs: HOUR_MS },
 } as const;
 
 type EditorFunctions = { [Name in keyof EditorResponses]: Callable<Name> };

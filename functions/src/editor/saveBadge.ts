@@ -7,11 +7,9 @@ import {
   type ContentSaveRequest,
 } from "@gharsa/domain";
 
-import {
-  assertNoEditConflict,
-  parseContent,
-  setContent,
-} from "./contentDocuments";
+import { parseDocument } from "../documents/parseDocument";
+
+import { enforceNoEditConflict, setContent } from "./contentDocuments";
 
 export async function saveBadge(
   firestore: Firestore,
@@ -21,7 +19,7 @@ export async function saveBadge(
 
   await firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(badges.doc(request.content.id));
-    assertNoEditConflict(parseContent(snapshot, badgeSchema), request);
+    enforceNoEditConflict(parseDocument(snapshot, badgeSchema), request);
     setContent(transaction, badges, request.content);
   });
   return null;

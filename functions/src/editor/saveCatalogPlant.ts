@@ -10,6 +10,7 @@ import {
   buildPairFields,
   type CatalogPhoto,
   type CatalogPlant,
+  COLLECTION_PATHS,
   type ContentSaveRequest,
   listPairEntries,
   mediaUrlSchema,
@@ -20,7 +21,7 @@ import { createCallableError } from "../callables/createCallableError";
 import { resolveCatalogPlant } from "../catalog/resolveCatalogPlant";
 import { replaceStaffMedia } from "../media/mediaStorage";
 
-import { assertNoEditConflict, setContent } from "./contentDocuments";
+import { enforceNoEditConflict, setContent } from "./contentDocuments";
 
 function findPairEntry(
   plant: CatalogPlant,
@@ -85,13 +86,13 @@ export async function saveCatalogPlant(
   editorUid: string
 ): Promise<null> {
   const { content: plant } = request;
-  const plants = firestore.collection("catalogPlants");
+  const plants = firestore.collection(COLLECTION_PATHS.catalogPlants);
 
   await firestore.runTransaction(async (transaction) => {
     const currentPlant = resolveCatalogPlant(
       await transaction.get(plants.doc(plant.id))
     );
-    assertNoEditConflict(currentPlant, request);
+    enforceNoEditConflict(currentPlant, request);
 
     const neighborIds = Object.keys({
       ...currentPlant?.pairReasons,

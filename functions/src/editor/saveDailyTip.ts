@@ -1,18 +1,16 @@
 import type { Firestore } from "firebase-admin/firestore";
 
 import {
+  COLLECTION_PATHS,
   type ContentSaveRequest,
   type DailyTip,
   dailyTipSchema,
 } from "@gharsa/domain";
 
 import { createCallableError } from "../callables/createCallableError";
+import { parseDocument } from "../documents/parseDocument";
 
-import {
-  assertNoEditConflict,
-  parseContent,
-  setContent,
-} from "./contentDocuments";
+import { enforceNoEditConflict, setContent } from "./contentDocuments";
 
 const storedTipSchema = dailyTipSchema.strip();
 
@@ -21,11 +19,11 @@ export async function saveDailyTip(
   request: ContentSaveRequest<DailyTip>
 ): Promise<null> {
   const { content: tip } = request;
-  const tips = firestore.collection("dailyTips");
+  const tips = firestore.collection(COLLECTION_PATHS.dailyTips);
 
   await firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(tips.doc(tip.id));
-    assertNoEditConflict(parseContent(snapshot, storedTipSchema), request);
+    enforceNoEditConflict(parseDocument(snapshot, storedTipSchema), request);
 
     if (tip.date !== null) {
       const { docs } = await transaction.get(

@@ -1,7 +1,7 @@
 import type { DocumentReference } from "firebase-admin/firestore";
 import { onDocumentWritten } from "firebase-functions/firestore";
 
-import { isTombstone } from "@gharsa/domain";
+import { getUserPath, isTombstone } from "@gharsa/domain";
 
 import { refreshScoreIdentity } from "../achievements/refreshScoreIdentity";
 import { scoreCareLogWrite } from "../achievements/scoreCareLogs";
@@ -20,7 +20,7 @@ export function createGardenTriggers(
   dependencies: FunctionDependencies
 ): Record<string, unknown> {
   const getUserRef = (uid: string): DocumentReference =>
-    dependencies.firestore.doc(`users/${uid}`);
+    dependencies.firestore.doc(getUserPath(uid));
 
   return {
     onProfileWritten: onDocumentWritten(

@@ -5,13 +5,15 @@ import {
   type ScheduleFunction,
 } from "firebase-functions/scheduler";
 
-import { MAX_UPLOADS_PER_DAY } from "@gharsa/domain";
+import { HOUR_MS, MAX_UPLOADS_PER_DAY, UTC_DAY_MS } from "@gharsa/domain";
 
 import { createCallableError } from "../callables/createCallableError";
 import { type Callable, defineCallable } from "../callables/defineCallable";
 import type { FunctionDependencies } from "../dependencies";
-import { MS_PER_DAY, MS_PER_HOUR } from "../durations";
-import { SCHEDULED_FUNCTION_OPTIONS } from "../runtimeOptions";
+import {
+  PHOTO_FUNCTION_OPTIONS,
+  SCHEDULED_FUNCTION_OPTIONS,
+} from "../runtimeOptions";
 
 import { encodePhoto } from "./encodePhoto";
 import {
@@ -21,7 +23,7 @@ import {
 } from "./mediaStorage";
 import { defineServeMedia } from "./serveMedia";
 
-const UNREFERENCED_MEDIA_LIFETIME_MS = 30 * MS_PER_DAY;
+const UNREFERENCED_MEDIA_LIFETIME_MS = 30 * UTC_DAY_MS;
 
 interface MediaFunctions {
   uploadMedia: Callable<"uploadMedia">;
@@ -41,11 +43,10 @@ export function createMediaFunctions(
       access: "signedIn",
       limit: {
         maxRequests: MAX_UPLOADS_PER_DAY,
-        windowMs: MS_PER_DAY,
+        windowMs: UTC_DAY_MS,
         errorDetails: { code: "mediaDailyLimit" },
       },
-      // Decoding 25 megapixels can take 200 MB.
-      options: { memory: "1GiB", concurrency: 4 },
+      options: PHOTO_FUNCTION_OPTIONS,
       async handleRequest({ base64 }, uid) {
         const photo = await encodePhoto(Buffer.from(base64, "base64"));
         const url = await saveMedia(firestore, photo, {
@@ -60,7 +61,7 @@ export function createMediaFunctions(
     removeMedia: defineCallable(dependencies, {
       name: "removeMedia",
       access: "signedIn",
-      limit: { maxRequests: 600, windowMs: MS_PER_HOUR },
+      limit: { maxRequests: 600, windowMs: HOUR_MS },
       async handleRequest({ url }, uid) {
         const isDeleted = await deleteMedia(firestore, {
           url,

@@ -7,13 +7,12 @@ import {
   type Transaction,
 } from "firebase-admin/firestore";
 
-import { mediaUrlSchema } from "@gharsa/domain";
+import { COLLECTION_PATHS, mediaUrlSchema } from "@gharsa/domain";
 
 import { drainQuery } from "../documents/drainQuery";
 
 // `media/{id}` holds the owner and the referencing document, and
 // `media/{id}/variants/{variant}` the bytes, so that only serving reads them.
-const MEDIA_COLLECTION = "media";
 const MEDIA_URL_PREFIX = "/serveMedia/";
 const MEDIA_ID_BYTES = 16;
 const MEDIA_VARIANTS = ["full", "thumbnail"] as const;
@@ -47,7 +46,7 @@ function createMediaUrl(): string {
 
 function getMediaRef(firestore: Firestore, url: string): DocumentReference {
   const mediaId = mediaUrlSchema.parse(url).slice(MEDIA_URL_PREFIX.length);
-  return firestore.collection(MEDIA_COLLECTION).doc(mediaId);
+  return firestore.collection(COLLECTION_PATHS.media).doc(mediaId);
 }
 
 function getVariantRef(
@@ -191,7 +190,9 @@ export function deleteUserMedia(
   ownerUid: string
 ): Promise<void> {
   return drainQuery(
-    firestore.collection(MEDIA_COLLECTION).where("ownerUid", "==", ownerUid),
+    firestore
+      .collection(COLLECTION_PATHS.media)
+      .where("ownerUid", "==", ownerUid),
     ({ ref }) =>
       firestore.runTransaction(async (transaction) =>
         deleteMediaDocuments(transaction, ref)
@@ -246,7 +247,7 @@ export async function deleteUnreferencedMedia(
   { uploadedBefore }: { uploadedBefore: number }
 ): Promise<number> {
   const candidates = await firestore
-    .collection(MEDIA_COLLECTION)
+    .collection(COLLECTION_PATHS.media)
     .where("unreferencedSince", "<", uploadedBefore)
     .select()
     .get();

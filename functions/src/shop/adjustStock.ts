@@ -1,4 +1,4 @@
-import type { ShopRequest } from "@gharsa/domain";
+import { COLLECTION_PATHS, type ShopRequest } from "@gharsa/domain";
 
 import { createCallableError } from "../callables/createCallableError";
 
@@ -14,7 +14,9 @@ export function adjustStock(
   operatorId: string
 ): Promise<{ stock: number }> {
   const productRef = getProductRef(firestore, productId);
-  const adjustmentRef = firestore.doc(`stockAdjustments/${adjustmentId}`);
+  const adjustmentRef = firestore
+    .collection(COLLECTION_PATHS.stockAdjustments)
+    .doc(adjustmentId);
 
   return firestore.runTransaction(async (transaction) => {
     const adjustment = (await transaction.get(adjustmentRef)).data();

@@ -9,6 +9,7 @@ import {
 } from "@gharsa/domain";
 
 import { createCallableError } from "../callables/createCallableError";
+import { CONTENDED_TRANSACTION_OPTIONS } from "../runtimeOptions";
 
 import { enforceStock, readLines } from "./orderLines";
 import {
@@ -17,9 +18,6 @@ import {
   readOrder,
   type ShopDependencies,
 } from "./shopDocuments";
-
-/** The default of 5 runs out when 20 confirmations contend for one product. */
-const MAX_TRANSACTION_ATTEMPTS = 10;
 
 type StatusRequest = ShopRequest<"updateOrderStatus">;
 
@@ -105,7 +103,5 @@ export function changeOrderStatus(
     return { ...order, ...fields };
   }
 
-  return firestore.runTransaction(applyChange, {
-    maxAttempts: MAX_TRANSACTION_ATTEMPTS,
-  });
+  return firestore.runTransaction(applyChange, CONTENDED_TRANSACTION_OPTIONS);
 }

@@ -1,8 +1,7 @@
-import { getUserPath, type ShopResponses } from "@gharsa/domain";
+import { getUserPath, HOUR_MS, type ShopResponses } from "@gharsa/domain";
 
 import { type Callable, defineCallable } from "../callables/defineCallable";
 import type { FunctionDependencies } from "../dependencies";
-import { MS_PER_HOUR } from "../durations";
 
 import { adjustStock } from "./adjustStock";
 import { changeOrderStatus } from "./changeOrderStatus";
@@ -12,12 +11,12 @@ import { saveProduct } from "./saveProduct";
 
 const BUYER_ACCESS = {
   access: "signedIn",
-  limit: { maxRequests: 60, windowMs: MS_PER_HOUR },
+  limit: { maxRequests: 60, windowMs: HOUR_MS },
 } as const;
 
 const OPERATOR_ACCESS = {
   access: "store",
-  limit: { maxRequests: 2000, windowMs: MS_PER_HOUR },
+  limit: { maxRequests: 2000, windowMs: HOUR_MS },
 } as const;
 
 type ShopFunctions = { [Name in keyof ShopResponses]: Callable<Name> };

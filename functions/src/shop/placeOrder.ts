@@ -13,16 +13,12 @@ import {
 } from "@gharsa/domain";
 
 import { createCallableError } from "../callables/createCallableError";
+import { parseDocument } from "../documents/parseDocument";
 
 import { readLines } from "./orderLines";
 import { priceOrder } from "./priceOrder";
 import { reserveOrderNumber } from "./reserveOrderNumber";
-import {
-  getOrderRef,
-  parseSnapshot,
-  readOrder,
-  type ShopDependencies,
-} from "./shopDocuments";
+import { getOrderRef, readOrder, type ShopDependencies } from "./shopDocuments";
 
 type OrderRequest = ShopRequest<"placeOrder">;
 
@@ -86,7 +82,9 @@ export function placeOrder(
 ): Promise<Order> {
   const { orderId, name, phone, cityId, address, notes } = request;
   const orderRef = getOrderRef(firestore, orderId);
-  const cityRef = firestore.doc(`${COLLECTION_PATHS.deliveryCities}/${cityId}`);
+  const cityRef = firestore
+    .collection(COLLECTION_PATHS.deliveryCities)
+    .doc(cityId);
 
   return firestore.runTransaction(async (transaction) => {
     const storedOrder = await readOrder(transaction, orderRef);
@@ -97,7 +95,7 @@ export function placeOrder(
     const pricedOrder = priceOrder(
       request,
       await readLines(firestore, transaction, request.items),
-      parseSnapshot(await transaction.get(cityRef), deliveryCitySchema)
+      parseDocument(await transaction.get(cityRef), deliveryCitySchema)
     );
 
     const now = getCurrentTime();

@@ -2,6 +2,8 @@ import { randomInt } from "node:crypto";
 
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
+import { COLLECTION_PATHS } from "@gharsa/domain";
+
 const MIN_ORDER_NUMBER = 100_000;
 const MAX_ORDER_NUMBER = 999_999;
 
@@ -16,7 +18,7 @@ export async function reserveOrderNumber(
 ): Promise<string> {
   const orderNumber = String(randomInt(MIN_ORDER_NUMBER, MAX_ORDER_NUMBER + 1));
   const reservation = await transaction.get(
-    firestore.doc(`orderNumbers/${orderNumber}`)
+    firestore.collection(COLLECTION_PATHS.orderNumbers).doc(orderNumber)
   );
   if (reservation.exists) {
     return reserveOrderNumber(firestore, transaction, orderId);

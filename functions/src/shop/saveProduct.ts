@@ -2,19 +2,17 @@ import type { Firestore } from "firebase-admin/firestore";
 
 import {
   buildProductSearchTerms,
+  getCatalogPlantPath,
   productSchema,
   type ShopRequest,
 } from "@gharsa/domain";
 
 import { createCallableError } from "../callables/createCallableError";
 import { resolveCatalogPlant } from "../catalog/resolveCatalogPlant";
+import { parseDocument } from "../documents/parseDocument";
 import { replaceStaffMedia } from "../media/mediaStorage";
 
-import {
-  getProductRef,
-  parseSnapshot,
-  type ShopDependencies,
-} from "./shopDocuments";
+import { getProductRef, type ShopDependencies } from "./shopDocuments";
 
 /** Lets a regional name, such as بندورة, find the tomato's products. */
 async function readPlantNames(
@@ -22,7 +20,7 @@ async function readPlantNames(
   catalogPlantId: string
 ): Promise<string[]> {
   const plant = resolveCatalogPlant(
-    await firestore.doc(`catalogPlants/${catalogPlantId}`).get()
+    await firestore.doc(getCatalogPlantPath(catalogPlantId)).get()
   );
   return plant
     ? [plant.nameAr, plant.nameEn, ...plant.synonymsAr, ...plant.synonymsEn]
@@ -40,7 +38,7 @@ export async function saveProduct(
     : [];
 
   await firestore.runTransaction(async (transaction) => {
-    const storedProduct = parseSnapshot(
+    const storedProduct = parseDocument(
       await transaction.get(productRef),
       productSchema
     );

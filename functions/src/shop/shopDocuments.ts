@@ -4,7 +4,6 @@ import type {
   Firestore,
   Transaction,
 } from "firebase-admin/firestore";
-import type { z } from "zod";
 
 import {
   COLLECTION_PATHS,
@@ -16,6 +15,7 @@ import {
 
 import { createCallableError } from "../callables/createCallableError";
 import type { FunctionDependencies } from "../dependencies";
+import { parseDocument } from "../documents/parseDocument";
 
 export type ShopDependencies = Pick<
   FunctionDependencies,
@@ -36,23 +36,15 @@ export function getProductRef(
   return firestore.collection(COLLECTION_PATHS.products).doc(productId);
 }
 
-/** Null if the document does not exist. */
-export function parseSnapshot<Entity>(
-  snapshot: DocumentSnapshot,
-  schema: z.ZodType<Entity>
-): Entity | null {
-  return snapshot.exists ? schema.parse(snapshot.data()) : null;
-}
-
 export async function readOrder(
   transaction: Transaction,
   orderRef: DocumentReference
 ): Promise<Order | null> {
-  return parseSnapshot(await transaction.get(orderRef), orderSchema);
+  return parseDocument(await transaction.get(orderRef), orderSchema);
 }
 
 export function requireProduct(snapshot: DocumentSnapshot): Product {
-  const product = parseSnapshot(snapshot, productSchema);
+  const product = parseDocument(snapshot, productSchema);
   if (!product) {
     throw createCallableError(
       { code: "productUnavailable" },

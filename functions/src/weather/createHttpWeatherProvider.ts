@@ -5,7 +5,7 @@ import type { WeatherProvider } from "./types";
 const WEATHER_TIMEOUT_MS = 5000;
 
 interface HttpWeatherSettings {
-  /** Without it, no place has weather. */
+  /** Without it, `fetchSnapshot` always returns null. */
   url: string | undefined;
   timeoutMs?: number;
 }

@@ -4,9 +4,10 @@ import {
   type ScheduleFunction,
 } from "firebase-functions/scheduler";
 
+import { HOUR_MS } from "@gharsa/domain";
+
 import { type Callable, defineCallable } from "../callables/defineCallable";
 import type { FunctionDependencies } from "../dependencies";
-import { MS_PER_HOUR } from "../durations";
 import { SCHEDULED_FUNCTION_OPTIONS } from "../runtimeOptions";
 
 import { getWeatherSnapshots, refreshRecentCells } from "./weatherCells";
@@ -23,7 +24,7 @@ export function createWeatherFunctions(
     getWeather: defineCallable(dependencies, {
       name: "getWeather",
       access: "signedIn",
-      limit: { maxRequests: 60, windowMs: MS_PER_HOUR },
+      limit: { maxRequests: 60, windowMs: HOUR_MS },
       async handleRequest(position) {
         return { snapshots: await getWeatherSnapshots(dependencies, position) };
       },

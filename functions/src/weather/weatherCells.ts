@@ -2,19 +2,19 @@ import type { DocumentReference, Firestore } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
 
 import {
+  COLLECTION_PATHS,
   type Coordinates,
   roundCoordinates,
+  UTC_DAY_MS,
   WEATHER_REFRESH_INTERVAL_MS,
   WEATHER_RETENTION_DAYS,
   type WeatherSnapshot,
 } from "@gharsa/domain";
 
 import type { FunctionDependencies } from "../dependencies";
-import { MS_PER_DAY } from "../durations";
 
-const WEATHER_CELLS_COLLECTION = "weatherCells";
-const RETENTION_MS = WEATHER_RETENTION_DAYS * MS_PER_DAY;
-const RECENT_USE_MS = 30 * MS_PER_DAY;
+const RETENTION_MS = WEATHER_RETENTION_DAYS * UTC_DAY_MS;
+const RECENT_USE_MS = 30 * UTC_DAY_MS;
 const PARALLEL_REFRESH_COUNT = 10;
 
 /** Names the 0.1° cell that contains `coordinates`. */
@@ -28,7 +28,7 @@ export function getWeatherCellRef(
   coordinates: Coordinates
 ): DocumentReference {
   return firestore
-    .collection(WEATHER_CELLS_COLLECTION)
+    .collection(COLLECTION_PATHS.weatherCells)
     .doc(getWeatherCellId(coordinates));
 }
 
@@ -92,7 +92,7 @@ export async function getWeatherSnapshots(
   const cell = await getWeatherCellRef(dependencies.firestore, position).get();
 
   // A whole city shares the cell, so its use is recorded only once a day.
-  if (now - (cell.get("lastUsedAt") ?? 0) >= MS_PER_DAY) {
+  if (now - (cell.get("lastUsedAt") ?? 0) >= UTC_DAY_MS) {
     await cell.ref.set(
       {
         coordinates,
@@ -110,7 +110,7 @@ export async function refreshRecentCells(
   dependencies: FunctionDependencies
 ): Promise<number> {
   const pageQuery = dependencies.firestore
-    .collection(WEATHER_CELLS_COLLECTION)
+    .collection(COLLECTION_PATHS.weatherCells)
     .where("lastUsedAt", ">=", dependencies.getCurrentTime() - RECENT_USE_MS)
     .orderBy("lastUsedAt", "desc")
     .limit(PARALLEL_REFRESH_COUNT);

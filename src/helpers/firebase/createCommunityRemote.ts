@@ -27,7 +27,6 @@ import {
   getPostPath,
   getSuspensionPath,
   getUserCollectionPath,
-  MODERATION_PATHS,
   moderationCaseSchema,
   postCommentSchema,
   postSchema,
@@ -195,7 +194,7 @@ export function createCommunityRemote({
 
     fetchCases(status, page) {
       const cases = buildQuery(
-        MODERATION_PATHS.cases,
+        COLLECTION_PATHS.moderationCases,
         where("status", "==", status)
       );
       return readDocuments(limitToPage(cases, page), moderationCaseSchema);
@@ -203,13 +202,13 @@ export function createCommunityRemote({
 
     fetchSuspensions: (page) =>
       readDocuments(
-        limitToPage(buildQuery(MODERATION_PATHS.suspensions), page),
+        limitToPage(buildQuery(COLLECTION_PATHS.suspensions), page),
         suspensionSchema
       ),
 
     fetchSuspendedIds: (uids) =>
       readIds(
-        buildQuery(MODERATION_PATHS.suspensions, where("userId", "in", uids))
+        buildQuery(COLLECTION_PATHS.suspensions, where("userId", "in", uids))
       ),
 
     setLike: (userId, postId, isLiked) =>

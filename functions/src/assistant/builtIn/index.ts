@@ -1,4 +1,5 @@
 export { createBuiltInAssistant } from "./createBuiltInAssistant";
+export { chooseLanguage } from "./text/words";
 export type {
   AssistantContent,
   BuiltInAnswer,

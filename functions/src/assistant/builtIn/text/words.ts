@@ -28,7 +28,7 @@ export function listPhrases({ en, ar }: WordList): string[] {
   return `${en},${ar}`.split(/[,،]/).filter((phrase) => phrase.trim() !== "");
 }
 
-export function isArabicWord(word: string): boolean {
+function isArabicWord(word: string): boolean {
   return ARABIC_LETTER.test(word);
 }
 

@@ -1,2 +1,0 @@
-export * from "./callables";
-export * from "./paths";
