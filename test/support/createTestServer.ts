@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import path from "node:path";
 
 import { deleteApp, initializeApp } from "firebase-admin/app";
@@ -14,7 +15,7 @@ import type { FunctionDependencies } from "../../functions/src/dependencies";
 import type { Mailer } from "../../functions/src/mail/types";
 import type { WeatherProvider } from "../../functions/src/weather/types";
 
-import { createIsolatedProject } from "./createIsolatedProject";
+import { createProjectId } from "./createIsolatedProject";
 
 export const SCHEDULED_EVENT = { scheduleTime: "2027-03-10T03:00:00Z" };
 
@@ -23,9 +24,11 @@ export const SCHEDULED_EVENT = { scheduleTime: "2027-03-10T03:00:00Z" };
  * clock. Each server has an emulator project of its own, so that scheduled
  * jobs, which scan whole collections, see only its data.
  */
-export async function createTestServer() {
-  const { projectId } = await createIsolatedProject();
+export function createTestServer() {
+  const projectId = createProjectId();
   const app = initializeApp({ projectId }, projectId);
+  const firestore = getFirestore(app);
+  const auth = getAuth(app);
   let now = Date.parse("2027-03-10T10:00:00Z");
 
   const sendMail: jest.MockedFunction<Mailer["sendMail"]> = jest.fn();
@@ -36,8 +39,8 @@ export async function createTestServer() {
       fetchedAt,
     }));
   const dependencies: FunctionDependencies = {
-    firestore: getFirestore(app),
-    auth: getAuth(app),
+    firestore,
+    auth,
     mailer: { sendMail },
     weatherProvider: { fetchSnapshot },
     cityDataPath: path.join(
@@ -52,16 +55,32 @@ export async function createTestServer() {
 
   return {
     ...dependencies,
+    projectId,
     sendMail,
     fetchSnapshot,
     advanceClock(durationMs: number) {
       now += durationMs;
     },
+    async createUser(role: string | null = null, uid: string = randomUUID()) {
+      const email = `${uid}@example.com`;
+      await auth.createUser({ uid, email, emailVerified: true });
+      if (role) await auth.setCustomUserClaims(uid, { role });
+      return { uid, email };
+    },
+    readDocument: async (documentPath: string) =>
+      (await firestore.doc(documentPath).get()).data(),
+    async storeDocuments(collectionPath: string, documents: { id: string }[]) {
+      const batch = firestore.batch();
+      for (const { id, ...fields } of documents) {
+        batch.set(firestore.collection(collectionPath).doc(id), fields);
+      }
+      await batch.commit();
+    },
     closeConnections: () => deleteApp(app),
   };
 }
 
-export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
+export type TestServer = ReturnType<typeof createTestServer>;
 
 /** Runs `callable` without HTTP. Without `uid`, the caller is signed out. */
 export function runCallable<Response>(

@@ -1,8 +1,8 @@
 import { setTimeout as waitForTimeout } from "node:timers/promises";
 
-const POLL_INTERVAL_MS = 25;
-/** A trigger's first run in the emulator includes a cold start. */
-const TIMEOUT_MS = 25_000;
+const POLL_INTERVAL_MS = 100;
+/** A trigger can wait for a cold start and for another test file's events. */
+const TIMEOUT_MS = 60_000;
 
 /** Repeats `runAssertion` until it passes, or throws its last error. */
 export async function waitForAssertion(

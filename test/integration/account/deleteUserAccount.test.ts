@@ -1,5 +1,6 @@
+import { HOUR_MS } from "@gharsa/domain";
+
 import { createAccountFunctions } from "../../../functions/src/account/createAccountFunctions";
-import { MS_PER_HOUR } from "../../../functions/src/durations";
 import {
   getErrorDetails,
   runCallable,
@@ -31,7 +32,7 @@ async function interruptDeletion() {
 }
 
 function runSweep() {
-  shop.getServer().advanceClock(MS_PER_HOUR);
+  shop.getServer().advanceClock(HOUR_MS);
   return createAccountFunctions(shop.getServer()).finishAccountDeletions.run(
     SCHEDULED_EVENT
   );

@@ -25,7 +25,7 @@ function buildLogs(...ages) {
 }
 
 function readWeeklyScore(instant = NOW) {
-  return scoring.readFields(
+  return scoring.readDocument(
     `${getWeeklyScoresPath(getWeekStart(instant))}/${scoring.uid}`
   );
 }
@@ -224,7 +224,7 @@ describe("the server's streak and badges", () => {
 
   it("award the badges that Firestore defines", async () => {
     await scoring.writeDocument("badges/added", {
-      ...(await scoring.readFields("badges/harvests-1")),
+      ...(await scoring.readDocument("badges/harvests-1")),
       threshold: 2,
     });
 

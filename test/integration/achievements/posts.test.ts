@@ -47,7 +47,7 @@ async function readPoints() {
 }
 
 function readEntry(challengeId) {
-  return scoring.readFields(getChallengeEntryPath(challengeId, scoring.uid));
+  return scoring.readDocument(getChallengeEntryPath(challengeId, scoring.uid));
 }
 
 describe("post points", () => {
@@ -74,7 +74,7 @@ describe("post points", () => {
 
     const scores = await Promise.all(
       [createdAt, NOW].map((instant) =>
-        scoring.readFields(
+        scoring.readDocument(
           `${getWeeklyScoresPath(getWeekStart(instant))}/${scoring.uid}`
         )
       )
@@ -88,7 +88,9 @@ describe("post points", () => {
     await publishPost();
 
     expect(
-      await scoring.readFields(`users/${scoring.uid}/serverState/achievements`)
+      await scoring.readDocument(
+        `users/${scoring.uid}/serverState/achievements`
+      )
     ).toMatchObject({ progress: { posts: 1 } });
   });
 });

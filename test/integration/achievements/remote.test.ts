@@ -2,6 +2,7 @@ import { fetchLeaderboard } from "@/helpers/achievements/fetchLeaderboard";
 import { getWeeklyScoresPath } from "@gharsa/domain";
 
 import { createEmulatorAccount } from "../../support/createEmulatorAccount";
+import { createIsolatedProject } from "../../support/createIsolatedProject";
 import { createTestServer } from "../../support/createTestServer";
 
 import { buildChallenge, NOW } from "./setUpScoring";
@@ -11,29 +12,21 @@ let account;
 let remote;
 
 beforeAll(async () => {
-  server = await createTestServer();
-  account = await createEmulatorAccount({
-    projectId: server.auth.app.options.projectId,
-  });
+  server = createTestServer();
+  const { projectId } = await createIsolatedProject(server.projectId);
+  account = await createEmulatorAccount({ projectId });
   remote = account.backend.achievementsRemote;
 });
 afterAll(() =>
   Promise.all([server.closeConnections(), account.closeConnections()])
 );
 
-function storeDocuments(collectionPath, documents) {
-  const batch = server.firestore.batch();
-  for (const { id, ...fields } of documents)
-    batch.set(server.firestore.doc(`${collectionPath}/${id}`), fields);
-  return batch.commit();
-}
-
 describe.each([
   ["weekly", "2027-03-08", getWeeklyScoresPath("2027-03-08")],
   ["all-time", null, "profiles"],
 ])("the %s leaderboard", (_title, period, collectionPath) => {
   beforeAll(() =>
-    storeDocuments(collectionPath, [
+    server.storeDocuments(collectionPath, [
       ...Array.from({ length: 61 }, (_, points) => ({
         id: `user-${points}`,
         points,
@@ -67,7 +60,7 @@ it("pages through finished challenges that end at the same instant", async () =>
   const challenges = Array.from({ length: 21 }, () =>
     buildChallenge({ endsAt: NOW })
   );
-  await storeDocuments("challenges", [...challenges, buildChallenge()]);
+  await server.storeDocuments("challenges", [...challenges, buildChallenge()]);
 
   const firstPage = await remote.fetchFinishedChallenges(NOW, null);
   const secondPage = await remote.fetchFinishedChallenges(

@@ -76,8 +76,8 @@ export function setUpScoring() {
     },
 
     getRef: (path) => scoring.server.firestore.doc(path),
-    readFields: async (path) => (await scoring.getRef(path).get()).data(),
-    readProfile: () => scoring.readFields(`profiles/${scoring.uid}`),
+    readDocument: (path) => scoring.server.readDocument(path),
+    readProfile: () => scoring.readDocument(`profiles/${scoring.uid}`),
 
     /** Writes `logs` in one commit, and returns their undelivered events. */
     async commitLogs(logs) {
@@ -141,7 +141,7 @@ export function setUpScoring() {
 
   beforeAll(async () => {
     scoring.server = {
-      ...(await createTestServer()),
+      ...createTestServer(),
       getCurrentTime: () => scoring.now,
     };
     scoring.functions = {

@@ -1,9 +1,9 @@
 import { FieldValue } from "firebase-admin/firestore";
 
 import { catalogPlants } from "@gharsa/content/catalog";
+import { MINUTE_MS } from "@gharsa/domain";
 
 import { createCatalogCache } from "../../../functions/src/assistant/createCatalogCache";
-import { MS_PER_MINUTE } from "../../../functions/src/durations";
 import {
   createTestServer,
   type TestServer,
@@ -18,8 +18,8 @@ const BUNDLED_PLANTS = ["basil", "tomato"].map((plantId) =>
 let server: TestServer;
 let loadPlantNames: () => Promise<string[]>;
 
-beforeEach(async () => {
-  server = await createTestServer();
+beforeEach(() => {
+  server = createTestServer();
   loadPlantNames = createCatalogCache({
     ...server,
     bundledPlants: BUNDLED_PLANTS,
@@ -49,7 +49,7 @@ describe("the catalogue cache", () => {
     await savePlant("basil", "Genovese basil");
     expect(await loadPlantNames()).toContain("Sweet basil");
 
-    server.advanceClock(5 * MS_PER_MINUTE);
+    server.advanceClock(5 * MINUTE_MS);
 
     expect(await loadPlantNames()).toContain("Genovese basil");
   });
@@ -58,7 +58,7 @@ describe("the catalogue cache", () => {
     await savePlant("basil", "Sweet basil");
     const firstValue = await loadPlantNames();
 
-    server.advanceClock(5 * MS_PER_MINUTE);
+    server.advanceClock(5 * MINUTE_MS);
 
     expect(await loadPlantNames()).toBe(firstValue);
   });

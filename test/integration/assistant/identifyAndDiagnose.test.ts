@@ -40,6 +40,14 @@ describe.each([
     expect(text).toMatch(/\bvet\b/);
   });
 
+  it("answers in Arabic an Arabic question that contains a long Latin name", async () => {
+    const gardener = await createGardener("granted");
+
+    expect(
+      await gardener[sendMethod]({ text: "هل هذه Ocimum basilicum Genovese" })
+    ).toMatchObject({ language: "ar" });
+  });
+
   it.each([
     { id: knownId, confidence: 0.3 },
     { id: "not-in-the-catalogue", confidence: 0.9 },

@@ -19,7 +19,7 @@ export function setUpAssistant() {
   let photoBase64: string;
 
   beforeAll(async () => {
-    server = await createTestServer();
+    server = createTestServer();
     functions = createAssistantFunctions({
       ...server,
       getAssistantModel: async (uid) => modelsByUid.get(uid) ?? null,

@@ -1,5 +1,6 @@
+import { SECOND_MS, MINUTE_MS } from "@gharsa/domain";
+
 import { defineCallable } from "../../../functions/src/callables/defineCallable";
-import { MS_PER_MINUTE, MS_PER_SECOND } from "../../../functions/src/durations";
 import {
   createTestServer,
   getErrorDetails,
@@ -11,8 +12,8 @@ const POSITION = { lat: 30, lon: 31.2 };
 
 let server: TestServer;
 
-beforeEach(async () => {
-  server = await createTestServer();
+beforeEach(() => {
+  server = createTestServer();
 });
 afterEach(() => server.closeConnections());
 
@@ -25,7 +26,7 @@ function sendRequest(
   const callable = defineCallable(server, {
     name: "findNearestCity",
     access,
-    limit: { maxRequests: 1, windowMs: MS_PER_MINUTE },
+    limit: { maxRequests: 1, windowMs: MINUTE_MS },
     handleRequest: async () => ({ city: null }),
   });
   return getErrorDetails(runCallable(callable, data, caller));
@@ -51,7 +52,7 @@ describe("defineCallable", () => {
 
   it("refuses a request past the limit, with the seconds left", async () => {
     await sendRequest("signedIn", { uid: "salma" });
-    server.advanceClock(15 * MS_PER_SECOND);
+    server.advanceClock(15 * SECOND_MS);
 
     expect(await sendRequest("signedIn", { uid: "salma" })).toEqual({
       code: "rateLimited",
@@ -61,7 +62,7 @@ describe("defineCallable", () => {
 
   it("allows requests again in the next window", async () => {
     await sendRequest("signedIn", { uid: "salma" });
-    server.advanceClock(MS_PER_MINUTE);
+    server.advanceClock(MINUTE_MS);
 
     expect(await sendRequest("signedIn", { uid: "salma" })).toBeNull();
   });

@@ -1,37 +1,25 @@
 import * as logger from "firebase-functions/logger";
 
-import {
-  MS_PER_HOUR,
-  MS_PER_MINUTE,
-  MS_PER_SECOND,
-} from "../../../functions/src/durations";
-import {
-  createTestServer,
-  getErrorDetails,
-  type TestServer,
-} from "../../support/createTestServer";
+import { SECOND_MS, MINUTE_MS, HOUR_MS } from "@gharsa/domain";
 
-import { createSignInSteps, EMAIL } from "./createSignInSteps";
+import { getErrorDetails } from "../../support/createTestServer";
+
+import { EMAIL, setUpSignIn } from "./setUpSignIn";
 
 jest.mock("firebase-functions/logger");
 
-let server: TestServer;
 const {
+  getServer,
   requestCode,
   verifyCode,
   receiveCode,
   requestCodes,
   readAuthCodeDocument,
-} = createSignInSteps(() => server);
-
-beforeEach(async () => {
-  server = await createTestServer();
-});
-afterEach(() => server.closeConnections());
+} = setUpSignIn();
 
 describe("requestCode", () => {
   it("answers the same for an address with and without an account", async () => {
-    await server.auth.createUser({ email: EMAIL, emailVerified: true });
+    await getServer().auth.createUser({ email: EMAIL, emailVerified: true });
 
     expect(await requestCode(EMAIL)).toEqual({ resendAfterSeconds: 60 });
     expect(await requestCode("new@example.com")).toEqual({
@@ -56,7 +44,7 @@ describe("requestCode", () => {
   });
 
   it("refuses a resend after 10 s, with the seconds left", async () => {
-    await requestCodes(1, 10 * MS_PER_SECOND);
+    await requestCodes(1, 10 * SECOND_MS);
 
     expect(await getErrorDetails(requestCode())).toEqual({
       code: "rateLimited",
@@ -65,7 +53,7 @@ describe("requestCode", () => {
   });
 
   it("refuses the sixth code in an hour", async () => {
-    await requestCodes(5, MS_PER_MINUTE);
+    await requestCodes(5, MINUTE_MS);
 
     expect(await getErrorDetails(requestCode())).toEqual({
       code: "rateLimited",
@@ -74,13 +62,13 @@ describe("requestCode", () => {
   });
 
   it("reports the longer wait with the hour's last code", async () => {
-    await requestCodes(4, MS_PER_MINUTE);
+    await requestCodes(4, MINUTE_MS);
 
     expect(await requestCode()).toEqual({ resendAfterSeconds: 56 * 60 });
   });
 
   it("refuses the eleventh code in a day", async () => {
-    await requestCodes(10, MS_PER_HOUR);
+    await requestCodes(10, HOUR_MS);
 
     expect(await getErrorDetails(requestCode())).toEqual({
       code: "rateLimited",
@@ -90,7 +78,7 @@ describe("requestCode", () => {
 
   describe("when the mail server fails", () => {
     function requestWithMailFailure() {
-      server.sendMail.mockRejectedValueOnce(
+      getServer().sendMail.mockRejectedValueOnce(
         Object.assign(new Error(`No mailbox ${EMAIL}`), {
           code: "EENVELOPE",
           responseCode: 550,
@@ -115,7 +103,7 @@ describe("requestCode", () => {
 
     it("keeps the earlier code valid", async () => {
       const code = await receiveCode();
-      server.advanceClock(MS_PER_MINUTE);
+      getServer().advanceClock(MINUTE_MS);
       await requestWithMailFailure();
 
       expect(await verifyCode(code)).toHaveProperty("token");

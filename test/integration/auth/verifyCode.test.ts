@@ -1,16 +1,13 @@
-import { MS_PER_MINUTE, MS_PER_SECOND } from "../../../functions/src/durations";
-import {
-  createTestServer,
-  getErrorDetails,
-  type TestServer,
-} from "../../support/createTestServer";
+import { SECOND_MS, MINUTE_MS } from "@gharsa/domain";
 
-import { createSignInSteps, EMAIL } from "./createSignInSteps";
+import { getErrorDetails } from "../../support/createTestServer";
+
+import { EMAIL, setUpSignIn } from "./setUpSignIn";
 
 jest.mock("firebase-functions/logger");
 
-let server: TestServer;
 const {
+  getServer,
   requestCode,
   verifyCode,
   receiveCode,
@@ -18,17 +15,12 @@ const {
   submitWrongCodes,
   getSignedInUid,
   readAuthCodeDocument,
-} = createSignInSteps(() => server);
-
-beforeEach(async () => {
-  server = await createTestServer();
-});
-afterEach(() => server.closeConnections());
+} = setUpSignIn();
 
 describe("verifyCode", () => {
   it("signs in to the same account however the address is typed", async () => {
     const uid = await getSignedInUid();
-    server.advanceClock(MS_PER_MINUTE);
+    getServer().advanceClock(MINUTE_MS);
 
     expect(await getSignedInUid("\u200F Salma@Example.COM ")).toBe(uid);
   });
@@ -70,7 +62,7 @@ describe("verifyCode", () => {
 
   it("unlocks with a new code", async () => {
     await submitWrongCodes(await receiveCode(), 5);
-    server.advanceClock(MS_PER_MINUTE);
+    getServer().advanceClock(MINUTE_MS);
 
     expect(await verifyCode(await receiveCode())).toHaveProperty("token");
   });
@@ -101,14 +93,14 @@ describe("verifyCode", () => {
     [600, { code: "codeExpired" }],
   ])("after %i s gives the error %j", async (seconds, expectedDetails) => {
     const code = await receiveCode();
-    server.advanceClock(seconds * MS_PER_SECOND);
+    getServer().advanceClock(seconds * SECOND_MS);
 
     expect(await getErrorDetails(verifyCode(code))).toEqual(expectedDetails);
   });
 
   it("refuses a code that a newer one replaced", async () => {
     const oldCode = await receiveCode();
-    server.advanceClock(MS_PER_MINUTE);
+    getServer().advanceClock(MINUTE_MS);
     await requestCode();
 
     expect(await getErrorDetails(verifyCode(oldCode))).toMatchObject({
@@ -127,7 +119,7 @@ describe("verifyCode", () => {
 
   it("refuses a code that was issued under another secret", async () => {
     const code = await receiveCode();
-    server.getCodeSecret = () => "rotated-secret";
+    getServer().getCodeSecret = () => "rotated-secret";
 
     expect(await getErrorDetails(verifyCode(code))).toEqual({
       code: "codeExpired",
@@ -135,7 +127,7 @@ describe("verifyCode", () => {
   });
 
   it("replaces an account whose address is unverified", async () => {
-    const unverifiedUser = await server.auth.createUser({
+    const unverifiedUser = await getServer().auth.createUser({
       email: EMAIL,
       password: "chosen-by-someone-else",
     });
@@ -143,7 +135,7 @@ describe("verifyCode", () => {
     const uid = await getSignedInUid();
 
     expect(uid).not.toBe(unverifiedUser.uid);
-    expect(await server.auth.getUserByEmail(EMAIL)).toMatchObject({
+    expect(await getServer().auth.getUserByEmail(EMAIL)).toMatchObject({
       uid,
       emailVerified: true,
       passwordHash: undefined,
@@ -151,7 +143,7 @@ describe("verifyCode", () => {
   });
 
   it("refuses a disabled account", async () => {
-    await server.auth.createUser({
+    await getServer().auth.createUser({
       email: EMAIL,
       emailVerified: true,
       disabled: true,

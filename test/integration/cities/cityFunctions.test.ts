@@ -46,8 +46,8 @@ describe("searchCities", () => {
 describe("findNearestCity", () => {
   let server: TestServer;
 
-  beforeAll(async () => {
-    server = await createTestServer();
+  beforeAll(() => {
+    server = createTestServer();
   });
   afterAll(() => server.closeConnections());
 

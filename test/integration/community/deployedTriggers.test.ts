@@ -17,9 +17,16 @@ afterAll(() => Promise.all([reader.closeConnections(), firestore.terminate()]));
 
 const readFields = async (ref) => (await ref.get()).data();
 
-it("derives the public name and the post's counts in the Functions emulator", async () => {
-  const postRef = firestore.doc(`posts/${randomUUID()}`);
+it("publishes a user's name in the Functions emulator", async () => {
   await firestore.doc(`users/${authorId}`).set({ displayName: "Nour" });
+
+  await waitForAssertion(async () => {
+    expect(await readFields(profileRef)).toMatchObject({ displayName: "Nour" });
+  });
+});
+
+it("counts posts, likes and comments in the Functions emulator", async () => {
+  const postRef = firestore.doc(`posts/${randomUUID()}`);
   await postRef.set({
     userId: authorId,
     photos: [`/serveMedia/${"0".repeat(32)}`],
@@ -39,10 +46,7 @@ it("derives the public name and the post's counts in the Functions emulator", as
       likeCount: 1,
       commentCount: 1,
     });
-    expect(await readFields(profileRef)).toMatchObject({
-      displayName: "Nour",
-      postCount: 1,
-    });
+    expect(await readFields(profileRef)).toMatchObject({ postCount: 1 });
   }).finally(() => postRef.delete());
 });
 

@@ -7,6 +7,7 @@ import {
 import { joinPostDetails } from "@/helpers/community/joinDetails";
 
 import { createEmulatorAccount } from "../../support/createEmulatorAccount";
+import { createIsolatedProject } from "../../support/createIsolatedProject";
 
 import { setUpCommunity } from "./setUpCommunity";
 
@@ -17,9 +18,8 @@ let remote;
 let author;
 let post;
 beforeAll(async () => {
-  viewer = await createEmulatorAccount({
-    projectId: getServer().firestore.projectId,
-  });
+  const { projectId } = await createIsolatedProject(getServer().projectId);
+  viewer = await createEmulatorAccount({ projectId });
   remote = viewer.backend.communityRemote;
 });
 afterAll(() => viewer.closeConnections());
@@ -27,13 +27,6 @@ beforeEach(async () => {
   author = await createMember();
   post = await author.createPost();
 });
-
-async function storeDocuments(path, documents) {
-  const batch = getServer().firestore.batch();
-  for (const { id, ...fields } of documents)
-    batch.set(getRef(`${path}/${id}`), fields);
-  await batch.commit();
-}
 
 async function fetchAllPages(pageSize, fetchPage) {
   const items = [];
@@ -54,7 +47,7 @@ it("pages through 300 follows with no post missing or repeated", async () => {
     userId: `followee-${index}`,
     createdAt: index % 7,
   }));
-  await storeDocuments("posts", posts);
+  await getServer().storeDocuments("posts", posts);
   const authorIds = posts.map(({ userId }) => userId);
 
   const feed = await fetchAllPages(70, (page) =>
@@ -116,7 +109,7 @@ it("pages through the visible comments and the viewer's hidden ones", async () =
     { text: "Own", userId: viewer.uid, hidden: true },
     { text: "Last", userId: author.uid, hidden: false },
   ];
-  await storeDocuments(
+  await getServer().storeDocuments(
     `${post.path}/comments`,
     comments.map((comment, createdAt) => ({
       ...comment,
@@ -135,7 +128,7 @@ it("pages through the visible comments and the viewer's hidden ones", async () =
 
 it("pages through a gardener's followers", async () => {
   const followerIds = ["first", "second", "third"];
-  await storeDocuments(
+  await getServer().storeDocuments(
     "follows",
     followerIds.map((followerId) => ({
       id: followerId,

@@ -1,24 +1,17 @@
 import { randomUUID } from "node:crypto";
 
 import { createCommunityFunctions } from "../../../functions/src/community/createCommunityFunctions";
-import {
-  readMedia,
-  saveMedia,
-} from "../../../functions/src/media/mediaStorage";
+import { readMedia } from "../../../functions/src/media/mediaStorage";
 import { createTestServer, runCallable } from "../../support/createTestServer";
-
-export const PHOTO = {
-  full: Buffer.from("full"),
-  thumbnail: Buffer.from("thumbnail"),
-};
+import { storePhoto } from "../../support/storedPhotos";
 
 /** The community's functions in this process, on a project without triggers. */
 export function setUpCommunity() {
   let server;
   let functions;
 
-  beforeAll(async () => {
-    server = await createTestServer();
+  beforeAll(() => {
+    server = createTestServer();
     functions = createCommunityFunctions(server);
   });
   afterAll(() => server.closeConnections());
@@ -29,11 +22,7 @@ export function setUpCommunity() {
     const callFunction = (name, data) =>
       runCallable(functions[name], data, { uid });
     const uploadPhoto = (documentPath = null) =>
-      saveMedia(server.firestore, PHOTO, {
-        ownerUid: uid,
-        documentPath,
-        unreferencedSince: documentPath ? null : 0,
-      });
+      storePhoto(server.firestore, uid, documentPath);
 
     return {
       uid,
@@ -80,7 +69,7 @@ export function setUpCommunity() {
     getRef,
     createVisitor,
     getServer: () => server,
-    readDocument: async (path) => (await getRef(path).get()).data(),
+    readDocument: (path) => server.readDocument(path),
     readPhoto: (url) => readMedia(server.firestore, { url, variant: "full" }),
 
     async findDocuments(path, field, value) {
@@ -101,9 +90,8 @@ export function setUpCommunity() {
       return member;
     },
 
-    async createModerator(role = "moderator") {
-      const { uid } = await server.auth.createUser({});
-      await server.auth.setCustomUserClaims(uid, { role });
+    async createModerator() {
+      const { uid } = await server.createUser("moderator");
       return createVisitor(uid);
     },
 

@@ -19,26 +19,21 @@ const CONTENT_COLLECTIONS = [
 export function setUpEditor() {
   let server: TestServer;
 
-  async function createUser(uid: string, role: string | null) {
-    await server.auth.createUser({ uid });
-    await server.auth.setCustomUserClaims(uid, { role });
-  }
-
   /** Resolves with the refusal's details, or with null after a save. */
   function createSaveFunction(name: string) {
-    return (content, expected = null, uid = EDITOR_UID) =>
+    return (content, expected = null) =>
       getErrorDetails(
         runCallable(
           createEditorFunctions(server)[name],
           { content, expected },
-          { uid }
+          { uid: EDITOR_UID }
         )
       );
   }
 
   beforeAll(async () => {
-    server = await createTestServer();
-    await createUser(EDITOR_UID, "editor");
+    server = createTestServer();
+    await server.createUser("editor", EDITOR_UID);
   });
   afterEach(async () => {
     const snapshots = await Promise.all(
@@ -54,7 +49,6 @@ export function setUpEditor() {
 
   return {
     getFirestore: () => server.firestore,
-    createUser,
     savePlant: createSaveFunction("saveCatalogPlant"),
     saveTip: createSaveFunction("saveDailyTip"),
     saveBadge: createSaveFunction("saveBadge"),

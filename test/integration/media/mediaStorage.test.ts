@@ -1,11 +1,7 @@
-import { MAX_UPLOADS_PER_DAY } from "@gharsa/domain";
+import { MAX_UPLOADS_PER_DAY, UTC_DAY_MS } from "@gharsa/domain";
 
-import { MS_PER_DAY } from "../../../functions/src/durations";
 import { createMediaFunctions } from "../../../functions/src/media/createMediaFunctions";
-import {
-  attachMedia,
-  readMedia,
-} from "../../../functions/src/media/mediaStorage";
+import { attachMedia } from "../../../functions/src/media/mediaStorage";
 import { createSolidImage } from "../../support/createSolidImage";
 import {
   createTestServer,
@@ -14,6 +10,7 @@ import {
   SCHEDULED_EVENT,
   type TestServer,
 } from "../../support/createTestServer";
+import { isPhotoStored } from "../../support/storedPhotos";
 
 jest.mock("firebase-functions/logger");
 
@@ -21,8 +18,8 @@ const OWNER_UID = "salma";
 
 let server: TestServer;
 
-beforeEach(async () => {
-  server = await createTestServer();
+beforeEach(() => {
+  server = createTestServer();
 });
 afterEach(() => server.closeConnections());
 
@@ -52,8 +49,8 @@ function attachPhoto(url: string, ownerUid = OWNER_UID) {
   });
 }
 
-async function isStored(url: string) {
-  return (await readMedia(server.firestore, { url, variant: "full" })) !== null;
+function isStored(url: string) {
+  return isPhotoStored(server.firestore, url);
 }
 
 /** Includes documents that exist only as the parent of a variant. */
@@ -62,7 +59,7 @@ function listMediaDocuments() {
 }
 
 async function runCleanUpAfter(days: number) {
-  server.advanceClock(days * MS_PER_DAY);
+  server.advanceClock(days * UTC_DAY_MS);
   await createMediaFunctions(server).cleanUpMedia.run(SCHEDULED_EVENT);
 }
 

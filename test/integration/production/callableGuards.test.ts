@@ -17,6 +17,7 @@ import { CALLABLE_CASES, createMediaUrl } from "./callableCases";
 
 /** Each caller's uid is the name of its role. A gardener has no role claim. */
 const CALLER_UIDS = ["gardener", ...STAFF_ROLES];
+const DELETED_UID = "deleted";
 const CALLABLE_NAMES = Object.keys(CALLABLE_CASES) as CallableName[];
 
 const OVERSIZED_TEXT = "a".repeat(100_000);
@@ -36,7 +37,7 @@ let server: TestServer;
 let functions;
 
 beforeAll(async () => {
-  server = await createTestServer();
+  server = createTestServer();
   // Without a model and consent, a photo is refused before its size is read.
   const model = {
     answerQuestion: jest.fn(),
@@ -47,9 +48,9 @@ beforeAll(async () => {
     ...server,
     getAssistantModel: async () => model,
   });
-  for (const uid of CALLER_UIDS) await server.auth.createUser({ uid });
-  for (const role of STAFF_ROLES)
-    await server.auth.setCustomUserClaims(role, { role });
+  await server.createUser(null, "gardener");
+  for (const role of STAFF_ROLES) await server.createUser(role, role);
+  await server.storeDocuments("deletedUsers", [{ id: DELETED_UID }]);
   await runCallable(
     functions.setAssistantConsent,
     { isGranted: true },
@@ -155,6 +156,17 @@ describe("the caller", () => {
       });
     }
   );
+
+  it.each(
+    cases.filter(
+      ({ access, name }) =>
+        access === "signedIn" && name !== "deleteUserAccount"
+    )
+  )("of $name cannot be a deleted account", async ({ name, input }) => {
+    expect(await getRefusal(name, input, DELETED_UID)).toEqual({
+      code: "forbidden",
+    });
+  });
 
   it.each(wrongRoleCases)(
     "of $name cannot have the role $uid",

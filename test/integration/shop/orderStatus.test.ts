@@ -2,9 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import fc from "fast-check";
 
-import { NEXT_ORDER_STATUSES } from "@gharsa/domain";
+import { HOUR_MS, NEXT_ORDER_STATUSES } from "@gharsa/domain";
 
-import { MS_PER_HOUR } from "../../../functions/src/durations";
 import { getErrorDetails } from "../../support/createTestServer";
 
 import { OPERATOR_UID, setUpShop } from "./setUpShop";
@@ -71,7 +70,7 @@ describe("an order of 2 from a stock of 5", () => {
   });
 
   it("records who made each change and when", async () => {
-    shop.getServer().advanceClock(MS_PER_HOUR);
+    shop.getServer().advanceClock(HOUR_MS);
 
     const { history } = await shop.advanceOrder(order, "confirmed");
 
@@ -79,7 +78,7 @@ describe("an order of 2 from a stock of 5", () => {
       { status: "placed", at: order.createdAt, operator: null },
       {
         status: "confirmed",
-        at: order.createdAt + MS_PER_HOUR,
+        at: order.createdAt + HOUR_MS,
         operator: { uid: OPERATOR_UID, name: "Karim" },
       },
     ]);

@@ -19,7 +19,7 @@ export const OPERATOR_UID = "karim";
 type Lines = [product: Product, qty: number][];
 
 /** A request for delivery to Cairo, with the total that `lines` add up to. */
-export function buildOrderRequest(lines: Lines, overrides = {}) {
+function buildOrderRequest(lines: Lines, overrides = {}) {
   return {
     ...DELIVERY_DETAILS,
     orderId: randomUUID(),
@@ -45,16 +45,7 @@ export function setUpShop() {
     return callAsUser(OPERATOR_UID, name, request);
   }
 
-  async function createUser(role: string | null, uid: string = randomUUID()) {
-    const email = `${uid}@example.com`;
-    await server.auth.createUser({ uid, email, emailVerified: true });
-    await server.auth.setCustomUserClaims(uid, role ? { role } : {});
-    return { uid, email };
-  }
-
-  async function readDocument(path: string) {
-    return (await server.firestore.doc(path).get()).data();
-  }
+  const readDocument = (path: string) => server.readDocument(path);
 
   async function saveProduct(overrides: Partial<Product> = {}) {
     const product = buildProduct({ id: randomUUID(), ...overrides });
@@ -78,8 +69,8 @@ export function setUpShop() {
   }
 
   beforeAll(async () => {
-    server = await createTestServer();
-    await createUser("store", OPERATOR_UID);
+    server = createTestServer();
+    await server.createUser("store", OPERATOR_UID);
     await server.firestore
       .doc(`users/${OPERATOR_UID}`)
       .set({ displayName: "Karim" });
@@ -89,10 +80,9 @@ export function setUpShop() {
 
   return {
     getServer: () => server,
-    getProjectId: () => server.auth.app.options.projectId,
     callAsUser,
     callAsOperator,
-    createUser,
+    createUser: (role: string | null) => server.createUser(role),
     readDocument,
     saveProduct,
     advanceOrder,

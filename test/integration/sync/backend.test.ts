@@ -1,11 +1,11 @@
-import { deleteApp, initializeApp } from "firebase-admin/app";
-import { getFirestore, Timestamp } from "firebase-admin/firestore";
+import { Timestamp } from "firebase-admin/firestore";
 
 import {
   createEmulatorAccount,
   type EmulatorAccount,
 } from "../../support/createEmulatorAccount";
 import { createIsolatedProject } from "../../support/createIsolatedProject";
+import { createTestServer } from "../../support/createTestServer";
 import { getIds } from "../../support/gardenMutations";
 import { waitForAssertion } from "../../support/waitForAssertion";
 
@@ -61,12 +61,16 @@ describe("fetchPage", () => {
   const updatedAt = new Timestamp(1000, 123_456_000);
 
   async function publishTips(updatedAtById: Record<string, unknown>) {
-    const { projectId } = await createIsolatedProject();
-    const app = initializeApp({ projectId }, projectId);
-    for (const [id, value] of Object.entries(updatedAtById)) {
-      await getFirestore(app).doc(`dailyTips/${id}`).set({ updatedAt: value });
-    }
-    await deleteApp(app);
+    const server = createTestServer();
+    const { projectId } = await createIsolatedProject(server.projectId);
+    await server.storeDocuments(
+      "dailyTips",
+      Object.entries(updatedAtById).map(([id, value]) => ({
+        id,
+        updatedAt: value,
+      }))
+    );
+    await server.closeConnections();
     account = await createEmulatorAccount({ projectId });
     return account.backend.catalogRemote;
   }

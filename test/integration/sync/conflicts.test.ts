@@ -1,6 +1,10 @@
 import type { GardenMutation } from "@/helpers/database";
 
 import {
+  createIsolatedProject,
+  createProjectId,
+} from "../../support/createIsolatedProject";
+import {
   buildCareLogCreation,
   buildDeletion,
   buildPlantUpdate,
@@ -20,6 +24,11 @@ import {
 const NINE_O_CLOCK = Date.parse("2027-03-10T09:00Z");
 const TEN_O_CLOCK = Date.parse("2027-03-10T10:00Z");
 
+// No trigger is under test, and their events would delay other test files.
+const projectId = createProjectId();
+
+beforeAll(() => createIsolatedProject(projectId));
+
 afterEach(tearDownPhones);
 
 describe.each(["A", "B"])("when phone %s syncs first", (firstPhoneName) => {
@@ -28,7 +37,7 @@ describe.each(["A", "B"])("when phone %s syncs first", (firstPhoneName) => {
     mutationsOnA: GardenMutation[],
     mutationsOnB: GardenMutation[]
   ) {
-    const { phoneA, phoneB } = await setUpTwoPhones();
+    const { phoneA, phoneB } = await setUpTwoPhones(projectId);
     await phoneA.commitMutations(...mutationsOnA);
     await phoneB.commitMutations(...mutationsOnB);
     const [first, second] =
@@ -118,7 +127,7 @@ describe.each(["A", "B"])("when phone %s syncs first", (firstPhoneName) => {
 });
 
 test("a log corrected from 10:00 to 09:00 is at 09:00 on both phones", async () => {
-  const { phoneA, phoneB } = await setUpTwoPhones();
+  const { phoneA, phoneB } = await setUpTwoPhones(projectId);
   const log = buildCareLogCreation(plant.id, { at: TEN_O_CLOCK });
   await phoneA.commitMutations(log);
   await syncInOrder(phoneA, phoneB);
@@ -135,7 +144,7 @@ test("a log corrected from 10:00 to 09:00 is at 09:00 on both phones", async () 
 });
 
 test("an archived plant keeps its harvests on both phones", async () => {
-  const { phoneA, phoneB } = await setUpTwoPhones();
+  const { phoneA, phoneB } = await setUpTwoPhones(projectId);
 
   await phoneA.commitMutations(
     buildCareLogCreation(plant.id, {

@@ -1,10 +1,14 @@
 import { BackendError } from "@/helpers/errors/BackendError";
-import { MAX_NOTE_LENGTH } from "@gharsa/domain";
+import { MAX_NOTE_LENGTH, MINUTE_MS } from "@gharsa/domain";
 
 import {
   createEmulatorAccount,
   type EmulatorAccount,
 } from "../../support/createEmulatorAccount";
+import {
+  createIsolatedProject,
+  createProjectId,
+} from "../../support/createIsolatedProject";
 import { createTestPhone, type TestPhone } from "../../support/createTestPhone";
 import {
   buildCareLogCreation,
@@ -33,8 +37,13 @@ async function syncBothPhones() {
   return loadConvergedGarden(phoneA, phoneB);
 }
 
+// No trigger is under test, and their events would delay other test files.
+const projectId = createProjectId();
+
+beforeAll(() => createIsolatedProject(projectId));
+
 beforeEach(async () => {
-  ({ account, phoneA, phoneB } = await setUpTwoPhones());
+  ({ account, phoneA, phoneB } = await setUpTwoPhones(projectId));
 });
 
 afterEach(tearDownPhones);
@@ -128,7 +137,7 @@ test("a pending log survives an expired sign-in", async () => {
 test("a second account on a phone neither sees nor sends the first one's logs", async () => {
   await phoneA.commitMutations(log);
   await phoneA.closeApp();
-  const otherAccount = await createEmulatorAccount();
+  const otherAccount = await createEmulatorAccount({ projectId });
   const samePhone = await createTestPhone({
     ...otherAccount,
     storage: phoneA.storage,
@@ -150,7 +159,7 @@ test("a second account on a phone neither sees nor sends the first one's logs", 
 
 test("a log from a clock that is 10 minutes fast syncs, and hides no later log", async () => {
   await phoneA.commitMutations(
-    buildCareLogCreation(plant.id, { at: Date.now() + 10 * 60 * 1000 })
+    buildCareLogCreation(plant.id, { at: Date.now() + 10 * MINUTE_MS })
   );
   await syncBothPhones();
 

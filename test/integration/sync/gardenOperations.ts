@@ -1,4 +1,5 @@
 import type { GardenMutation } from "@/helpers/database";
+import { UTC_DAY_MS } from "@gharsa/domain";
 
 import type { TestPhone } from "../../support/createTestPhone";
 import {
@@ -10,8 +11,6 @@ import {
   buildSpaceCreation,
   buildSpaceUpdate,
 } from "../../support/gardenMutations";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export type Garden = Awaited<ReturnType<TestPhone["loadGarden"]>>;
 
@@ -29,7 +28,7 @@ export const GARDEN_OPERATIONS = {
     pickOne(spaces).map(({ id }) => buildPlantCreation(id)),
   waterAllPlants: ({ plants, stepIndex }) =>
     plants.map(({ id }) =>
-      buildCareLogCreation(id, { at: stepIndex * DAY_MS })
+      buildCareLogCreation(id, { at: stepIndex * UTC_DAY_MS })
     ),
   createEntry: ({ plants, pickOne }) =>
     pickOne(plants).map(({ id }) => buildGrowthEntryCreation(id)),
@@ -67,7 +66,7 @@ export const GARDEN_OPERATIONS = {
   editLog: ({ careLogs, pickOne, stepIndex }) =>
     pickOne(careLogs).flatMap(({ id, userPlantId }) => [
       buildDeletion({ collection: "careLogs", id }, "replaced"),
-      buildCareLogCreation(userPlantId, { at: stepIndex * DAY_MS }),
+      buildCareLogCreation(userPlantId, { at: stepIndex * UTC_DAY_MS }),
     ]),
 
   undoPendingLogs: ({ careLogs }) =>

@@ -30,8 +30,8 @@ export interface TwoPhones {
 const openAccounts: EmulatorAccount[] = [];
 
 /** Two offline phones of a new user, which have both synced `space` and `plant`. */
-export async function setUpTwoPhones(): Promise<TwoPhones> {
-  const account = await createEmulatorAccount();
+export async function setUpTwoPhones(projectId?: string): Promise<TwoPhones> {
+  const account = await createEmulatorAccount({ projectId });
   openAccounts.push(account);
   const phoneA = await createTestPhone(account);
   const phoneB = await createTestPhone(account);

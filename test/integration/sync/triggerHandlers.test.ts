@@ -1,34 +1,22 @@
 import { randomUUID } from "node:crypto";
 
-import { deleteApp, initializeApp } from "firebase-admin/app";
-import { type DocumentReference, getFirestore } from "firebase-admin/firestore";
+import type { DocumentReference } from "firebase-admin/firestore";
 
 import { cascadeDeletion } from "../../../functions/src/garden/cascade";
 import { updateMediaReference } from "../../../functions/src/garden/updateMediaReference";
-import {
-  attachMedia,
-  deleteUnreferencedMedia,
-  readMedia,
-  saveMedia,
-} from "../../../functions/src/media/mediaStorage";
-import {
-  createIsolatedProject,
-  createProjectId,
-} from "../../support/createIsolatedProject";
+import { deleteUnreferencedMedia } from "../../../functions/src/media/mediaStorage";
+import { createTestServer } from "../../support/createTestServer";
+import { isPhotoStored, storePhoto } from "../../support/storedPhotos";
 
 // No trigger runs in this project, so a test can repeat and reorder events.
-const projectId = createProjectId();
-const app = initializeApp({ projectId }, projectId);
-const firestore = getFirestore(app);
+const { firestore, closeConnections } = createTestServer();
 let userRef: DocumentReference;
-
-beforeAll(() => createIsolatedProject(projectId));
 
 beforeEach(() => {
   userRef = firestore.doc(`users/${randomUUID()}`);
 });
 
-afterAll(() => deleteApp(app));
+afterAll(closeConnections);
 
 describe("cascadeDeletion", () => {
   async function addLogs(userPlantId: string, logCount: number) {
@@ -80,12 +68,7 @@ describe("cascadeDeletion", () => {
 
 describe("updateMediaReference", () => {
   function savePhoto(ownerUid = userRef.id) {
-    const bytes = Buffer.from("photo");
-    return saveMedia(
-      firestore,
-      { full: bytes, thumbnail: bytes },
-      { ownerUid, documentPath: null, unreferencedSince: 0 }
-    );
+    return storePhoto(firestore, ownerUid);
   }
 
   /** Returns a function that delivers the event of this write. */
@@ -97,10 +80,6 @@ describe("updateMediaReference", () => {
       updateMediaReference({ before, after }, "avatarUrl", userRef.id);
   }
 
-  async function isStored(url: string) {
-    return (await readMedia(firestore, { url, variant: "full" })) !== null;
-  }
-
   test("exempts a referenced photo from the clean-up", async () => {
     const url = await savePhoto();
     const deliverAttachment = await writeAvatar(url);
@@ -108,7 +87,7 @@ describe("updateMediaReference", () => {
     await deliverAttachment();
     await deleteUnreferencedMedia(firestore, { uploadedBefore: 1 });
 
-    expect(await isStored(url)).toBe(true);
+    expect(await isPhotoStored(firestore, url)).toBe(true);
   });
 
   test("deletes a photo whose events are reordered and repeated", async () => {
@@ -120,7 +99,7 @@ describe("updateMediaReference", () => {
     await deliverRemoval();
     await deliverAttachment();
 
-    expect(await isStored(url)).toBe(false);
+    expect(await isPhotoStored(firestore, url)).toBe(false);
   });
 
   test("keeps a photo that is referenced again before the event runs", async () => {
@@ -131,23 +110,18 @@ describe("updateMediaReference", () => {
 
     await deliverRemoval();
 
-    expect(await isStored(url)).toBe(true);
+    expect(await isPhotoStored(firestore, url)).toBe(true);
   });
 
   test("keeps a photo that belongs to another of the user's documents", async () => {
-    const url = await savePhoto();
-    await attachMedia(firestore, {
-      url,
-      ownerUid: userRef.id,
-      documentPath: "posts/lemons",
-    });
+    const url = await storePhoto(firestore, userRef.id, "posts/lemons");
     const deliverAttachment = await writeAvatar(url);
     const deliverRemoval = await writeAvatar(null);
 
     await deliverAttachment();
     await deliverRemoval();
 
-    expect(await isStored(url)).toBe(true);
+    expect(await isPhotoStored(firestore, url)).toBe(true);
   });
 
   test("keeps another user's photo", async () => {
@@ -157,6 +131,6 @@ describe("updateMediaReference", () => {
 
     await deliverRemoval();
 
-    expect(await isStored(url)).toBe(true);
+    expect(await isPhotoStored(firestore, url)).toBe(true);
   });
 });

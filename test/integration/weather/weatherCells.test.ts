@@ -1,4 +1,5 @@
-import { MS_PER_DAY, MS_PER_HOUR } from "../../../functions/src/durations";
+import { HOUR_MS, UTC_DAY_MS } from "@gharsa/domain";
+
 import { createWeatherFunctions } from "../../../functions/src/weather/createWeatherFunctions";
 import {
   createTestServer,
@@ -13,8 +14,8 @@ const CAIRO = { lat: 30, lon: 31.2 };
 
 let server: TestServer;
 
-beforeEach(async () => {
-  server = await createTestServer();
+beforeEach(() => {
+  server = createTestServer();
 });
 afterEach(() => server.closeConnections());
 
@@ -40,7 +41,7 @@ describe("getWeather", () => {
 
   it("asks the provider once in 3 hours for a whole cell", async () => {
     await getSnapshots();
-    server.advanceClock(3 * MS_PER_HOUR - 1);
+    server.advanceClock(3 * HOUR_MS - 1);
     await getSnapshots({ lat: 29.96, lon: 31.24 });
 
     expect(server.fetchSnapshot).toHaveBeenCalledTimes(1);
@@ -49,11 +50,11 @@ describe("getWeather", () => {
   it("appends a snapshot after 3 hours", async () => {
     const startTime = server.getCurrentTime();
     await getSnapshots();
-    server.advanceClock(3 * MS_PER_HOUR);
+    server.advanceClock(3 * HOUR_MS);
 
     expect(await getSnapshots()).toMatchObject([
       { fetchedAt: startTime },
-      { fetchedAt: startTime + 3 * MS_PER_HOUR },
+      { fetchedAt: startTime + 3 * HOUR_MS },
     ]);
   });
 
@@ -70,14 +71,14 @@ describe("getWeather", () => {
     [46, 1],
   ])("after %i days returns %i snapshots", async (days, expectedCount) => {
     await getSnapshots();
-    server.advanceClock(days * MS_PER_DAY);
+    server.advanceClock(days * UTC_DAY_MS);
 
     expect(await getSnapshots()).toHaveLength(expectedCount);
   });
 
   it("returns the stored snapshots when the provider fails", async () => {
     const storedSnapshots = await getSnapshots();
-    server.advanceClock(MS_PER_DAY);
+    server.advanceClock(UTC_DAY_MS);
     server.fetchSnapshot.mockRejectedValue(new Error("Timeout"));
 
     expect(await getSnapshots()).toEqual(storedSnapshots);
@@ -93,14 +94,14 @@ describe("getWeather", () => {
 describe("refreshWeather", () => {
   it("records rain that falls while no app is open", async () => {
     const [drySnapshot] = await getSnapshots();
-    server.advanceClock(MS_PER_DAY);
+    server.advanceClock(UTC_DAY_MS);
     server.fetchSnapshot.mockResolvedValueOnce({
       ...drySnapshot!,
       fetchedAt: server.getCurrentTime(),
       rainLast24mm: 6,
     });
     await runScheduledRefresh();
-    server.advanceClock(3 * MS_PER_DAY);
+    server.advanceClock(3 * UTC_DAY_MS);
 
     const snapshots = await getSnapshots();
 
@@ -113,7 +114,7 @@ describe("refreshWeather", () => {
     for (let lat = 0; lat < 12; lat++) {
       await getSnapshots({ lat, lon: 0 });
     }
-    server.advanceClock(12 * MS_PER_HOUR);
+    server.advanceClock(12 * HOUR_MS);
     server.fetchSnapshot.mockRejectedValueOnce(new Error("Timeout"));
 
     await runScheduledRefresh();
@@ -123,9 +124,9 @@ describe("refreshWeather", () => {
 
   it("stops 30 days after the last use, which a refresh is not", async () => {
     await getSnapshots();
-    server.advanceClock(29 * MS_PER_DAY);
+    server.advanceClock(29 * UTC_DAY_MS);
     await runScheduledRefresh();
-    server.advanceClock(2 * MS_PER_DAY);
+    server.advanceClock(2 * UTC_DAY_MS);
 
     await runScheduledRefresh();
 

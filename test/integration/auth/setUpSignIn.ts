@@ -1,6 +1,7 @@
 import { extractSignInCode } from "../../../dev/fakes/createFakeMailer";
 import { createAuthFunctions } from "../../../functions/src/auth/createAuthFunctions";
 import {
+  createTestServer,
   getErrorDetails,
   runCallable,
   type TestServer,
@@ -8,14 +9,22 @@ import {
 
 export const EMAIL = "salma@example.com";
 
-/** `getServer` returns the running test's server. */
-export function createSignInSteps(getServer: () => TestServer) {
+/** Each test gets a new server, because the limits apply to one address. */
+export function setUpSignIn() {
+  let server: TestServer;
+
+  beforeEach(() => {
+    server = createTestServer();
+  });
+
+  afterEach(() => server.closeConnections());
+
   function requestCode(email = EMAIL) {
-    return runCallable(createAuthFunctions(getServer()).requestCode, { email });
+    return runCallable(createAuthFunctions(server).requestCode, { email });
   }
 
   function verifyCode(code: string, email = EMAIL) {
-    return runCallable(createAuthFunctions(getServer()).verifyCode, {
+    return runCallable(createAuthFunctions(server).verifyCode, {
       email,
       code,
     });
@@ -23,13 +32,13 @@ export function createSignInSteps(getServer: () => TestServer) {
 
   async function receiveCode(email = EMAIL) {
     await requestCode(email);
-    return extractSignInCode(getServer().sendMail.mock.lastCall![0]);
+    return extractSignInCode(server.sendMail.mock.lastCall![0]);
   }
 
   async function requestCodes(count: number, intervalMs: number) {
     for (let index = 0; index < count; index++) {
       await requestCode();
-      getServer().advanceClock(intervalMs);
+      server.advanceClock(intervalMs);
     }
   }
 
@@ -52,10 +61,11 @@ export function createSignInSteps(getServer: () => TestServer) {
   }
 
   async function readAuthCodeDocument() {
-    return (await getServer().firestore.collection("authCodes").get()).docs[0]!;
+    return (await server.firestore.collection("authCodes").get()).docs[0]!;
   }
 
   return {
+    getServer: () => server,
     requestCode,
     verifyCode,
     receiveCode,

@@ -13,8 +13,8 @@ const PLANT_PATH = `catalogPlants/${PLANT.id}`;
 
 let server: TestServer;
 
-beforeEach(async () => {
-  server = await createTestServer();
+beforeEach(() => {
+  server = createTestServer();
 });
 afterEach(() => server.closeConnections());
 

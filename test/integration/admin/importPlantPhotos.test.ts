@@ -59,7 +59,7 @@ async function answerTooManyRequests(
 }
 
 beforeEach(async () => {
-  server = await createTestServer();
+  server = createTestServer();
   handleRequest = jest.fn(answerAsCommons);
   commons = await startHttpServer(handleRequest);
 });
