@@ -12,14 +12,11 @@ import {
 import type { DocumentWrite } from "@/helpers/database/types";
 import { BackendError } from "@/helpers/errors/BackendError";
 import type { GardenRemote } from "@/helpers/sync/types";
+import { getUserCollectionPath, getUserPath } from "@gharsa/domain";
 
 import type { FirebaseClient } from "./createFirebaseClient";
 import { fetchDocumentPage } from "./fetchDocumentPage";
-import {
-  getDocumentPath,
-  getGardenCollectionPath,
-  getProfilePath,
-} from "./paths";
+import { getDocumentPath } from "./paths";
 import { sendRequest } from "./sendRequest";
 
 function addWrite(
@@ -75,17 +72,17 @@ export function createGardenRemote(
       }),
     fetchProfile: () =>
       sendOwnerRequest(async () => {
-        const snapshot = await getDoc(doc(firestore, getProfilePath(uid)));
+        const snapshot = await getDoc(doc(firestore, getUserPath(uid)));
         return snapshot.data() ?? null;
       }),
     fetchPage: (collectionName, cursor, pageSize) =>
       sendOwnerRequest(() => {
-        const path = getGardenCollectionPath(uid, collectionName);
+        const path = getUserCollectionPath(uid, collectionName);
         return fetchDocumentPage(firestore, path, cursor, pageSize);
       }),
     countDocuments: (collectionName) =>
       sendOwnerRequest(async () => {
-        const path = getGardenCollectionPath(uid, collectionName);
+        const path = getUserCollectionPath(uid, collectionName);
         const snapshot = await getCount(collection(firestore, path));
         return snapshot.data().count;
       }),
