@@ -1,5 +1,7 @@
 import { randomInt } from "node:crypto";
 
+import { configure } from "@testing-library/react-native";
+
 import { commitMutations, openGardenDatabase } from "@/helpers/database";
 import {
   DEFAULT_USER_SETTINGS,
@@ -15,6 +17,13 @@ import { createEmulatorAccount } from "./createEmulatorAccount";
 import { createEmulatorClient } from "./createEmulatorClient";
 
 const openAccounts = [];
+
+beforeEach(() => {
+  // Responses arrive over real sockets, so renders happen outside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  // The emulator starts a process for a function's first call.
+  configure({ asyncUtilTimeout: 40_000 });
+});
 
 afterEach(async () => {
   await Promise.all(
