@@ -13,13 +13,19 @@ export function useCartReview(): LiveCartReview {
   const savedLines = useAppSelector(selectCartLines);
   const savedProducts = savedLines.map(({ product }) => product);
   const isEmpty = savedLines.length === 0;
-  const { currentData, refetch } = useGetProductsByIdQuery(
+  const {
+    data: lastFetchedProducts = [],
+    currentData,
+    refetch,
+  } = useGetProductsByIdQuery(
     savedProducts.map(({ id }) => id),
     { skip: isEmpty }
   );
+  // Removing a line starts a new query, which must not hide the known changes.
+  const products = currentData ?? [...lastFetchedProducts, ...savedProducts];
 
   return {
-    ...reviewCart(savedLines, currentData ?? savedProducts),
+    ...reviewCart(savedLines, products),
     refreshProducts: async () => (isEmpty ? undefined : refetch()),
   };
 }

@@ -1,3 +1,5 @@
+import { useMemo } from "react";
+
 import type { QueryStatus } from "@/components/ui";
 import { selectLocation } from "@/store/profile/profileSlice";
 import { selectDeliveryDetails } from "@/store/shop/cartSlice";
@@ -27,14 +29,17 @@ export function useDeliveryCities(): DeliveryCities {
   const { cityId } = useAppSelector(selectDeliveryDetails);
   const query = useGetDeliveryCitiesQuery();
 
-  const cities = query.data
-    ?.slice()
-    .sort((first, second) =>
-      getLocalizedField(first, "name", language).localeCompare(
-        getLocalizedField(second, "name", language),
-        language
-      )
-    );
+  const cities = useMemo(() => {
+    const collator = new Intl.Collator(language);
+    return query.data
+      ?.slice()
+      .sort((first, second) =>
+        collator.compare(
+          getLocalizedField(first, "name", language),
+          getLocalizedField(second, "name", language)
+        )
+      );
+  }, [query.data, language]);
   const gardenCity = {
     nameAr: location?.cityNameAr ?? "",
     nameEn: location?.cityNameEn ?? "",

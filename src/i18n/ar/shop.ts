@@ -86,6 +86,12 @@ export const shop: ArabicResource<typeof english> = {
   },
   checkout: {
     title: "إتمام الطلب",
+    destination: "إلى أين نوصله؟",
+    recipient: "من سيستلمه؟",
+    beforeDelivery: "قبل التوصيل",
+    cityMissing: "اختر مدينتك في الأعلى لإرسال الطلب.",
+    feePending: "حسب المدينة",
+    noResponse: "لم يصلنا رد من المتجر. أعد المحاولة، ولن يتكرر طلبك.",
     name: "الاسم",
     phone: "رقم الهاتف",
     phoneHint: "لا يراه إلا المتجر، لترتيب التوصيل.",
@@ -149,6 +155,7 @@ export const shop: ArabicResource<typeof english> = {
   order: {
     title: "الطلب {{number}}",
     cashReady: "جهّز {{total}}",
+    pendingStep: "{{status}}: ليس بعد",
     deliverTo: "التوصيل إلى",
     reorder: "اطلبه مرة أخرى",
     addNamedToGarden: "أضف إلى حديقتي: {{name}}",

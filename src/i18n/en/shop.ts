@@ -32,7 +32,7 @@ export const shop = {
     stock_other: "We have only {{count}} in stock.",
     lineCount: `One order takes at most ${MAX_ORDER_LINES} different products.`,
     currency:
-      "This is priced in another currency than your cart. Order it separately.",
+      "This is priced in a different currency from your cart. Order it separately.",
   },
   product: {
     add: "Add to cart",
@@ -73,6 +73,13 @@ export const shop = {
   },
   checkout: {
     title: "Checkout",
+    destination: "Where to?",
+    recipient: "Who receives it?",
+    beforeDelivery: "Before delivery",
+    cityMissing: "Choose your city above to place the order.",
+    feePending: "Depends on the city",
+    noResponse:
+      "The store did not answer. Try again: it will not be ordered twice.",
     name: "Name",
     phone: "Phone",
     phoneHint: "Only the store sees it, to arrange your delivery.",
@@ -137,6 +144,7 @@ export const shop = {
   order: {
     title: "Order {{number}}",
     cashReady: "Have {{total}} ready",
+    pendingStep: "{{status}}: not yet",
     deliverTo: "Deliver to",
     reorder: "Order again",
     addNamedToGarden: "Add to garden: {{name}}",

@@ -59,6 +59,15 @@ describe("the product grid", () => {
     expect(screen.getByText("Nothing on this shelf yet")).toBeOnTheScreen();
   });
 
+  it("offers every product from an empty category", async () => {
+    await renderShop();
+    await pressControl("Plants", "radio");
+
+    await pressControl("Show all");
+
+    expect(screen.getByText("Tomato seeds")).toBeOnTheScreen();
+  });
+
   it("clears a search without results", async () => {
     await renderShop();
     await fillField("Search seeds, plants and pots", "tractor");
@@ -101,6 +110,17 @@ describe("a product page", () => {
     await pressControl("Add to cart");
 
     expect(screen.getByText("2 in your cart")).toBeOnTheScreen();
+  });
+
+  it("lowers the chosen quantity to a reduced stock", async () => {
+    const { data } = await renderShop();
+    await pressControl("Tomato seeds");
+    await pressControl("Increase");
+    data.products = [{ ...TOMATO_SEEDS, stock: 1 }];
+
+    await pullToRefresh();
+
+    expect(screen.getByText("1")).toBeOnTheScreen();
   });
 
   it("opens the plant's guide, which lists only that plant's products", async () => {
@@ -177,6 +197,20 @@ describe("the cart", () => {
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(queryButton("Check out")).not.toBeOnTheScreen();
+  });
+
+  it("keeps a changed price in view after another line is removed", async () => {
+    const { services, data } = await renderWithPotInCart();
+    await pressControl("Add Tomato seeds to cart");
+    data.products = [TOMATO_SEEDS, { ...CLAY_POT, priceMinor: 12_000 }];
+    await pressControl(/^Cart/);
+    services.backend.shopRemote.fetchProductsById = createFailingCallable({
+      code: "unreachable",
+    });
+
+    await pressControl("Remove Tomato seeds");
+
+    expect(screen.getByLabelText("Subtotal: 120.00 EGP")).toBeOnTheScreen();
   });
 
   it("drops a sold-out product once the change is accepted", async () => {

@@ -109,6 +109,32 @@ describe("the checkout", () => {
     expect(placeOrder).not.toHaveBeenCalled();
   });
 
+  it("says beside its button that the city is missing", async () => {
+    await renderFilledCheckout({ cities: [GIZA_DELIVERY] });
+
+    await pressControl("Place order");
+
+    expect(
+      screen.getByText("Choose your city above to place the order.")
+    ).toBeOnTheScreen();
+  });
+
+  it("itemizes the total", async () => {
+    await renderFilledCheckout();
+
+    expect(screen.getByLabelText("1 item: 50.00 EGP")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Delivery: 30.00 EGP")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Total: 80.00 EGP")).toBeOnTheScreen();
+  });
+
+  it("says after a timeout that a retry cannot order twice", async () => {
+    const { submitWithFailure } = await renderFilledCheckout();
+
+    await submitWithFailure({ code: "timeout" });
+
+    expect(screen.getByText(/will not be ordered twice/)).toBeOnTheScreen();
+  });
+
   it("is disabled offline", async () => {
     const { services } = await renderFilledCheckout();
 
@@ -238,6 +264,19 @@ describe("an order", () => {
     await pressControl("Yes, cancel it");
 
     expect(screen.getByText(/moved to another status/)).toBeOnTheScreen();
+  });
+
+  it("shows its cancellation although the refetch fails", async () => {
+    const { services, callables } = await renderOrder(["placed"]);
+    callables.cancelOrder = () => buildOrder(["placed", "cancelled"]);
+    services.backend.shopRemote.fetchOrder = createFailingCallable({
+      code: "unreachable",
+    });
+
+    await pressControl("Cancel order");
+    await pressControl("Yes, cancel it");
+
+    expect(screen.getByText("This order was cancelled")).toBeOnTheScreen();
   });
 
   it("offers no Add to garden before its delivery", async () => {

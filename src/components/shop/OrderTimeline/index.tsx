@@ -44,8 +44,16 @@ export function OrderTimeline({
     <View>
       {steps.map((step, index) => {
         const change = order.history[index];
+        const status = t(`shop.statuses.${step}`);
         return (
-          <View key={step} accessible style={styles.step}>
+          <View
+            key={step}
+            accessible
+            aria-label={
+              change ? undefined : t("shop.order.pendingStep", { status })
+            }
+            style={styles.step}
+          >
             <View style={styles.rail}>
               <OrderStepMarker order={order} step={step} />
               {index < steps.length - 1 && (
@@ -62,7 +70,7 @@ export function OrderTimeline({
                 variant="label"
                 color={change ? "text" : "textSecondary"}
               >
-                {t(`shop.statuses.${step}`)}
+                {status}
               </AppText>
               {change && (
                 <AppText variant="caption" color="textSecondary">

@@ -1,24 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
-import { type UseFormReturn, useWatch } from "react-hook-form";
+import { type UseFormReturn, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 
-import { AmountRow } from "@/components/shop/AmountRow";
-import { Button, Notice, OfflineNotice } from "@/components/ui";
+import { AppText, Button, Notice, OfflineNotice } from "@/components/ui";
 import { hasErrorCode } from "@/helpers/errors/hasErrorCode";
-import {
-  formatDeliveryFee,
-  formatMoney,
-  getShopErrorMessage,
-} from "@/helpers/shop/formatShop";
-import { useCartReview } from "@/hooks/shop/useCartReview";
+import { formatMoney, getShopErrorMessage } from "@/helpers/shop/formatShop";
 import { useAsyncAction } from "@/hooks/ui/useAsyncAction";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { selectIsOnline } from "@/store/device/deviceSlice";
 import { submitOrder } from "@/store/shop/cartThunks";
+import { COMPACT_MAX_FONT_SCALE } from "@/theme";
 import {
+  type CartReview,
   type Currency,
   type DeliveryCity,
   type DeliveryDetails,
@@ -26,28 +22,32 @@ import {
   type Order,
 } from "@gharsa/domain";
 
+import { useStyles } from "./styles";
+
 interface CheckoutFooterProps {
   form: UseFormReturn<DeliveryDetails>;
+  cart: CartReview;
   currency: Currency;
-  servedCities: DeliveryCity[];
+  /** Undefined until a served city is chosen. */
+  city: DeliveryCity | undefined;
   onPlaced: (order: Order) => void;
 }
 
 export function CheckoutFooter({
   form,
+  cart: { lines, changes },
   currency,
-  servedCities,
+  city,
   onPlaced,
 }: CheckoutFooterProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const language = useLanguage();
   const isOnline = useAppSelector(selectIsOnline);
-  const { lines, changes } = useCartReview();
+  const { errors } = useFormState({ control: form.control });
   const [error, setError] = useState<unknown>(null);
-  const cityId = useWatch({ control: form.control, name: "cityId" });
-  const city = servedCities.find(({ id }) => id === cityId);
   const totalMinor = getSubtotalMinor(lines) + (city?.feeMinor ?? 0);
 
   const { runAction, isRunning } = useAsyncAction(
@@ -71,40 +71,55 @@ export function CheckoutFooter({
       </>
     );
   }
+
+  function getFailureMessage(): string | undefined {
+    // The city field cannot take the focus, so its error can be out of view.
+    if (errors.cityId) return t("shop.checkout.cityMissing");
+    if (error === null) return undefined;
+    return hasErrorCode(error, "timeout") || hasErrorCode(error, "unreachable")
+      ? t("shop.checkout.noResponse")
+      : getShopErrorMessage(t, language, error);
+  }
+  const failureMessage = getFailureMessage();
+  const totalLabel = t(
+    city ? "shop.receipt.total" : "shop.checkout.beforeDelivery"
+  );
+  const totalText = formatMoney(t, totalMinor, currency);
+
   return (
     <>
       <OfflineNotice message={t("shop.cart.offline")} />
-      {isOnline && error !== null && (
-        <Notice
-          tone="error"
-          message={getShopErrorMessage(t, language, error)}
-        />
+      {isOnline && failureMessage && (
+        <Notice tone="error" message={failureMessage} />
       )}
-      <View>
-        <AmountRow
-          label={t("shop.receipt.delivery")}
-          amountText={
-            city
-              ? formatDeliveryFee(t, city.feeMinor, currency)
-              : t("shop.checkout.chooseCity")
+      <View style={styles.submitRow}>
+        <View accessible aria-label={`${totalLabel}: ${totalText}`}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {totalLabel}
+          </AppText>
+          <AppText
+            variant="heading"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {totalText}
+          </AppText>
+        </View>
+        <Button
+          label={
+            hasErrorCode(error, "totalChanged")
+              ? t("shop.checkout.acceptTotal")
+              : t("shop.checkout.submit")
           }
-        />
-        <AmountRow
-          isTotal
-          label={t(city ? "shop.receipt.total" : "shop.receipt.subtotal")}
-          amountText={formatMoney(t, totalMinor, currency)}
+          isLoading={isRunning}
+          isDisabled={!isOnline || lines.length === 0}
+          onPress={runAction}
+          style={styles.submitButton}
         />
       </View>
-      <Button
-        label={
-          hasErrorCode(error, "totalChanged")
-            ? t("shop.checkout.acceptTotal")
-            : t("shop.checkout.submit")
-        }
-        isLoading={isRunning}
-        isDisabled={!isOnline || lines.length === 0}
-        onPress={runAction}
-      />
     </>
   );
 }

@@ -1,10 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useEffect } from "react";
-import { useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
+import { useForm, useWatch } from "react-hook-form";
 
-import { Card, Icon, ListRow, ScreenContent, TextField } from "@/components/ui";
+import { ScreenContent } from "@/components/ui";
+import { useCartReview } from "@/hooks/shop/useCartReview";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { selectProfile } from "@/store/profile/profileSlice";
 import { selectDeliveryDetails } from "@/store/shop/cartSlice";
@@ -13,14 +13,12 @@ import {
   createCheckoutFormSchema,
   type Currency,
   type DeliveryCity,
-  MAX_ADDRESS_LENGTH,
-  MAX_ORDER_NOTES_LENGTH,
-  MAX_SHOP_NAME_LENGTH,
   type Order,
 } from "@gharsa/domain";
 
 import { CheckoutFooter } from "./CheckoutFooter";
-import { CityField } from "./CityField";
+import { DeliveryFields } from "./DeliveryFields";
+import { OrderSummary } from "./OrderSummary";
 
 interface CheckoutFormProps {
   currency: Currency;
@@ -37,7 +35,6 @@ export function CheckoutForm({
   homeCityName,
   onPlaced,
 }: CheckoutFormProps): ReactNode {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const savedDetails = useAppSelector(selectDeliveryDetails);
@@ -52,7 +49,9 @@ export function CheckoutForm({
       cityId: homeCityId,
     },
   });
-  const { control } = form;
+  const cityId = useWatch({ control: form.control, name: "cityId" });
+  const city = servedCities.find(({ id }) => id === cityId);
+  const cart = useCartReview();
 
   // Leaving keeps the draft, so there is nothing to ask about discarding.
   useEffect(
@@ -68,64 +67,18 @@ export function CheckoutForm({
       footer={
         <CheckoutFooter
           form={form}
+          cart={cart}
           currency={currency}
-          servedCities={servedCities}
+          city={city}
           onPlaced={onPlaced}
         />
       }
     >
-      <Card isList>
-        <ListRow
-          icon="cash-outline"
-          title={t("shop.cashOnDelivery")}
-          subtitle={t("shop.checkout.paymentHint")}
-          trailing={<Icon name="checkmark-circle" size={26} color="primary" />}
-        />
-      </Card>
-      <CityField
-        control={control}
+      <OrderSummary lines={cart.lines} currency={currency} city={city} />
+      <DeliveryFields
+        form={form}
         servedCities={servedCities}
         homeCityName={homeCityName}
-      />
-      <TextField
-        control={control}
-        name="name"
-        label={t("shop.checkout.name")}
-        lengthLimit={MAX_SHOP_NAME_LENGTH}
-        autoComplete="name"
-        autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus("phone")}
-      />
-      <TextField
-        control={control}
-        name="phone"
-        label={t("shop.checkout.phone")}
-        hint={t("shop.checkout.phoneHint")}
-        isLeftToRight
-        inputMode="tel"
-        autoComplete="tel"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus("address")}
-      />
-      <TextField
-        control={control}
-        name="address"
-        label={t("shop.checkout.address")}
-        placeholder={t("shop.checkout.addressPlaceholder")}
-        lengthLimit={MAX_ADDRESS_LENGTH}
-        autoComplete="street-address"
-        multiline
-      />
-      <TextField
-        control={control}
-        name="notes"
-        label={t("shop.checkout.notes")}
-        lengthLimit={MAX_ORDER_NOTES_LENGTH}
-        isOptional
-        multiline
       />
     </ScreenContent>
   );

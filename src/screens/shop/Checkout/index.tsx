@@ -52,7 +52,7 @@ export function CheckoutScreen({
         <ScreenContent>
           <QueryFallback
             query={query}
-            skeleton={<SkeletonList heights={[76, 76, 76, 120]} />}
+            skeleton={<SkeletonList heights={[208, 284, 200]} />}
           />
         </ScreenContent>
       )}

@@ -8,8 +8,16 @@ import { selectIsOnline } from "@/store/device/deviceSlice";
 import { useCancelOrderMutation } from "@/store/shop/shopApi";
 import type { Order } from "@gharsa/domain";
 
+interface CancelOrderButtonProps {
+  order: Order;
+  onCancelled: (order: Order) => void;
+}
+
 /** The sheet outlives the button, to show why a late cancellation failed. */
-export function CancelOrderButton({ order }: { order: Order }): ReactNode {
+export function CancelOrderButton({
+  order,
+  onCancelled,
+}: CancelOrderButtonProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
   const [cancelOrder] = useCancelOrderMutation();
@@ -17,6 +25,11 @@ export function CancelOrderButton({ order }: { order: Order }): ReactNode {
 
   function closeSheet(): void {
     setIsConfirming(false);
+  }
+
+  async function confirmCancellation(): Promise<void> {
+    onCancelled(await cancelOrder(order.id).unwrap());
+    closeSheet();
   }
 
   return (
@@ -41,7 +54,7 @@ export function CancelOrderButton({ order }: { order: Order }): ReactNode {
             message={t("shop.order.cancelMessage")}
             confirmLabel={t("shop.order.confirmCancel")}
             cancelLabel={t("shop.order.keep")}
-            onConfirm={() => cancelOrder(order.id).unwrap().then(closeSheet)}
+            onConfirm={confirmCancellation}
             onCancel={closeSheet}
           />
         </BottomSheet>

@@ -24,6 +24,7 @@ import { CancelOrderButton } from "./CancelOrderButton";
 import { ReorderButton } from "./ReorderButton";
 
 export function OrderScreen({
+  navigation,
   route: { params },
 }: TabStackScreenProps<"Order">): ReactNode {
   const { t } = useTranslation();
@@ -57,7 +58,12 @@ export function OrderScreen({
             )}
           </View>
           <OrderTimeline order={order} />
-          <CancelOrderButton order={order} />
+          <CancelOrderButton
+            order={order}
+            onCancelled={(cancelledOrder) =>
+              navigation.setParams({ order: cancelledOrder })
+            }
+          />
         </Card>
         <OrderReceipt
           order={order}

@@ -1,21 +1,17 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 
 import { TopBar } from "@/components/navigation/TopBar";
 import type { TabStackScreenProps } from "@/components/navigation/types";
 import { CashCard } from "@/components/shop/CashCard";
+import { OrderRecipient } from "@/components/shop/OrderRecipient";
 import { Button, Screen, ScreenContent, StatusView } from "@/components/ui";
-
-/** On a shorter window the large picture would push the message out of view. */
-const MIN_LARGE_PICTURE_WINDOW_HEIGHT = 760;
 
 export function OrderConfirmationScreen({
   navigation,
   route: { params },
 }: TabStackScreenProps<"OrderConfirmation">): ReactNode {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
 
   return (
     <Screen>
@@ -31,10 +27,11 @@ export function OrderConfirmationScreen({
         <CashCard order={params.order} label={t("shop.confirmation.cash")} />
         <StatusView
           pose="happy"
-          size={height < MIN_LARGE_PICTURE_WINDOW_HEIGHT ? "compact" : "large"}
+          size="compact"
           title={t("shop.confirmation.thanks")}
           message={t("shop.confirmation.message")}
         />
+        <OrderRecipient order={params.order} />
       </ScreenContent>
     </Screen>
   );

@@ -20,8 +20,9 @@ export function AddToCartBar({ product }: { product: Product }): ReactNode {
   const cartQuantity = useAppSelector((state) =>
     selectCartQuantity(state, product.id)
   );
-  const [qty, setQty] = useState(1);
+  const [chosenQuantity, setChosenQuantity] = useState(1);
   const maxQuantity = getMaxQuantity(product);
+  const qty = Math.min(chosenQuantity, maxQuantity);
 
   if (maxQuantity === 0) {
     const reason = product.active ? "soldOut" : "unavailable";
@@ -51,7 +52,7 @@ export function AddToCartBar({ product }: { product: Product }): ReactNode {
           valueText={String(qty)}
           minimum={1}
           maximum={maxQuantity}
-          onChange={setQty}
+          onChange={setChosenQuantity}
         />
         <Button
           label={t("shop.product.add")}

@@ -9,11 +9,11 @@ import { CartButton } from "@/components/shop/CartButton";
 import { StockTag } from "@/components/shop/StockTag";
 import { AppText, Card, ListRow, OfflineNotice } from "@/components/ui";
 import { formatDeliveryFee, formatMoney } from "@/helpers/shop/formatShop";
+import { useCurrentProduct } from "@/hooks/shop/useCurrentProduct";
 import { useDeliveryCities } from "@/hooks/shop/useDeliveryCities";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectCatalogPlantsById } from "@/store/catalog/catalogSlice";
-import { useGetProductsByIdQuery } from "@/store/shop/shopApi";
 import { getLocalizedField } from "@gharsa/domain";
 
 import { AddToCartBar } from "./AddToCartBar";
@@ -28,8 +28,7 @@ export function ProductScreen({
   const styles = useStyles();
   const language = useLanguage();
   const { homeCity, homeCityName } = useDeliveryCities();
-  const { currentData, refetch } = useGetProductsByIdQuery([params.product.id]);
-  const product = currentData?.[0] ?? params.product;
+  const { product, refreshProduct } = useCurrentProduct(params.product);
   const plant = useAppSelector(selectCatalogPlantsById).get(
     product.catalogPlantId ?? ""
   );
@@ -41,7 +40,7 @@ export function ProductScreen({
       hero={<ProductGallery key={product.photos.join()} product={product} />}
       title={name}
       headerActions={<CartButton />}
-      onRefresh={refetch}
+      onRefresh={refreshProduct}
       footer={<AddToCartBar product={product} />}
     >
       <AppText role="heading" variant="title">

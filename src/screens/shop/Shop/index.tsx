@@ -9,9 +9,9 @@ import { ActiveOrderCard } from "@/components/shop/ActiveOrderCard";
 import { CartButton } from "@/components/shop/CartButton";
 import { NoSearchResults } from "@/components/shop/NoSearchResults";
 import { ProductGridRow } from "@/components/shop/ProductGridRow";
+import { RadioChips } from "@/components/shop/RadioChips";
 import {
-  Chip,
-  ChipRow,
+  Button,
   IconButton,
   QueryList,
   Screen,
@@ -96,17 +96,12 @@ export function ShopScreen({
             {query === "" && (
               <ActiveOrderCard orders={ordersQuery.data ?? []} />
             )}
-            <ChipRow>
-              {CATEGORY_OPTIONS.map((option) => (
-                <Chip
-                  key={option}
-                  role="radio"
-                  label={t(`shop.categories.${option}`)}
-                  isSelected={option === category}
-                  onPress={() => setCategory(option)}
-                />
-              ))}
-            </ChipRow>
+            <RadioChips
+              options={CATEGORY_OPTIONS}
+              formatOption={(option) => t(`shop.categories.${option}`)}
+              value={category}
+              onChange={setCategory}
+            />
           </>
         }
         emptyState={
@@ -114,7 +109,15 @@ export function ShopScreen({
             <StatusView
               title={t("shop.empty.title")}
               message={t("shop.empty.message")}
-            />
+            >
+              {category !== "all" && (
+                <Button
+                  variant="secondary"
+                  label={t("shop.showAll")}
+                  onPress={clearFilters}
+                />
+              )}
+            </StatusView>
           ) : (
             <NoSearchResults query={query} onClear={clearFilters} />
           )
