@@ -5,8 +5,8 @@ import { createTestServices } from "./createTestServices";
 import { pressControl } from "./interactions";
 import { renderApp } from "./renderApp";
 
-/** Opens the Catalogue tab, on a backend that accepts and serves every save. */
-export async function renderCatalogAs(
+/** Opens Profile, on a backend that accepts and serves every save. */
+export async function renderProfileAs(
   role: StaffRole | null,
   badges: Badge[] = []
 ) {
@@ -32,12 +32,12 @@ export async function renderCatalogAs(
   });
 
   await renderApp({ services });
-  await pressControl("Catalogue");
+  await pressControl("Profile");
   return { services, callables };
 }
 
 export async function renderEditorConsole(badges: Badge[] = []) {
-  const app = await renderCatalogAs("editor", badges);
+  const app = await renderProfileAs("editor", badges);
   await pressControl("Editor console");
   return app;
 }

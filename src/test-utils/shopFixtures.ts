@@ -56,6 +56,13 @@ export async function renderShop(data?: Partial<ShopData>) {
   return shop;
 }
 
+export async function renderShopConsole(data?: Partial<ShopData>) {
+  const shop = await renderAppWithShop(data, "store");
+  await pressControl("Profile");
+  await pressControl("Store console");
+  return shop;
+}
+
 export function createFailingCallable(details: BackendError["details"]) {
   return jest.fn().mockRejectedValue(new BackendError(details));
 }

@@ -2,7 +2,7 @@ import type { editor as english } from "../en/editor";
 import type { ArabicResource } from "../types";
 
 export const editor: ArabicResource<typeof english> = {
-  title: "تحرير المحتوى",
+  title: "إدارة المحتوى",
   denied: {
     title: "لمحرري المحتوى فقط",
     message: "ليست لحسابك صلاحية تحرير المحتوى.",

@@ -104,7 +104,8 @@ export const shopConsole: ArabicResource<typeof english> = {
   },
   stock: {
     title: "تعديل المخزون",
-    current: "في المخزون الآن: {{stock}}",
+    current: "المخزون الآن",
+    adjusted: "بعد الحفظ",
     directions: { add: "إضافة", remove: "خصم" },
     unitCount: "عدد القطع",
     hint: "اكتب ما وصل أو تلف فقط، فالطلبات المؤكدة تُخصم تلقائيًا.",

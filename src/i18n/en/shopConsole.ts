@@ -101,7 +101,8 @@ export const shopConsole = {
   },
   stock: {
     title: "Adjust stock",
-    current: "In stock now: {{stock}}",
+    current: "In stock now",
+    adjusted: "After saving",
     directions: { add: "Add", remove: "Remove" },
     unitCount: "Number of units",
     hint: "Enter only what arrived or was lost. Confirmed orders are counted for you.",

@@ -10,7 +10,8 @@ import { Keyboard } from "react-native";
 import type { z } from "zod";
 
 import { FormScreen } from "@/components/navigation/FormScreen";
-import { Notice, OfflineNotice } from "@/components/ui";
+import { OfflineSaveNotice } from "@/components/staff/OfflineSaveNotice";
+import { Notice } from "@/components/ui";
 import { type EditOverlap, mergeEdits } from "@/helpers/editor/mergeEdits";
 import { BackendError } from "@/helpers/errors/BackendError";
 
@@ -102,7 +103,7 @@ export function ContentFormScreen<Values extends FieldValues, Output, Content>({
           Object.keys(errors).length > 0 ? (
             <Notice tone="error" message={t("editor.invalidForm")} />
           ) : (
-            <OfflineNotice message={t("editor.offline")} />
+            <OfflineSaveNotice />
           )
         }
       >

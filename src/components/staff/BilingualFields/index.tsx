@@ -8,25 +8,28 @@ interface BilingualFieldsProps {
   /** Paths of text fields in the enclosing `FormProvider`. */
   names: Record<Language, string>;
   labels: Record<Language, string>;
-  lengthLimit: number;
+  hint?: string;
+  lengthLimit?: number;
+  autoCorrect?: boolean;
+  isOptional?: boolean;
   isMultiline?: boolean;
 }
 
 export function BilingualFields({
   names,
   labels,
-  lengthLimit,
   isMultiline = false,
+  ...fieldProps
 }: BilingualFieldsProps): ReactNode {
   const { control, setFocus } = useFormContext<Record<string, string>>();
 
   return (
     <>
       <TextField
+        {...fieldProps}
         control={control}
         name={names.en}
         label={labels.en}
-        lengthLimit={lengthLimit}
         multiline={isMultiline}
         isLeftToRight
         {...(!isMultiline && {
@@ -36,10 +39,10 @@ export function BilingualFields({
         })}
       />
       <TextField
+        {...fieldProps}
         control={control}
         name={names.ar}
         label={labels.ar}
-        lengthLimit={lengthLimit}
         multiline={isMultiline}
         isRightToLeft
         enterKeyHint={isMultiline ? undefined : "done"}

@@ -1,8 +1,8 @@
-import type { ComponentProps, PropsWithChildren, ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
 import { TopBar } from "@/components/navigation/TopBar";
-import { Button, Screen, SearchField, SegmentedControl } from "@/components/ui";
+import { Button, Screen, SegmentedControl } from "@/components/ui";
 import { useBottomInset } from "@/hooks/ui/useBottomInset";
 
 import { styles } from "./styles";
@@ -44,16 +44,5 @@ export function ConsoleScreen<Section extends string>({
         </View>
       )}
     </Screen>
-  );
-}
-
-/** Stays between a console's tabs and its list. */
-export function ConsoleSearchField(
-  props: ComponentProps<typeof SearchField>
-): ReactNode {
-  return (
-    <View style={styles.control}>
-      <SearchField {...props} />
-    </View>
   );
 }

@@ -3,9 +3,10 @@ import { useController, useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { BadgeArtwork } from "@/components/achievements/BadgeArtwork";
+import { NumberField } from "@/components/editor/NumberField";
 import { ChoiceField } from "@/components/shop/ChoiceField";
 import { BilingualFields } from "@/components/staff/BilingualFields";
-import { Card, ListRow, PictureChoice, TextField } from "@/components/ui";
+import { Card, ListRow, PictureChoice } from "@/components/ui";
 import { formatBadgeGoal } from "@/helpers/achievements/formatAchievements";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import {
@@ -60,13 +61,7 @@ export function BadgeFields(): ReactNode {
         value={rule.value}
         onChange={rule.onChange}
       />
-      <TextField
-        control={control}
-        name="threshold"
-        label={t("editor.fields.threshold")}
-        hint={t("editor.badges.thresholdHint")}
-        inputMode="numeric"
-      />
+      <NumberField name="threshold" hint={t("editor.badges.thresholdHint")} />
       <PictureChoice
         label={t("editor.fields.artwork")}
         options={BADGE_ARTWORKS.map((value) => ({

@@ -1,11 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormScreen } from "@/components/navigation/FormScreen";
 import type { MainScreenProps } from "@/components/navigation/types";
 import { CashCard } from "@/components/shop/CashCard";
+import { OfflineSaveNotice } from "@/components/staff/OfflineSaveNotice";
 import { Notice, TextField } from "@/components/ui";
 import { formatMoney } from "@/helpers/shop/formatShop";
 import { useAppDispatch } from "@/hooks/useAppStore";
@@ -13,12 +14,14 @@ import { callOperatorFunction } from "@/store/shop/operatorThunks";
 import { cashFormSchema, formatAmount, parseAmount } from "@gharsa/domain";
 
 export function CashCollectionScreen({
+  navigation,
   route: {
     params: { order },
   },
 }: MainScreenProps<"CashCollection">): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const [savedOrder, setSavedOrder] = useState(order);
   const { currency, totalMinor } = order;
   const form = useForm({
     resolver: zodResolver(cashFormSchema),
@@ -29,31 +32,42 @@ export function CashCollectionScreen({
   const differenceMinor =
     typeof amountMinor === "number" ? amountMinor - totalMinor : 0;
 
+  async function recordDelivery({
+    cashCollectedMinor,
+  }: {
+    cashCollectedMinor: number;
+  }): Promise<void> {
+    const deliveredOrder = await dispatch(
+      callOperatorFunction("updateOrderStatus", {
+        orderId: order.id,
+        expectedStatus: order.status,
+        status: "delivered",
+        cashCollectedMinor,
+      })
+    );
+    setSavedOrder(deliveredOrder);
+  }
+
   return (
     <FormScreen
       title={t("shop.console.cash.title")}
       form={form}
       submitLabel={t("shop.console.cash.submit")}
-      onSave={({ cashCollectedMinor }) =>
-        dispatch(
-          callOperatorFunction("updateOrderStatus", {
-            orderId: order.id,
-            expectedStatus: order.status,
-            status: "delivered",
-            cashCollectedMinor,
-          })
-        )
-      }
+      onSave={recordDelivery}
+      onSaved={() => navigation.popTo("StaffOrder", { order: savedOrder })}
       summary={
-        differenceMinor !== 0 && (
-          <Notice
-            tone="warning"
-            message={t(
-              `shop.console.cash.${differenceMinor < 0 ? "short" : "over"}`,
-              { amount: formatMoney(t, Math.abs(differenceMinor), currency) }
-            )}
-          />
-        )
+        <>
+          <OfflineSaveNotice />
+          {differenceMinor !== 0 && (
+            <Notice
+              tone="warning"
+              message={t(
+                `shop.console.cash.${differenceMinor < 0 ? "short" : "over"}`,
+                { amount: formatMoney(t, Math.abs(differenceMinor), currency) }
+              )}
+            />
+          )}
+        </>
       }
     >
       <CashCard order={order} label={t("shop.console.cash.due")} />

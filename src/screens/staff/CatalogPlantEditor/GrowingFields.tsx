@@ -1,35 +1,23 @@
 import type { ReactNode } from "react";
-import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 
 import { SectionHeading } from "@/components/catalog/SectionHeading";
-import { TextField } from "@/components/ui";
-import { type CatalogPlantFormInput, catalogPlantSchema } from "@gharsa/domain";
+import { NumberField } from "@/components/editor/NumberField";
+import { catalogPlantSchema } from "@gharsa/domain";
 
 import { SegmentedField } from "./SegmentedField";
 
-/** The number pads of iOS have no minus key. */
-const SIGNED_KEYBOARD_TYPE =
-  Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
 const TEMPERATURE_FIELDS = ["minTempC", "maxTempC"] as const;
 const TOLERANCE_FIELDS = ["heatTolerance", "saltTolerance"] as const;
 const TOXICITY_FIELDS = ["humanToxicity", "petToxicity"] as const;
 
 export function GrowingFields(): ReactNode {
   const { t } = useTranslation();
-  const { control } = useFormContext<CatalogPlantFormInput>();
   const { shape } = catalogPlantSchema;
 
   return (
     <>
-      <TextField
-        control={control}
-        name="baseWaterDays"
-        label={t("editor.fields.baseWaterDays")}
-        hint={t("editor.growing.waterHint")}
-        inputMode="numeric"
-      />
+      <NumberField name="baseWaterDays" hint={t("editor.growing.waterHint")} />
       <SegmentedField
         name="sun"
         options={shape.sun.options}
@@ -48,13 +36,11 @@ export function GrowingFields(): ReactNode {
         title={t("editor.growing.climate")}
       />
       {TEMPERATURE_FIELDS.map((name) => (
-        <TextField
+        <NumberField
           key={name}
-          control={control}
           name={name}
-          label={t(`editor.fields.${name}`)}
           suffix={t("editor.growing.celsius")}
-          keyboardType={SIGNED_KEYBOARD_TYPE}
+          format="signed"
         />
       ))}
       {TOLERANCE_FIELDS.map((name) => (
@@ -69,26 +55,15 @@ export function GrowingFields(): ReactNode {
       ))}
 
       <SectionHeading icon="resize-outline" title={t("editor.growing.size")} />
-      <TextField
-        control={control}
+      <NumberField
         name="minPotLitres"
-        label={t("editor.fields.minPotLitres")}
         suffix={t("editor.growing.litres")}
-        inputMode="decimal"
+        format="decimal"
       />
-      <TextField
-        control={control}
-        name="spacingCm"
-        label={t("editor.fields.spacingCm")}
-        suffix={t("editor.growing.centimetres")}
-        inputMode="numeric"
-      />
-      <TextField
-        control={control}
+      <NumberField name="spacingCm" suffix={t("editor.growing.centimetres")} />
+      <NumberField
         name="daysToHarvest"
-        label={t("editor.fields.daysToHarvest")}
         hint={t("editor.growing.harvestHint")}
-        inputMode="numeric"
         isOptional
       />
 

@@ -11,8 +11,6 @@ import {
   PLANT_CATEGORIES,
 } from "@gharsa/domain";
 
-const SYNONYM_FIELDS = ["synonymsEn", "synonymsAr"] as const;
-
 export function NameFields(): ReactNode {
   const { t } = useTranslation();
   const { control } = useFormContext<CatalogPlantFormInput>();
@@ -36,20 +34,17 @@ export function NameFields(): ReactNode {
         autoCorrect={false}
         isLeftToRight
       />
-      {SYNONYM_FIELDS.map((name) => (
-        <TextField
-          key={name}
-          control={control}
-          name={name}
-          label={t(`editor.fields.${name}`)}
-          hint={t("editor.plants.synonymsHint")}
-          isLeftToRight={name === "synonymsEn"}
-          isRightToLeft={name === "synonymsAr"}
-          autoCorrect={false}
-          isOptional
-          multiline
-        />
-      ))}
+      <BilingualFields
+        names={{ en: "synonymsEn", ar: "synonymsAr" }}
+        labels={{
+          en: t("editor.fields.synonymsEn"),
+          ar: t("editor.fields.synonymsAr"),
+        }}
+        hint={t("editor.plants.synonymsHint")}
+        autoCorrect={false}
+        isOptional
+        isMultiline
+      />
       <PictureChoice
         label={t("editor.fields.category")}
         hint={t("editor.plants.categoryHint")}

@@ -2,17 +2,14 @@ import { type ReactNode, useState } from "react";
 import { useFieldArray, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { PhotoCaptureSheet } from "@/components/photos/PhotoCaptureSheet";
+import { PhotoUploadSheet } from "@/components/staff/PhotoUploadSheet";
 import { Button, Notice } from "@/components/ui";
-import { useServices } from "@/context/ServicesContext";
-import type { CapturedPhoto } from "@/services/types";
 import { type CatalogPlantFormInput, MAX_PLANT_PHOTOS } from "@gharsa/domain";
 
 import { PhotoCard } from "./PhotoCard";
 
 export function PhotoFields(): ReactNode {
   const { t } = useTranslation();
-  const { media, photoCapture } = useServices();
   const { control } = useFormContext<CatalogPlantFormInput>();
   const { fields, append, move, remove } = useFieldArray({
     control,
@@ -20,14 +17,11 @@ export function PhotoFields(): ReactNode {
   });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  async function uploadPhotos(photos: CapturedPhoto[]): Promise<void> {
-    for (const photo of photos) {
-      const { url } = await media.upload(await photoCapture.readPhoto(photo));
-      append(
-        { fileName: url, url, author: "", license: "" },
-        { shouldFocus: false }
-      );
-    }
+  function appendPhoto(url: string): void {
+    append(
+      { fileName: url, url, author: "", license: "" },
+      { shouldFocus: false }
+    );
   }
 
   return (
@@ -56,10 +50,9 @@ export function PhotoFields(): ReactNode {
         <Notice message={t("editor.listFull")} />
       )}
       {isSheetOpen && (
-        <PhotoCaptureSheet
-          title={t("photos.add")}
+        <PhotoUploadSheet
           maxCount={MAX_PLANT_PHOTOS - fields.length}
-          onCapture={uploadPhotos}
+          onUpload={appendPhoto}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -5,8 +5,9 @@ import { useTranslation } from "react-i18next";
 
 import { FormScreen } from "@/components/navigation/FormScreen";
 import type { MainScreenProps } from "@/components/navigation/types";
-import { AmountFields } from "@/components/shop/AmountFields";
-import { BilingualNameFields } from "@/components/shop/BilingualNameFields";
+import { AmountFields } from "@/components/staff/AmountFields";
+import { BilingualNameFields } from "@/components/staff/BilingualNameFields";
+import { OfflineSaveNotice } from "@/components/staff/OfflineSaveNotice";
 import { Card, SwitchRow } from "@/components/ui";
 import { useServices } from "@/context/ServicesContext";
 import { useAppDispatch } from "@/hooks/useAppStore";
@@ -39,6 +40,7 @@ export function DeliveryCityEditorScreen({
       onSave={(values) =>
         dispatch(callOperatorFunction("saveDeliveryCity", values))
       }
+      summary={<OfflineSaveNotice />}
     >
       <FormProvider {...form}>
         <BilingualNameFields />

@@ -1,20 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { PlantPicture } from "@/components/catalog/PlantPicture";
-import { NoSearchResults } from "@/components/shop/NoSearchResults";
-import { ConsoleSearchField } from "@/components/staff/ConsoleScreen";
+import { RadioChips } from "@/components/shop/RadioChips";
+import { SearchableList } from "@/components/staff/SearchableList";
 import {
   Card,
-  Chip,
-  ChipRow,
+  Icon,
   ListRow,
-  QueryList,
   type QueryStatus,
   StatusView,
-  Tag,
 } from "@/components/ui";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useSearchQuery } from "@/hooks/ui/useSearchQuery";
@@ -32,7 +28,8 @@ export function PlantList({
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
-  const { text, query, setText } = useSearchQuery();
+  const search = useSearchQuery();
+  const { query } = search;
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>("all");
   const plants = useAppSelector((state) =>
     selectEditablePlants(state, query, language)
@@ -44,70 +41,53 @@ export function PlantList({
   const isSearching = query !== "";
 
   return (
-    <>
-      <ConsoleSearchField
-        label={t("editor.plants.search")}
-        value={text}
-        onChangeText={setText}
-      />
-      <QueryList
-        // A new query starts at the top.
-        key={query}
-        query={catalogQuery}
-        items={isSearching ? plants : plantsByFilter[filter]}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item: plant }) => (
-          <Card isList>
-            <ListRow
-              leading={<PlantPicture catalogPlant={plant} size={56} />}
-              title={getLocalizedField(plant, "name", language)}
-              subtitle={plant.scientificName}
-              trailing={
-                plant.published ? undefined : (
-                  <View>
-                    <Tag
-                      tone="warning"
-                      label={t("editor.plants.unpublished")}
-                    />
-                  </View>
-                )
-              }
-              onPress={() =>
-                navigation.navigate("CatalogPlantEditor", { content: plant })
-              }
-            />
-          </Card>
-        )}
-        skeleton={null}
-        header={
-          !isSearching && (
-            <ChipRow>
-              {FILTERS.map((option) => (
-                <Chip
-                  key={option}
-                  role="radio"
-                  label={t(`editor.plants.filters.${option}`, {
-                    total: plantsByFilter[option].length,
-                  })}
-                  isSelected={option === filter}
-                  onPress={() => setFilter(option)}
-                />
-              ))}
-            </ChipRow>
-          )
-        }
-        emptyState={
-          isSearching ? (
-            <NoSearchResults query={query} onClear={() => setText("")} />
-          ) : (
-            <StatusView
-              size="compact"
-              title={t("editor.plants.emptyTitle")}
-              message={t("editor.plants.emptyMessage")}
-            />
-          )
-        }
-      />
-    </>
+    <SearchableList
+      search={search}
+      searchLabel={t("editor.plants.search")}
+      query={catalogQuery}
+      items={isSearching ? plants : plantsByFilter[filter]}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item: plant }) => (
+        <Card isList>
+          <ListRow
+            leading={<PlantPicture catalogPlant={plant} size={56} />}
+            title={getLocalizedField(plant, "name", language)}
+            subtitle={
+              plant.published
+                ? plant.scientificName
+                : t("editor.plants.unpublished")
+            }
+            trailing={
+              plant.published ? undefined : (
+                <Icon name="eye-off-outline" color="warning" />
+              )
+            }
+            onPress={() =>
+              navigation.navigate("CatalogPlantEditor", { content: plant })
+            }
+          />
+        </Card>
+      )}
+      skeleton={null}
+      header={
+        <RadioChips
+          options={FILTERS}
+          formatOption={(option) =>
+            t(`editor.plants.filters.${option}`, {
+              total: plantsByFilter[option].length,
+            })
+          }
+          value={filter}
+          onChange={setFilter}
+        />
+      }
+      emptyState={
+        <StatusView
+          size="compact"
+          title={t("editor.plants.emptyTitle")}
+          message={t("editor.plants.emptyMessage")}
+        />
+      }
+    />
   );
 }

@@ -1,9 +1,8 @@
 import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { NoSearchResults } from "@/components/shop/NoSearchResults";
-import { ConsoleSearchField } from "@/components/staff/ConsoleScreen";
-import { QueryList, type QueryStatus } from "@/components/ui";
+import { SearchableList } from "@/components/staff/SearchableList";
+import { type QueryStatus } from "@/components/ui";
 import { listEditableTips } from "@/helpers/editor/listEditableTips";
 import { useSearchQuery } from "@/hooks/ui/useSearchQuery";
 import { useAppSelector } from "@/hooks/useAppStore";
@@ -18,7 +17,8 @@ export function TipList({
   catalogQuery: QueryStatus;
 }): ReactNode {
   const { t } = useTranslation();
-  const { text, query, setText } = useSearchQuery();
+  const search = useSearchQuery();
+  const { query } = search;
   const today = useAppSelector(selectToday);
   const allTips = useAppSelector(selectDailyTips);
   const tips = useMemo(
@@ -27,27 +27,16 @@ export function TipList({
   );
 
   return (
-    <>
-      <ConsoleSearchField
-        label={t("editor.tips.search")}
-        value={text}
-        onChangeText={setText}
-      />
-      <QueryList
-        key={query}
-        query={catalogQuery}
-        items={tips}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <TipRow tip={item} />}
-        skeleton={null}
-        emptyState={
-          <NoSearchResults
-            query={query}
-            message={t("editor.tips.noResultsMessage")}
-            onClear={() => setText("")}
-          />
-        }
-      />
-    </>
+    <SearchableList
+      search={search}
+      searchLabel={t("editor.tips.search")}
+      noResultsMessage={t("editor.tips.noResultsMessage")}
+      query={catalogQuery}
+      items={tips}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <TipRow tip={item} />}
+      skeleton={null}
+      emptyState={null}
+    />
   );
 }

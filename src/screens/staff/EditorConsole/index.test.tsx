@@ -9,8 +9,8 @@ import {
 } from "@/test-utils";
 import {
   getSavedContent,
-  renderCatalogAs,
   renderEditorConsole,
+  renderProfileAs,
 } from "@/test-utils/editorFixtures";
 
 import { buildCatalogPlant } from "../../../../domain/src/test-utils/catalog";
@@ -35,9 +35,9 @@ async function fillNewTip() {
 
 describe("access", () => {
   it("is not offered to a gardener", async () => {
-    await renderCatalogAs(null);
+    await renderProfileAs(null);
 
-    expect(screen.queryByLabelText("Editor console")).not.toBeOnTheScreen();
+    expect(screen.queryByText("Editor console")).not.toBeOnTheScreen();
   });
 
   it("ends at a revoked editor's next save", async () => {
@@ -99,6 +99,17 @@ describe("a tip", () => {
     expect(
       await screen.findByRole("button", { name: /^Sow okra today/ })
     ).toHaveTextContent(/1 June/);
+  });
+
+  it("gets its date back after a switch to the rotation", async () => {
+    await fillNewTip();
+    await pressControl("On a date", "radio");
+    await pickDateTime(/^Date/, "2027-06-01T12:00:00+03:00");
+    await pressControl("In the rotation", "radio");
+
+    await pressControl("On a date", "radio");
+
+    expect(screen.getByLabelText(/^Date.*1 June/)).toBeOnTheScreen();
   });
 
   it("stays in its form when its date is taken", async () => {

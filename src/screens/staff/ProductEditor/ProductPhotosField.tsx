@@ -1,40 +1,26 @@
 import { type ReactNode, useState } from "react";
+import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { PhotoCaptureSheet } from "@/components/photos/PhotoCaptureSheet";
 import { PhotoThumbnail } from "@/components/photos/PhotoThumbnail";
+import { PhotoUploadSheet } from "@/components/staff/PhotoUploadSheet";
 import { AppPressable, AppText, Field, Icon } from "@/components/ui";
 import { useServices } from "@/context/ServicesContext";
-import type { CapturedPhoto } from "@/services/types";
 import { COMPACT_MAX_FONT_SCALE } from "@/theme";
-import { MAX_PRODUCT_PHOTOS } from "@gharsa/domain";
+import { MAX_PRODUCT_PHOTOS, type ProductFormInput } from "@gharsa/domain";
 
 import { PHOTO_TILE_SIZE, useStyles } from "./styles";
 
-interface ProductPhotosFieldProps {
-  urls: string[];
-  onChange: (urls: string[]) => void;
-}
-
-export function ProductPhotosField({
-  urls,
-  onChange,
-}: ProductPhotosFieldProps): ReactNode {
+export function ProductPhotosField(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { media, photoCapture } = useServices();
+  const { media } = useServices();
+  const { control, getValues } = useFormContext<ProductFormInput>();
+  const {
+    field: { value: urls, onChange },
+  } = useController({ control, name: "photos" });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  /** Reports each upload at once, so that a later failure does not lose it. */
-  async function uploadPhotos(photos: CapturedPhoto[]): Promise<void> {
-    let nextUrls = urls;
-    for (const photo of photos) {
-      const { url } = await media.upload(await photoCapture.readPhoto(photo));
-      nextUrls = [...nextUrls, url];
-      onChange(nextUrls);
-    }
-  }
 
   function omitUrl(omittedUrl: string): string[] {
     return urls.filter((url) => url !== omittedUrl);
@@ -91,10 +77,9 @@ export function ProductPhotosField({
         )}
       </View>
       {isSheetOpen && (
-        <PhotoCaptureSheet
-          title={t("photos.add")}
+        <PhotoUploadSheet
           maxCount={MAX_PRODUCT_PHOTOS - urls.length}
-          onCapture={uploadPhotos}
+          onUpload={(url) => onChange([...getValues("photos"), url])}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -1,6 +1,7 @@
 import { createStylesHook, MIN_TOUCH_TARGET, RADII, SPACING } from "@/theme";
 
-export const PHOTO_TILE_SIZE = 108;
+/** Three fit in one row at 320 points. */
+export const PHOTO_TILE_SIZE = 90;
 
 export const useStyles = createStylesHook((palette) => ({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },

@@ -2,10 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { NoSearchResults } from "@/components/shop/NoSearchResults";
 import { OrderRow } from "@/components/shop/OrderRow";
-import { ConsoleSearchField } from "@/components/staff/ConsoleScreen";
-import { ChipRow, QueryList, SkeletonList, StatusView } from "@/components/ui";
+import { SearchableList } from "@/components/staff/SearchableList";
+import { ChipRow, SkeletonList, StatusView } from "@/components/ui";
 import { SERVER_SEARCH_DELAY_MS } from "@/helpers/shop/filters";
 import { isolateLeftToRight } from "@/helpers/text/isolateLeftToRight";
 import { useLanguage } from "@/hooks/ui/useLanguage";
@@ -16,6 +15,7 @@ import { shopApi, useGetOrdersInfiniteQuery } from "@/store/shop/shopApi";
 import {
   getLocalizedField,
   getOrderQueryKey,
+  type Order,
   ORDER_STATUSES,
   type OrderStatus,
 } from "@gharsa/domain";
@@ -28,7 +28,8 @@ export function OrderList(): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const language = useLanguage();
-  const { text, query, setText } = useSearchQuery(SERVER_SEARCH_DELAY_MS);
+  const search = useSearchQuery(SERVER_SEARCH_DELAY_MS);
+  const { query } = search;
   const [status, setStatus] = useState<OrderStatus>("placed");
   const isSearching = query !== "";
   const ordersQuery = useGetOrdersInfiniteQuery(
@@ -42,62 +43,51 @@ export function OrderList(): ReactNode {
     return ordersQuery.refetch();
   }
 
+  function formatDestination(order: Order): string {
+    const city = getLocalizedField(order, "city", language);
+    return order.phone ? `${city} · ${isolateLeftToRight(order.phone)}` : city;
+  }
+
   return (
-    <>
-      <ConsoleSearchField
-        label={t("shop.console.orders.search")}
-        value={text}
-        onChangeText={setText}
-        isLeftToRight
-      />
-      <QueryList
-        // A new query starts at the top.
-        key={query}
-        query={{ ...ordersQuery, refetch: refetchAll }}
-        items={ordersQuery.currentData?.pages.flat()}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item: order }) => (
-          <OrderRow
-            order={order}
-            title={order.name || t("shop.console.order.deletedBuyer")}
-            subtitle={`${getLocalizedField(order, "city", language)} · ${isolateLeftToRight(order.phone)}`}
-            onPress={() => navigation.navigate("StaffOrder", { order })}
-          />
-        )}
-        skeleton={<SkeletonList heights={[146, 146]} />}
-        header={
-          !isSearching && (
-            <>
-              <DaySummaryCard />
-              <ChipRow>
-                {ORDER_STATUSES.map((option) => (
-                  <StatusChip
-                    key={option}
-                    status={option}
-                    isSelected={option === status}
-                    onPress={() => setStatus(option)}
-                  />
-                ))}
-              </ChipRow>
-            </>
-          )
-        }
-        emptyState={
-          isSearching ? (
-            <NoSearchResults
-              query={isolateLeftToRight(query)}
-              message={t("shop.console.orders.noResultsMessage")}
-              onClear={() => setText("")}
-            />
-          ) : (
-            <StatusView
-              size="compact"
-              title={t("shop.console.orders.emptyTitle")}
-              message={t("shop.console.orders.emptyMessage")}
-            />
-          )
-        }
-      />
-    </>
+    <SearchableList
+      search={search}
+      searchLabel={t("shop.console.orders.search")}
+      noResultsMessage={t("shop.console.orders.noResultsMessage")}
+      isSearchLeftToRight
+      query={{ ...ordersQuery, refetch: refetchAll }}
+      items={ordersQuery.currentData?.pages.flat()}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item: order }) => (
+        <OrderRow
+          order={order}
+          title={order.name || t("shop.console.order.deletedBuyer")}
+          subtitle={formatDestination(order)}
+          onPress={() => navigation.navigate("StaffOrder", { order })}
+        />
+      )}
+      skeleton={<SkeletonList heights={[146, 146]} />}
+      header={
+        <>
+          <DaySummaryCard />
+          <ChipRow>
+            {ORDER_STATUSES.map((option) => (
+              <StatusChip
+                key={option}
+                status={option}
+                isSelected={option === status}
+                onPress={() => setStatus(option)}
+              />
+            ))}
+          </ChipRow>
+        </>
+      }
+      emptyState={
+        <StatusView
+          size="compact"
+          title={t("shop.console.orders.emptyTitle")}
+          message={t("shop.console.orders.emptyMessage")}
+        />
+      }
+    />
   );
 }

@@ -59,7 +59,7 @@ export function ProductRow({ product }: { product: Product }): ReactNode {
           {stock}
         </AppText>
         <AppText variant="micro" color={content} isCentered>
-          {t("shop.console.products.stock")}
+          {t(stock === 0 ? "shop.soldOut" : "shop.console.products.stock")}
         </AppText>
       </AppPressable>
     </Card>

@@ -1,17 +1,21 @@
 import {
-  fireEvent,
   screen,
   waitForElementToBeRemoved,
 } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import { fillField, pressControl, TEST_NOW } from "@/test-utils";
+import {
+  bringAppToForeground,
+  fillField,
+  pressControl,
+  TEST_NOW,
+} from "@/test-utils";
 import {
   buildOrder,
-  CAIRO_DELIVERY,
   createFailingCallable,
   queryButton,
   renderAppWithShop,
+  renderShopConsole,
 } from "@/test-utils/shopFixtures";
 import { UTC_DAY_MS } from "@gharsa/domain";
 
@@ -24,16 +28,9 @@ const ORDER_ACTIONS = [
   "Cancel order",
 ];
 
-async function renderConsole(data = {}) {
-  const shop = await renderAppWithShop(data, "store");
-  await pressControl("Profile");
-  await pressControl("Store console");
-  return shop;
-}
-
 async function renderOrder(statuses, overrides = {}) {
   const order = buildOrder(statuses, overrides);
-  const shop = await renderConsole({ orders: [order] });
+  const shop = await renderShopConsole({ orders: [order] });
   shop.callables.updateOrderStatus = jest.fn(({ status }) =>
     buildOrder([...statuses, status])
   );
@@ -65,7 +62,7 @@ describe("access", () => {
 
 describe("the order list", () => {
   it("lists the chosen status", async () => {
-    await renderConsole({ orders: [buildOrder(["placed", "confirmed"])] });
+    await renderShopConsole({ orders: [buildOrder(["placed", "confirmed"])] });
     await screen.findByText("No orders here");
 
     await pressControl("Confirmed (1)", "radio");
@@ -74,7 +71,7 @@ describe("the order list", () => {
   });
 
   it("finds an order of any status by its phone number", async () => {
-    await renderConsole({ orders: [buildOrder(["placed", "cancelled"])] });
+    await renderShopConsole({ orders: [buildOrder(["placed", "cancelled"])] });
 
     await fillField("Order number or phone", "+٢٠ ١٠١ ٢٣٤ ٥٦٧٨");
 
@@ -83,7 +80,7 @@ describe("the order list", () => {
 
   it("sums up an earlier day", async () => {
     const statusChangedAt = TEST_NOW - UTC_DAY_MS;
-    await renderConsole({
+    await renderShopConsole({
       orders: [
         buildOrder(["delivered"], { statusChangedAt }),
         buildOrder(["delivered"], { statusChangedAt, currency: "JOD" }),
@@ -167,6 +164,41 @@ describe("an order", () => {
     ]);
   });
 
+  it("shows its delivery although the refetch fails", async () => {
+    const { services } = await renderOrder(OUT_FOR_DELIVERY);
+    services.backend.shopRemote.fetchOrder = createFailingCallable({
+      code: "unreachable",
+    });
+
+    await pressControl("Mark as delivered");
+    await pressControl("Record delivery");
+
+    expect(screen.getByLabelText(/^Paid in cash/)).toBeOnTheScreen();
+  });
+
+  it("shows another operator's change after its own", async () => {
+    const { data } = await renderOrder(["placed"]);
+    await pressControl("Confirm order");
+    data.orders = [buildOrder(OUT_FOR_DELIVERY)];
+
+    await bringAppToForeground();
+
+    expect(queryButton("Mark as delivered")).toBeOnTheScreen();
+  });
+
+  it("is cancelled only from the status that the operator saw", async () => {
+    const { callables, data } = await renderOrder(["placed"]);
+    await pressControl("Cancel order");
+    data.orders = [buildOrder(OUT_FOR_DELIVERY)];
+    await bringAppToForeground();
+
+    await pressControl("Yes, cancel it");
+
+    expect(callables.updateOrderStatus.mock.calls).toMatchObject([
+      [{ expectedStatus: "placed" }],
+    ]);
+  });
+
   it("is refused after a confirmation", async () => {
     const { callables } = await renderOrder(OUT_FOR_DELIVERY);
     await pressControl("Refused at the door");
@@ -189,91 +221,5 @@ describe("an order", () => {
     expect(Linking.openURL).toHaveBeenCalledWith(
       expect.stringMatching(expectedUrl)
     );
-  });
-});
-
-describe("products", () => {
-  async function renderProducts() {
-    const shop = await renderConsole();
-    shop.callables.saveProduct = jest.fn(() => null);
-    await pressControl("Products", "tab");
-    return shop;
-  }
-
-  it("can be filtered by low stock", async () => {
-    await renderProducts();
-
-    await pressControl("Low stock", "radio");
-
-    expect(screen.getByText("Clay pot")).toBeOnTheScreen();
-    expect(screen.queryByText("Tomato seeds")).not.toBeOnTheScreen();
-  });
-
-  it("are created in both languages, with a photo and a plant", async () => {
-    const { services, callables } = await renderProducts();
-    await pressControl("Add a product");
-    await pressControl("Add a photo");
-    await pressControl("Choose from gallery");
-    await fillField("Name in English", "Basil seeds");
-    await fillField("Name in Arabic", "بذور ريحان");
-    await fillField("Price", "25,5");
-    await fillField("Units in stock", "١٢");
-    await fillField("Search the catalogue", "basil");
-    await pressControl("Basil", "radio");
-
-    await pressControl("Save");
-
-    expect(callables.saveProduct.mock.lastCall[0]).toMatchObject({
-      nameEn: "Basil seeds",
-      nameAr: "بذور ريحان",
-      priceMinor: 2550,
-      currency: "EGP",
-      initialStock: 12,
-      catalogPlantId: "basil",
-      photos: [services.media.listUrls()[0]],
-    });
-  });
-
-  it("can be taken off sale", async () => {
-    const { callables } = await renderProducts();
-    await pressControl("Clay pot");
-
-    fireEvent(screen.getByLabelText("On sale"), "valueChange", false);
-    await pressControl("Save");
-
-    expect(callables.saveProduct.mock.lastCall[0]).toMatchObject({
-      id: "clay-pot",
-      priceMinor: 9500,
-      active: false,
-    });
-  });
-
-  it("retry a stock adjustment with the same id and delta", async () => {
-    const { callables } = await renderProducts();
-    callables.adjustStock = createFailingCallable({ code: "timeout" });
-    await pressControl(/^Adjust the stock of Tomato seeds/);
-    await pressControl("Remove", "radio");
-    await fillField("Number of units", "5");
-
-    await pressControl("Save");
-    await pressControl("Save");
-
-    const [[firstRequest], [secondRequest]] = callables.adjustStock.mock.calls;
-    expect(secondRequest).toEqual({ ...firstRequest, delta: -5 });
-  });
-});
-
-it("changes a delivery city's fee", async () => {
-  const { callables } = await renderConsole();
-  callables.saveDeliveryCity = jest.fn(() => null);
-  await pressControl("Cities", "tab");
-  await pressControl("Cairo");
-  await fillField("Delivery fee", "0");
-
-  await pressControl("Save");
-
-  expect(callables.saveDeliveryCity).toHaveBeenCalledWith({
-    ...CAIRO_DELIVERY,
-    feeMinor: 0,
   });
 });

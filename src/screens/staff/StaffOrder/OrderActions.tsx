@@ -19,9 +19,16 @@ import {
   type AbortedOrderStatus,
   type NextOrderStatus,
   type Order,
+  type OrderStatus,
 } from "@gharsa/domain";
 
 import { styles } from "./styles";
+
+interface StatusChange<Status = NextOrderStatus> {
+  /** The status that was on screen when the operator chose the change. */
+  expectedStatus: OrderStatus;
+  status: Status;
+}
 
 interface OrderActionsProps {
   order: Order;
@@ -38,12 +45,13 @@ export function OrderActions({
   const language = useLanguage();
   const isOnline = useAppSelector(selectIsOnline);
   const [error, setError] = useState<unknown>(null);
-  const [statusToConfirm, setStatusToConfirm] = useState<AbortedOrderStatus>();
+  const [changeToConfirm, setChangeToConfirm] =
+    useState<StatusChange<AbortedOrderStatus>>();
   const [nextStep, ...otherStatuses] = NEXT_ORDER_STATUSES[order.status];
 
-  async function changeStatus(status: NextOrderStatus): Promise<void> {
+  async function changeStatus(change: StatusChange): Promise<void> {
     setError(null);
-    const request = { orderId: order.id, expectedStatus: order.status, status };
+    const request = { orderId: order.id, ...change };
     onChanged(
       await dispatch(callOperatorFunction("updateOrderStatus", request))
     );
@@ -53,11 +61,11 @@ export function OrderActions({
     (status: NextOrderStatus) =>
       status === "delivered"
         ? navigation.navigate("CashCollection", { order })
-        : changeStatus(status).catch(setError)
+        : changeStatus({ expectedStatus: order.status, status }).catch(setError)
   );
 
   function closeSheet(): void {
-    setStatusToConfirm(undefined);
+    setChangeToConfirm(undefined);
   }
 
   return (
@@ -84,23 +92,27 @@ export function OrderActions({
             size="compact"
             label={t(`shop.console.order.actions.${status}`)}
             isDisabled={!isOnline || isRunning}
-            onPress={() => setStatusToConfirm(status)}
+            onPress={() =>
+              setChangeToConfirm({ expectedStatus: order.status, status })
+            }
             style={styles.rowButton}
           />
         ))}
       </View>
-      {statusToConfirm && (
+      {changeToConfirm && (
         <BottomSheet
-          title={t(`shop.console.order.${statusToConfirm}.title`, {
+          title={t(`shop.console.order.${changeToConfirm.status}.title`, {
             number: formatOrderNumber(order.number),
           })}
           onClose={closeSheet}
         >
           <Confirmation
-            message={t(`shop.console.order.${statusToConfirm}.message`)}
-            confirmLabel={t(`shop.console.order.${statusToConfirm}.confirm`)}
+            message={t(`shop.console.order.${changeToConfirm.status}.message`)}
+            confirmLabel={t(
+              `shop.console.order.${changeToConfirm.status}.confirm`
+            )}
             cancelLabel={t("shop.order.keep")}
-            onConfirm={() => changeStatus(statusToConfirm).then(closeSheet)}
+            onConfirm={() => changeStatus(changeToConfirm).then(closeSheet)}
             onCancel={closeSheet}
           />
         </BottomSheet>

@@ -1,24 +1,28 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useController, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormScreen } from "@/components/navigation/FormScreen";
 import type { MainScreenProps } from "@/components/navigation/types";
-import { ProductPicture } from "@/components/shop/ProductPicture";
+import { RadioChips } from "@/components/shop/RadioChips";
+import { OfflineSaveNotice } from "@/components/staff/OfflineSaveNotice";
 import {
-  Card,
-  ListRow,
+  Notice,
   SegmentedControl,
   showToast,
   TextField,
 } from "@/components/ui";
 import { useServices } from "@/context/ServicesContext";
+import { useCurrentProduct } from "@/hooks/shop/useCurrentProduct";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { callOperatorFunction } from "@/store/shop/operatorThunks";
-import { useGetProductsByIdQuery } from "@/store/shop/shopApi";
 import { getLocalizedField, stockFormSchema } from "@gharsa/domain";
+
+import { StockPreview } from "./StockPreview";
+
+const UNIT_COUNT_PRESETS = ["10", "20", "50", "100"];
 
 export function StockAdjustmentScreen({
   route: { params },
@@ -26,8 +30,7 @@ export function StockAdjustmentScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [adjustmentId] = useState(useServices().createUuid);
-  const { currentData } = useGetProductsByIdQuery([params.product.id]);
-  const product = currentData?.[0] ?? params.product;
+  const { product } = useCurrentProduct(params.product);
   const name = getLocalizedField(product, "name", useLanguage());
   const form = useForm({
     resolver: zodResolver(stockFormSchema),
@@ -35,6 +38,12 @@ export function StockAdjustmentScreen({
   });
   const { control } = form;
   const { field: direction } = useController({ control, name: "direction" });
+  const unitCount = useWatch({ control, name: "unitCount" });
+  const { data: adjustment } = stockFormSchema.safeParse({
+    direction: direction.value,
+    unitCount,
+  });
+  const adjustedStock = product.stock + (adjustment?.delta ?? 0);
 
   async function saveAdjustment({ delta }: { delta: number }): Promise<void> {
     const request = { adjustmentId, productId: product.id, delta };
@@ -51,16 +60,15 @@ export function StockAdjustmentScreen({
       title={t("shop.console.stock.title")}
       form={form}
       onSave={saveAdjustment}
+      summary={
+        adjustedStock < 0 ? (
+          <Notice tone="warning" message={t("errors.stockBelowZero")} />
+        ) : (
+          <OfflineSaveNotice />
+        )
+      }
     >
-      <Card isList>
-        <ListRow
-          leading={
-            <ProductPicture product={product} photoUrl={product.photos[0]} />
-          }
-          title={name}
-          subtitle={t("shop.console.stock.current", { stock: product.stock })}
-        />
-      </Card>
+      <StockPreview product={product} adjustedStock={adjustedStock} />
       <SegmentedControl
         options={[
           { value: "add", label: t("shop.console.stock.directions.add") },
@@ -75,7 +83,17 @@ export function StockAdjustmentScreen({
         label={t("shop.console.stock.unitCount")}
         hint={t("shop.console.stock.hint")}
         inputMode="numeric"
-        autoFocus
+      />
+      <RadioChips
+        options={UNIT_COUNT_PRESETS}
+        formatOption={String}
+        value={unitCount}
+        onChange={(preset) =>
+          form.setValue("unitCount", preset, {
+            shouldDirty: true,
+            shouldValidate: true,
+          })
+        }
       />
     </FormScreen>
   );

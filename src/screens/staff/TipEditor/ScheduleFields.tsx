@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -23,6 +23,15 @@ export function ScheduleFields(): ReactNode {
   const { control, setValue } = useFormContext<TipFormInput>();
   const date = useWatch({ control, name: "date" });
   const schedule = date === null ? "rotation" : "dated";
+  const [lastDate, setLastDate] = useState(today);
+
+  function changeSchedule(nextSchedule: (typeof SCHEDULES)[number]): void {
+    const chosenDate = date ?? lastDate;
+    setLastDate(chosenDate);
+    setValue("date", nextSchedule === "dated" ? chosenDate : null, {
+      shouldDirty: true,
+    });
+  }
 
   return (
     <>
@@ -36,11 +45,7 @@ export function ScheduleFields(): ReactNode {
             label: t(`editor.tips.schedules.${value}`),
           }))}
           value={schedule}
-          onChange={(value) =>
-            setValue("date", value === "dated" ? (date ?? today) : null, {
-              shouldDirty: true,
-            })
-          }
+          onChange={changeSchedule}
         />
       </Field>
       {schedule === "dated" ? (

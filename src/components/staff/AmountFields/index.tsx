@@ -2,10 +2,9 @@ import type { ReactNode } from "react";
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { ChoiceField } from "@/components/shop/ChoiceField";
 import { TextField } from "@/components/ui";
 import { CURRENCIES, type Currency } from "@gharsa/domain";
-
-import { ChoiceField } from "../ChoiceField";
 
 interface AmountFieldsProps {
   label: string;

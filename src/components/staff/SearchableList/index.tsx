@@ -1,0 +1,62 @@
+import type { ComponentProps, ReactNode } from "react";
+import { View } from "react-native";
+
+import { NoSearchResults } from "@/components/shop/NoSearchResults";
+import { QueryList, SearchField } from "@/components/ui";
+import { isolateLeftToRight } from "@/helpers/text/isolateLeftToRight";
+import type { useSearchQuery } from "@/hooks/ui/useSearchQuery";
+
+import { styles } from "../ConsoleScreen/styles";
+
+interface SearchableListProps<Item> extends ComponentProps<
+  typeof QueryList<Item>
+> {
+  search: ReturnType<typeof useSearchQuery>;
+  searchLabel: string;
+  noResultsMessage?: string;
+  /** For a search by phone number. */
+  isSearchLeftToRight?: boolean;
+}
+
+/** A console's list under its search field. A search hides `header`. */
+export function SearchableList<Item>({
+  search: { text, query, setText },
+  searchLabel,
+  noResultsMessage,
+  isSearchLeftToRight = false,
+  header,
+  emptyState,
+  ...listProps
+}: SearchableListProps<Item>): ReactNode {
+  const isSearching = query !== "";
+
+  return (
+    <>
+      <View style={styles.control}>
+        <SearchField
+          label={searchLabel}
+          value={text}
+          onChangeText={setText}
+          isLeftToRight={isSearchLeftToRight}
+        />
+      </View>
+      <QueryList
+        // A new query starts at the top.
+        key={query}
+        {...listProps}
+        header={!isSearching && header}
+        emptyState={
+          isSearching ? (
+            <NoSearchResults
+              query={isSearchLeftToRight ? isolateLeftToRight(query) : query}
+              message={noResultsMessage}
+              onClear={() => setText("")}
+            />
+          ) : (
+            emptyState
+          )
+        }
+      />
+    </>
+  );
+}
