@@ -49,12 +49,12 @@ test("plants", async ({ app, page, t }) => {
 
   await app.pressControl(t("editor.plants.add"));
   await app.pressControl(t("common.save"));
-  await app.saveScreenshot("editor-plant.invalid");
+  await app.saveScreenshot("catalog-plant-editor.invalid");
   await app.pressControl(t("common.close"));
 
   await app.fillField(t("editor.plants.search"), "basil");
   await app.pressControl(BASIL_ROW);
-  await app.saveScreenshot("editor-plant.overview");
+  await app.saveScreenshot("catalog-plant-editor.overview");
   for (const section of [
     "names",
     "photos",
@@ -74,12 +74,12 @@ test("plants", async ({ app, page, t }) => {
       await app.pressControl(t("editor.photos.moveUp", { position: 2 }));
     }
     await scrollToTop(app.getControl(t(`editor.sections.${section}.title`)));
-    await app.saveScreenshot(`editor-plant.${section}`);
+    await app.saveScreenshot(`catalog-plant-editor.${section}`);
     await toggleSection({ app, t }, section);
   }
 
   await app.pressControl(t("editor.plants.preview"));
-  await app.saveScreenshot("editor-plant.preview");
+  await app.saveScreenshot("catalog-plant-preview.default");
   await app.pressControl(t("editor.plants.closePreview"));
 
   await refuseCallable(page, "saveCatalogPlant", ({ expected }) => ({
@@ -88,21 +88,21 @@ test("plants", async ({ app, page, t }) => {
   }));
   await app.pressControl(t("common.save"));
   await expect(app.getControl(t("editor.conflict.merge"))).toBeVisible();
-  await app.saveScreenshot("editor-plant.conflict");
+  await app.saveScreenshot("catalog-plant-editor.conflict");
   await app.pressControl(t("editor.conflict.merge"));
-  await app.saveScreenshot("editor-plant.combined");
+  await app.saveScreenshot("catalog-plant-editor.combined");
 });
 
 test("tips and badges", async ({ app, page, t }) => {
   await app.pressControl(t("editor.tips.title"), "tab");
   await app.saveScreenshot("editor-console.tips");
   await app.pressControl(new RegExp(t("editor.tips.schedules.rotation")));
-  await app.saveScreenshot("editor-tip.rotation");
+  await app.saveScreenshot("tip-editor.rotation");
   await app.pressControl(t("editor.tips.schedules.dated"), "radio");
   await refuseCallable(page, "saveDailyTip", () => ({ code: "tipDateTaken" }));
   await app.pressControl(t("common.save"));
   await expect(app.getText(t("errors.tipDateTaken"))).toBeVisible();
-  await app.saveScreenshot("editor-tip.date-taken");
+  await app.saveScreenshot("tip-editor.date-taken");
   await app.pressControl(t("common.close"));
   await app.pressControl(t("common.discard.confirm"));
 
@@ -117,16 +117,15 @@ test("tips and badges", async ({ app, page, t }) => {
   await expect(app.getControl(t("common.retry"))).toBeVisible();
   await app.saveScreenshot("editor-console.badges-error");
   await page.unroute(FIRESTORE_QUERY);
-  await app.pressControl(t("editor.tips.title"), "tab");
-  await app.pressControl(t("editor.badges.title"), "tab");
+  await app.pressControl(t("common.retry"));
 
   const badgeRow = app.getControl(
     new RegExp(t("achievements.badges.goals.streak", { count: 3 }))
   );
-  await expect(badgeRow).toBeVisible();
+  await expect(badgeRow).toBeInViewport();
   await app.saveScreenshot("editor-console.badges");
   await badgeRow.click();
-  await app.saveScreenshot("editor-badge.filled");
+  await app.saveScreenshot("badge-editor.filled");
   await scrollToTop(app.getText(t("editor.fields.threshold")));
-  await app.saveScreenshot("editor-badge.artwork");
+  await app.saveScreenshot("badge-editor.artwork");
 });

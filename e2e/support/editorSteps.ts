@@ -1,7 +1,7 @@
 import { pickJasminePhoto } from "./assistantSteps";
 
 export async function openEditorConsole({ app, t }) {
-  await app.pressControl(t("common.tabs.catalog"), "tab");
+  await app.pressControl(t("garden.profile"));
   await app.pressControl(t("editor.title"));
 }
 
