@@ -1,3 +1,4 @@
+import { RoleGate } from "@/components/staff/RoleGate";
 import { AchievementsScreen } from "@/screens/achievements/Achievements";
 import { ChallengeDetailScreen } from "@/screens/achievements/ChallengeDetail";
 import { ChallengesScreen } from "@/screens/achievements/Challenges";
@@ -18,7 +19,11 @@ export const achievementsTabScreens = (
 );
 
 export const achievementsMainScreens = (
-  <>
+  <MainStack.Group
+    screenLayout={({ children }) => (
+      <RoleGate requiredRole="moderator">{children}</RoleGate>
+    )}
+  >
     <MainStack.Screen
       name="ChallengeManager"
       component={ChallengeManagerScreen}
@@ -28,5 +33,5 @@ export const achievementsMainScreens = (
       component={ChallengeEditorScreen}
       options={MODAL_OPTIONS}
     />
-  </>
+  </MainStack.Group>
 );

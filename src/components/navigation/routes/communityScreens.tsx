@@ -1,3 +1,4 @@
+import { RoleGate } from "@/components/staff/RoleGate";
 import { BlockedUsersScreen } from "@/screens/community/BlockedUsers";
 import { CommunityScreen } from "@/screens/community/Community";
 import { FollowListScreen } from "@/screens/community/FollowList";
@@ -32,9 +33,15 @@ export const communityMainScreens = (
       options={{ animation: "fade" }}
     />
     <MainStack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
-    <MainStack.Screen
-      name="ModeratorConsole"
-      component={ModeratorConsoleScreen}
-    />
+    <MainStack.Group
+      screenLayout={({ children }) => (
+        <RoleGate requiredRole="moderator">{children}</RoleGate>
+      )}
+    >
+      <MainStack.Screen
+        name="ModeratorConsole"
+        component={ModeratorConsoleScreen}
+      />
+    </MainStack.Group>
   </>
 );

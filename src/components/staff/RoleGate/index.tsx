@@ -8,6 +8,7 @@ import { selectStaffRole } from "@/store/profile/profileSlice";
 
 const DENIAL_KEYS = {
   editor: "editor.denied",
+  moderator: "community.moderation.denied",
   store: "shop.console.denied",
 } as const;
 
