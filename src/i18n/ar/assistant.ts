@@ -23,6 +23,7 @@ export const assistant: ArabicResource<typeof english> = {
   modelAnswer: "كتبها نموذج ذكاء اصطناعي، وقد يخطئ",
   guideLink: "دليل «{{name}}»",
   ownPlantLink: "«{{name}}» في حديقتي",
+  moreLinks: "نباتات أخرى",
   modes: { ask: "اسأل", identify: "تعرّف", diagnose: "شخّص" },
   placeholders: {
     ask: "اسأل عن نباتاتك",

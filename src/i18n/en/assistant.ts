@@ -16,6 +16,7 @@ export const assistant = {
   modelAnswer: "Written by an AI model, which can be wrong",
   guideLink: "{{name}} guide",
   ownPlantLink: "My {{name}}",
+  moreLinks: "More plants",
   modes: { ask: "Ask", identify: "Identify", diagnose: "Diagnose" },
   placeholders: {
     ask: "Ask about a plant",
