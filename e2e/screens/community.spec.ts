@@ -180,24 +180,24 @@ test("the moderator's console", async ({ app, page, t }) => {
   await app.saveScreenshot("community.moderator");
   await app.pressControl(t("community.moderation.title"));
   await app.getText(t("community.moderation.question")).waitFor();
-  await app.saveScreenshot("moderation.answer");
+  await app.saveScreenshot("moderator-console.answer");
   await app.pressControl(t("community.moderation.markReviewed"));
   await app.getText(t("community.moderation.resolved.dismiss")).waitFor();
   await app
     .getText(t("community.moderation.autoHidden"))
     .scrollIntoViewIfNeeded();
-  await app.saveScreenshot("moderation.post");
+  await app.saveScreenshot("moderator-console.post");
 
   await app.pressControl(t("community.moderation.suspendName", seller));
-  await app.saveScreenshot("moderation.suspend");
+  await app.saveScreenshot("moderator-console.suspend");
   await app.pressControl(t("community.moderation.suspend"));
   await app.pressControl(t("community.moderation.tabs.suspended"), "tab");
   const liftButton = app.getControl(t("community.moderation.liftName", seller));
   await liftButton.waitFor();
-  await app.saveScreenshot("moderation.suspended");
+  await app.saveScreenshot("moderator-console.suspended");
   await liftButton.click();
   await expect(liftButton).toBeHidden();
   await app.pressControl(t("community.moderation.tabs.actioned"), "tab");
   await expect(page.getByRole("progressbar")).toHaveCount(0);
-  await app.saveScreenshot("moderation.hidden");
+  await app.saveScreenshot("moderator-console.empty");
 });

@@ -5,10 +5,9 @@ import {
   type Challenge,
   getChallengePhase,
   HOUR_MS,
+  MINUTE_MS,
   UTC_DAY_MS,
 } from "@gharsa/domain";
-
-const MINUTE_MS = 60_000;
 
 /** The largest whole unit: "6 days", "5 hours" or "1 minute". */
 export function formatTimeSpan(t: TFunction, durationMs: number): string {

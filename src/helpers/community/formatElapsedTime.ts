@@ -1,10 +1,8 @@
 import type { TFunction } from "i18next";
 
-import { getLocalDate, HOUR_MS, UTC_DAY_MS } from "@gharsa/domain";
+import { getLocalDate, HOUR_MS, MINUTE_MS, UTC_DAY_MS } from "@gharsa/domain";
 
 import { formatRelativeDate } from "../calendar/formatDate";
-
-const MINUTE_MS = 60_000;
 
 /** "Just now", "5 minutes ago", "2 hours ago", "Yesterday" or "16 May". */
 export function formatElapsedTime(

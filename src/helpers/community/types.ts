@@ -40,6 +40,8 @@ export type WithAuthor<Item> = Item & { author: Gardener };
 
 export type FeedPost = WithAuthor<Post> & { isLiked: boolean };
 
+export type FollowListItem = WithAuthor<{ userId: string }>;
+
 export type QueueCase = WithAuthor<ModerationCase> & {
   moderator: Gardener | null;
   isAuthorSuspended: boolean;

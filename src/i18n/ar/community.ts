@@ -3,7 +3,6 @@ import type { ArabicResource } from "../types";
 
 export const community: ArabicResource<typeof english> = {
   title: "المجتمع",
-  leaderboard: "لوحة الصدارة",
   unnamedGardener: "بستاني",
   time: {
     justNow: "الآن",
@@ -108,12 +107,6 @@ export const community: ArabicResource<typeof english> = {
     posts: "المنشورات",
     followers: "المتابِعون",
     following: "يتابع",
-    points_zero: "لا نقاط",
-    points_one: "نقطة واحدة",
-    points_two: "نقطتان",
-    points_few: "{{count}} نقاط",
-    points_many: "{{count}} نقطة",
-    points_other: "{{count}} نقطة",
     postCount_zero: "لا منشورات",
     postCount_one: "منشور واحد",
     postCount_two: "منشوران",
@@ -170,13 +163,16 @@ export const community: ArabicResource<typeof english> = {
   moderation: {
     title: "الإشراف",
     challenges: "التحديات",
+    denied: {
+      title: "للمشرفين فقط",
+      message: "ليست لحسابك صلاحية الإشراف على المجتمع.",
+    },
     tabs: { open: "البلاغات", actioned: "المخفي", suspended: "الموقوفون" },
     targets: {
       post: "منشور",
       comment: "تعليق",
       assistantAnswer: "إجابة المساعد",
     },
-    assistantName: "ريحان",
     question: "سؤال البستاني",
     reportCount_zero: "لا بلاغات",
     reportCount_one: "بلاغ واحد",

@@ -1,6 +1,5 @@
 export const community = {
   title: "Community",
-  leaderboard: "Leaderboard",
   unnamedGardener: "Gardener",
   time: {
     justNow: "Just now",
@@ -99,8 +98,6 @@ export const community = {
     posts: "Posts",
     followers: "Followers",
     following: "Following",
-    points_one: "{{count}} point",
-    points_other: "{{count}} points",
     postCount_one: "{{count}} post",
     postCount_other: "{{count}} posts",
     follow: "Follow",
@@ -155,13 +152,16 @@ export const community = {
   moderation: {
     title: "Moderation",
     challenges: "Challenges",
+    denied: {
+      title: "For moderators only",
+      message: "Your account does not have the moderator role.",
+    },
     tabs: { open: "Reports", actioned: "Hidden", suspended: "Suspended" },
     targets: {
       post: "Post",
       comment: "Comment",
       assistantAnswer: "Assistant answer",
     },
-    assistantName: "Rayhan",
     question: "The gardener asked",
     reportCount_one: "{{count}} report",
     reportCount_other: "{{count}} reports",

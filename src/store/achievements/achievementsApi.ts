@@ -1,4 +1,5 @@
 import { api } from "../api";
+import type { AppThunk } from "../types";
 
 /**
  * The cache with this area's tags. Each sibling module adds endpoints.
@@ -7,3 +8,9 @@ import { api } from "../api";
 export const achievementsApi = api.enhanceEndpoints({
   addTagTypes: ["Achievements", "ChallengeEntries", "Challenges"],
 });
+
+export function refreshScores(): AppThunk<void> {
+  return (dispatch) => {
+    dispatch(achievementsApi.util.invalidateTags(["Achievements"]));
+  };
+}

@@ -3,7 +3,7 @@ import type { Unsubscribe } from "@/services/types";
 import type { SessionStore } from "../createSessionStore";
 import { selectPendingCount } from "../sync/syncSlice";
 
-import { achievementsApi } from "./achievementsApi";
+import { refreshScores } from "./achievementsApi";
 import { selectPostChangeCount } from "./achievementsSlice";
 
 /** A trigger takes about a second when warm, and far longer at a cold start. */
@@ -18,10 +18,6 @@ export function watchAchievements(store: SessionStore): Unsubscribe {
   let previousState = store.getState();
   let timers: ReturnType<typeof setTimeout>[] = [];
 
-  function refetchAchievements(): void {
-    store.dispatch(achievementsApi.util.invalidateTags(["Achievements"]));
-  }
-
   const unsubscribeFromStore = store.subscribe(() => {
     const state = store.getState();
     const hasSentWrite =
@@ -32,7 +28,7 @@ export function watchAchievements(store: SessionStore): Unsubscribe {
 
     timers.forEach(clearTimeout);
     timers = CHECK_DELAYS_MS.map((delayMs) =>
-      setTimeout(refetchAchievements, delayMs)
+      setTimeout(() => store.dispatch(refreshScores()), delayMs)
     );
   });
 

@@ -6,3 +6,14 @@ export const COMMUNITY_PAGE_SIZE = 20;
 export const communityApi = api.enhanceEndpoints({
   addTagTypes: ["Comments", "Moderation", "Posts"],
 });
+
+/** For `updateQueryData`: the item goes at once, even if its list's refetch fails. */
+export function createItemRemover(
+  itemId: string
+): (list: { pages: { id: string }[][] }) => void {
+  return (list) => {
+    list.pages = list.pages.map((page) =>
+      page.filter(({ id }) => id !== itemId)
+    );
+  };
+}

@@ -1,5 +1,6 @@
-import { fetchGardeners } from "@/helpers/community/joinDetails";
+import { fetchGardeners, joinAuthors } from "@/helpers/community/joinDetails";
 import type {
+  FollowListItem,
   FollowRelation,
   Gardener,
   Membership,
@@ -29,9 +30,9 @@ export const gardenerApi = communityApi.injectEndpoints({
       ),
     }),
     getFollowList: builder.infiniteQuery<
-      Gardener[],
+      FollowListItem[],
       { uid: string; relation: FollowRelation },
-      Gardener | null
+      FollowListItem | null
     >({
       queryFn: createQueryFunction(
         async ({ queryArg, pageParam }, { services }) => {
@@ -40,11 +41,14 @@ export const gardenerApi = communityApi.injectEndpoints({
             queryArg.uid,
             queryArg.relation,
             {
-              cursor: pageParam?.id ?? null,
+              cursor: pageParam?.userId ?? null,
               pageSize: COMMUNITY_PAGE_SIZE,
             }
           );
-          return fetchGardeners(remote, uids);
+          return joinAuthors(
+            remote,
+            uids.map((userId) => ({ userId }))
+          );
         }
       ),
       infiniteQueryOptions: createPagingOptions(COMMUNITY_PAGE_SIZE),

@@ -4,6 +4,7 @@ import type { CallableInput, Post, PostComment } from "@gharsa/domain";
 import { recordPostChange } from "../achievements/achievementsSlice";
 import type { AppThunk } from "../types";
 
+import { createItemRemover } from "./communityApi";
 import { adjustProfileCount } from "./gardenerApi";
 import { postApi } from "./postApi";
 
@@ -67,8 +68,11 @@ export function refreshPosts(postCountDelta: number): AppThunk<void> {
 }
 
 export function deletePost({ id, hidden }: Post): AppThunk {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch, getState, { services }) => {
     await services.backend.callFunction("deletePost", { postId: id });
+    for (const filter of selectCachedArgsForQuery(getState(), "getPosts")) {
+      dispatch(updateQueryData("getPosts", filter, createItemRemover(id)));
+    }
     dispatch(refreshPosts(hidden ? 0 : -1));
   };
 }
@@ -102,6 +106,7 @@ export function deleteComment({ id, postId, hidden }: PostComment): AppThunk {
       postId,
       commentId: id,
     });
+    dispatch(updateQueryData("getComments", postId, createItemRemover(id)));
     dispatch(refreshComments(postId, hidden ? 0 : -1));
   };
 }

@@ -6,6 +6,7 @@ import {
 } from "react";
 import { useStore } from "react-redux";
 
+import { useServices } from "@/context/ServicesContext";
 import { useBadgeToCelebrate } from "@/hooks/achievements/useBadgeToCelebrate";
 import { useIsModalOpen } from "@/hooks/ui/useOpenModals";
 import { finishCelebration } from "@/store/achievements/celebrationThunks";
@@ -14,20 +15,17 @@ import type { SessionStore } from "@/store/createSessionStore";
 
 import { CelebrationDialog } from "./CelebrationDialog";
 
-/** iOS cannot present a modal while another is still animating away. */
-const MODAL_DISMISSAL_MS = 600;
-
 const useSessionStore = useStore.withTypes<SessionStore>();
 
 function AfterDismissal({ children }: PropsWithChildren): ReactNode {
-  const [hasElapsed, setHasElapsed] = useState(false);
+  const { waitForModalDismissal } = useServices();
+  const [isDismissed, setIsDismissed] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => setHasElapsed(true), MODAL_DISMISSAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
+    void waitForModalDismissal().then(() => setIsDismissed(true));
+  }, [waitForModalDismissal]);
 
-  return hasElapsed && children;
+  return isDismissed && children;
 }
 
 function WithoutOpenModal({ children }: PropsWithChildren): ReactNode {

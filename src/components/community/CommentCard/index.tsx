@@ -2,14 +2,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Card, Notice } from "@/components/ui";
+import { DirectionalText, Card, Notice } from "@/components/ui";
 import type { WithAuthor } from "@/helpers/community/types";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { deleteComment } from "@/store/community/postThunks";
 import type { PostComment } from "@gharsa/domain";
 
 import { ContentHeader } from "../ContentHeader";
-import { UserText } from "../UserText";
 
 import { styles } from "./styles";
 
@@ -33,7 +32,7 @@ export function CommentCard({
         onDelete={() => dispatch(deleteComment(comment))}
       />
       <View style={styles.body}>
-        <UserText text={comment.text} />
+        <DirectionalText selectable>{comment.text}</DirectionalText>
         {comment.hidden && (
           <Notice
             tone="warning"

@@ -20,6 +20,7 @@ import { styles } from "./styles";
 const PEAK_SCALE = 1.3;
 const GROW_DURATION_MS = 110;
 
+/** In a list, key it by the post: it ignores taps while its request runs. */
 export function LikeButton({ post }: { post: FeedPost }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

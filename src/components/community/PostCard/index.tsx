@@ -3,14 +3,20 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ChallengeTag } from "@/components/achievements/ChallengeTag";
-import { AppPressable, AppText, Card, Icon, Notice } from "@/components/ui";
+import {
+  DirectionalText,
+  AppPressable,
+  AppText,
+  Card,
+  Icon,
+  Notice,
+} from "@/components/ui";
 import type { FeedPost } from "@/helpers/community/types";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { deletePost } from "@/store/community/postThunks";
 
 import { ContentHeader } from "../ContentHeader";
 import { PostPhotos } from "../PostPhotos";
-import { UserText } from "../UserText";
 
 import { LikeButton } from "./LikeButton";
 import { styles } from "./styles";
@@ -58,7 +64,7 @@ export function PostCard({
         </View>
       ) : (
         <View style={styles.actions}>
-          <LikeButton post={post} />
+          <LikeButton key={id} post={post} />
           <AppPressable
             aria-label={t("community.post.commentCount", {
               count: commentCount,
@@ -74,11 +80,13 @@ export function PostCard({
       {caption !== "" &&
         (isPreview ? (
           <AppPressable onPress={onOpenComments} style={styles.section}>
-            <UserText text={caption} numberOfLines={PREVIEW_LINE_COUNT} />
+            <DirectionalText numberOfLines={PREVIEW_LINE_COUNT}>
+              {caption}
+            </DirectionalText>
           </AppPressable>
         ) : (
           <View style={styles.section}>
-            <UserText text={caption} />
+            <DirectionalText selectable>{caption}</DirectionalText>
           </View>
         ))}
       {challengeId !== null && (

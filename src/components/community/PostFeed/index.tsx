@@ -14,7 +14,7 @@ interface PostFeedProps {
   header?: ReactNode;
   emptyState: ReactNode;
   /** Reloads what `header` shows, when the feed is pulled down. */
-  onRefresh?: () => Promise<unknown>;
+  onRefresh?: () => unknown;
 }
 
 function FeedItem({ post }: { post: FeedPost }): ReactNode {

@@ -10,10 +10,11 @@ import {
   showToast,
 } from "@/components/ui";
 import { useAsyncAction } from "@/hooks/ui/useAsyncAction";
-import { useCreateReportMutation } from "@/store/community/moderationApi";
+import { useAppDispatch } from "@/hooks/useAppStore";
+import { createReport } from "@/store/community/moderationThunks";
 import type { ReportReason, ReportTarget } from "@gharsa/domain";
 
-export const REPORT_REASON_ICONS: Record<ReportReason, IconName> = {
+const REPORT_REASON_ICONS: Record<ReportReason, IconName> = {
   spam: "megaphone-outline",
   harassment: "sad-outline",
   inappropriate: "eye-off-outline",
@@ -34,7 +35,7 @@ interface ReportFormProps {
 /** The body of a `BottomSheet` that asks for a reason and sends the report. */
 export function ReportForm({ target, onSent }: ReportFormProps): ReactNode {
   const { t } = useTranslation();
-  const [createReport] = useCreateReportMutation();
+  const dispatch = useAppDispatch();
   const [selectedReason, setSelectedReason] = useState<ReportReason>();
   const isAnswer = target.type === "assistantAnswer";
   const question = t(
@@ -43,7 +44,7 @@ export function ReportForm({ target, onSent }: ReportFormProps): ReactNode {
 
   const { runAction, isRunning, errorMessage } = useAsyncAction(
     async (reason: ReportReason) => {
-      await createReport({ target, reason }).unwrap();
+      await dispatch(createReport({ target, reason }));
       onSent();
       await showToast({ icon: "flag", message: t("community.report.sent") });
     }

@@ -14,17 +14,23 @@ import {
   TEST_ACCOUNT,
   TEST_NOW,
 } from "@/test-utils";
+import {
+  createAchievementsServices,
+  openAchievements,
+} from "@/test-utils/achievementsFixtures";
 import { renderCommunity } from "@/test-utils/communityFixtures";
 import { publicProfileSchema, UTC_DAY_MS } from "@gharsa/domain";
 
-import { createServicesWith, openAchievements } from "../test-utils";
 
 function buildEarnedBadge(id, isCelebrated) {
   return { id, isCelebrated, earnedAt: TEST_NOW - UTC_DAY_MS };
 }
 
 describe("Achievements", () => {
-  async function openWithCareDays(ages, services = createServicesWith()) {
+  async function openWithCareDays(
+    ages,
+    services = createAchievementsServices()
+  ) {
     const [space, plant] = buildSpaceWithPlants([{}]);
     const logs = ages.map((ageDays) =>
       buildCareLogCreation(plant.id, { at: TEST_NOW - ageDays * UTC_DAY_MS })
@@ -36,13 +42,18 @@ describe("Achievements", () => {
   it("says when an earned badge was earned", async () => {
     const earnedBadges = [buildEarnedBadge("streak-3", true)];
 
-    await openAchievements(createServicesWith({ earnedBadges }), "First spark");
+    await openAchievements(
+      createAchievementsServices({ earnedBadges }),
+      "First spark"
+    );
 
     expect(screen.getByText("Earned on 15 May")).toBeOnTheScreen();
   });
 
   it("shows the progress of a locked badge", async () => {
-    await openAchievements(createServicesWith({ progress: { harvests: 2 } }));
+    await openAchievements(
+      createAchievementsServices({ progress: { harvests: 2 } })
+    );
 
     expect(
       screen.getByLabelText("Home grown, Log 5 harvests, 2 of 5")
@@ -52,7 +63,7 @@ describe("Achievements", () => {
   it("measures a locked streak badge by the current streak", async () => {
     await openWithCareDays(
       [0, 1],
-      createServicesWith({ progress: { streak: 6 } })
+      createAchievementsServices({ progress: { streak: 6 } })
     );
 
     expect(screen.getByLabelText(/^Seven sunrises.*2 of 7$/)).toBeOnTheScreen();
@@ -76,7 +87,7 @@ describe("Achievements", () => {
   });
 
   it("shows the streak while the badges fail to load, and retries them", async () => {
-    const services = createServicesWith();
+    const services = createAchievementsServices();
     jest
       .spyOn(services.backend.achievementsRemote, "fetchEarnedBadges")
       .mockRejectedValueOnce(new BackendError({ code: "unreachable" }));
@@ -89,7 +100,7 @@ describe("Achievements", () => {
   });
 
   it("leads a gardener without badges to the garden", async () => {
-    await openAchievements(createServicesWith(), "Go to my garden");
+    await openAchievements(createAchievementsServices(), "Go to my garden");
 
     expect(
       screen.getByRole("heading", { name: "My garden" })
@@ -98,7 +109,7 @@ describe("Achievements", () => {
 });
 
 it("explains a badge on a public profile", async () => {
-  const services = createServicesWith();
+  const services = createAchievementsServices();
   services.backend.communityRemote.data.profiles = [
     publicProfileSchema.parse({
       id: TEST_ACCOUNT.uid,
@@ -122,7 +133,7 @@ describe("the badge celebration", () => {
   /** Launches the app, and then awards `badgeIds` on its server. */
   async function launchAndAward(...badgeIds) {
     const services = await renderApp({
-      services: createServicesWith(),
+      services: createAchievementsServices(),
       garden: buildSpaceWithPlants([{ wateredDaysAgo: 3 }]),
     });
     services.backend.achievementsRemote.data.earnedBadges = badgeIds.map((id) =>

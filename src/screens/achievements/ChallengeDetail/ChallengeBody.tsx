@@ -35,7 +35,7 @@ export function ChallengeBody({
     <>
       <PostFeed
         source={{ type: "challenge", challengeId }}
-        onRefresh={async () => dispatch(refreshChallenges())}
+        onRefresh={() => dispatch(refreshChallenges())}
         header={
           <>
             <ChallengeOverview challenge={challenge} />

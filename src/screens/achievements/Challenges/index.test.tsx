@@ -6,14 +6,14 @@ import {
   TEST_ACCOUNT,
   TEST_NOW,
 } from "@/test-utils";
+import {
+  buildChallenge,
+  createAchievementsServices,
+  openAchievements,
+} from "@/test-utils/achievementsFixtures";
 import { buildPost, renderCommunity } from "@/test-utils/communityFixtures";
 import { UTC_DAY_MS } from "@gharsa/domain";
 
-import {
-  buildChallenge,
-  createServicesWith,
-  openAchievements,
-} from "../test-utils";
 
 const ACTIVE = buildChallenge();
 const UPCOMING = buildChallenge({
@@ -33,7 +33,7 @@ function buildEntry(fields = {}) {
 }
 
 function createChallengeServices(entries = []) {
-  const services = createServicesWith({
+  const services = createAchievementsServices({
     challenges: [ACTIVE, UPCOMING, FINISHED],
     entries,
   });

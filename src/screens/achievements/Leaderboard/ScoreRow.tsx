@@ -5,6 +5,7 @@ import { AppPressable, AppText } from "@/components/ui";
 import type { RankedScore } from "@/helpers/achievements/fetchLeaderboard";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectAccount } from "@/store/profile/profileSlice";
+import { COMPACT_MAX_FONT_SCALE } from "@/theme";
 
 import { useStyles } from "./styles";
 import { useScoreLink } from "./useScoreLink";
@@ -24,15 +25,20 @@ export function ScoreRow({ score }: { score: RankedScore }): ReactNode {
         variant="subheading"
         color="textSecondary"
         isCentered
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={styles.rank}
       >
         {score.rank}
       </AppText>
       <GardenerAvatar gardener={link.gardener} size={40} />
-      <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+      <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
         {link.name}
       </AppText>
-      <AppText variant="labelStrong" color="primary">
+      <AppText
+        variant="labelStrong"
+        color="primary"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {link.pointsText}
       </AppText>
     </AppPressable>

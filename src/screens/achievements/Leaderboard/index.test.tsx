@@ -2,9 +2,12 @@ import { screen } from "@testing-library/react-native";
 
 import { i18n } from "@/i18n";
 import { bringAppToForeground, pressControl, TEST_ACCOUNT } from "@/test-utils";
+import {
+  createAchievementsServices,
+  openAchievements,
+} from "@/test-utils/achievementsFixtures";
 import { renderCommunity } from "@/test-utils/communityFixtures";
 
-import { createServicesWith, openAchievements } from "../test-utils";
 
 function buildScore(displayName, points, id = displayName) {
   return { id, displayName, points, avatarUrl: null };
@@ -18,7 +21,7 @@ const OTHER_SCORES = [
 ];
 
 async function openLeaderboard(serverData) {
-  const services = createServicesWith(serverData);
+  const services = createAchievementsServices(serverData);
   await openAchievements(services, "Leaderboard");
   return services;
 }
@@ -32,7 +35,7 @@ describe("the leaderboard", () => {
   });
 
   it("pins the user's rank from beyond the top page", async () => {
-    const services = createServicesWith({
+    const services = createAchievementsServices({
       weeklyScores: [...OTHER_SCORES, buildScore("Salma", 2, TEST_ACCOUNT.uid)],
     });
     services.backend.achievementsRemote.fetchTopScores = async () =>
@@ -54,7 +57,7 @@ describe("the leaderboard", () => {
   });
 
   it("keeps a blocked gardener's rank without their name", async () => {
-    const services = createServicesWith({ weeklyScores: OTHER_SCORES });
+    const services = createAchievementsServices({ weeklyScores: OTHER_SCORES });
     services.backend.communityRemote.data.blockedIds = ["Huda"];
 
     await openAchievements(services, "Leaderboard");
@@ -80,7 +83,7 @@ describe("the leaderboard", () => {
       buildScore("Salma", 30, TEST_ACCOUNT.uid),
     ];
 
-    await renderCommunity(createServicesWith({ weeklyScores }));
+    await renderCommunity(createAchievementsServices({ weeklyScores }));
 
     expect(await screen.findByText("You are 2nd this week")).toBeOnTheScreen();
   });

@@ -1,32 +1,41 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 
 import { ChallengeBanner } from "@/components/achievements/ChallengeBanner";
 import { PostFeed } from "@/components/community/PostFeed";
-import { Button, StatusView } from "@/components/ui";
 import { useFollowedIds } from "@/hooks/community/useRelations";
 
+import { EmptyFollowingCard } from "./EmptyFollowingCard";
+import { styles } from "./styles";
 import { SuggestedGardeners } from "./SuggestedGardeners";
 
 /** With fewer follows, the suggestions stay above a feed that has posts. */
 const MIN_FOLLOW_COUNT_WITHOUT_SUGGESTIONS = 3;
 
+interface FollowingFeedProps {
+  onShowAll: () => void;
+  onRefresh: () => unknown;
+}
+
 export function FollowingFeed({
   onShowAll,
-}: {
-  onShowAll: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
+  onRefresh,
+}: FollowingFeedProps): ReactNode {
   const { data: followedIds } = useFollowedIds();
-  const suggestions = followedIds && (
-    <SuggestedGardeners followedIds={followedIds} />
+  // Following a suggested gardener removes no card, so that it can be undone.
+  const [initialFollowedIds, setInitialFollowedIds] = useState(followedIds);
+  if (followedIds && !initialFollowedIds) setInitialFollowedIds(followedIds);
+
+  const suggestions = initialFollowedIds && (
+    <SuggestedGardeners followedIds={initialFollowedIds} />
   );
   const hasFewFollows =
-    (followedIds?.length ?? 0) < MIN_FOLLOW_COUNT_WITHOUT_SUGGESTIONS;
+    (initialFollowedIds?.length ?? 0) < MIN_FOLLOW_COUNT_WITHOUT_SUGGESTIONS;
 
   return (
     <PostFeed
       source={{ type: "following" }}
+      onRefresh={onRefresh}
       header={
         <>
           <ChallengeBanner />
@@ -34,21 +43,10 @@ export function FollowingFeed({
         </>
       }
       emptyState={
-        <>
+        <View style={styles.emptyFeed}>
           {!hasFewFollows && suggestions}
-          <StatusView
-            size="compact"
-            pose="happy"
-            title={t("community.feed.emptyFollowingTitle")}
-            message={t("community.feed.emptyFollowingMessage")}
-          >
-            <Button
-              variant="secondary"
-              label={t("community.feed.showAll")}
-              onPress={onShowAll}
-            />
-          </StatusView>
-        </>
+          <EmptyFollowingCard onShowAll={onShowAll} />
+        </View>
       }
     />
   );

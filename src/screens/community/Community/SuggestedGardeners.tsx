@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -26,11 +26,9 @@ export function SuggestedGardeners({
   const { uid } = useAppSelector(selectAccount);
   const { data: profiles = [] } = useGetActiveGardenersQuery();
   const { data: blockedIds } = useBlockedIds();
-  // A gardener followed from here keeps their card, so that it can be undone.
-  const [initialFollowedIds] = useState(followedIds);
   if (!blockedIds) return null;
 
-  const excludedIds = [uid, ...blockedIds, ...initialFollowedIds];
+  const excludedIds = [uid, ...blockedIds, ...followedIds];
   const suggestions = profiles.filter(({ id }) => !excludedIds.includes(id));
   if (suggestions.length === 0) return null;
 

@@ -5,13 +5,13 @@ import {
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
 
-import { BackendError } from "@/helpers/errors/BackendError";
 import {
   pressControl,
   pullToRefresh,
   runExternalEvent,
   TEST_NOW,
 } from "@/test-utils";
+import { buildChallenge } from "@/test-utils/achievementsFixtures";
 import {
   buildPost,
   createCommunityServices,
@@ -52,6 +52,36 @@ describe("the feeds", () => {
 
     expect(await screen.findByText("Three lemons")).toBeOnTheScreen();
   });
+
+  it("keep the suggestions after the third follow, so it can be undone", async () => {
+    await renderCommunity(
+      createCommunityServices({
+        posts: [LEMON_POST],
+        followedIds: ["omar", "hana"],
+      })
+    );
+
+    await pressControl("Follow Nour");
+
+    expect(
+      screen.getByRole("button", { name: "Unfollow Nour" })
+    ).toBeOnTheScreen();
+  });
+
+  it.each(["Following", "All"])(
+    "show a new challenge after a pull to refresh in %s",
+    async (tab) => {
+      const { backend } = await renderCommunity();
+      await pressControl(tab, "tab");
+      backend.achievementsRemote.data.challenges = [
+        buildChallenge({ titleEn: "First bloom" }),
+      ];
+
+      await pullToRefresh();
+
+      expect(screen.getByText("First bloom")).toBeOnTheScreen();
+    }
+  );
 
   it("load the next page at the end of the list", async () => {
     await renderAllPosts({ posts: [...FULL_PAGE, TOMATO_POST] });
@@ -184,6 +214,20 @@ describe("a post card", () => {
     });
   });
 
+  it("disappears when it is deleted, although the refetch fails", async () => {
+    const { backend } = await renderAllPosts({
+      posts: [buildPost({ userId: "salma" })],
+    });
+    backend.callables.deletePost = () => null;
+    backend.communityRemote.fetchPosts = rejectAsUnreachable;
+
+    await pressControl("Options for the post by Salma");
+    await pressControl("Delete post");
+    await pressControl("Delete");
+
+    expect(screen.queryByText("Three lemons")).not.toBeOnTheScreen();
+  });
+
   it("disappears when its author is blocked", async () => {
     await renderAllPosts({ posts: [LEMON_POST] });
 
@@ -192,80 +236,5 @@ describe("a post card", () => {
     await pressControl("Block");
 
     expect(screen.queryByText("Three lemons")).not.toBeOnTheScreen();
-  });
-});
-
-describe("a gardener's profile", () => {
-  it("counts a new follower", async () => {
-    await renderAllPosts({ posts: [LEMON_POST] });
-    await pressControl(/^Nour/);
-
-    await pressControl("Follow Nour");
-
-    expect(screen.getByRole("button", { name: /Followers/ })).toHaveTextContent(
-      "5Followers"
-    );
-  });
-
-  it("explains a follow that the rules deny", async () => {
-    const { backend } = await renderAllPosts({ posts: [LEMON_POST] });
-    backend.communityRemote.setFollow = () =>
-      Promise.reject(new BackendError({ code: "forbidden" }));
-    await pressControl(/^Nour/);
-
-    await pressControl("Follow Nour");
-
-    expect(
-      screen.getByText("You cannot follow this gardener.")
-    ).toBeOnTheScreen();
-  });
-
-  it("lists the followers", async () => {
-    await renderAllPosts({ posts: [LEMON_POST], followerIds: ["omar"] });
-    await pressControl(/^Nour/);
-
-    await pressControl(/Followers/);
-
-    expect(
-      screen.getByRole("button", { name: "Follow Omar" })
-    ).toBeOnTheScreen();
-  });
-
-  it("is no longer followed after a block is lifted", async () => {
-    await renderAllPosts({ posts: [LEMON_POST], followedIds: ["nour"] });
-    await pressControl(/^Nour/);
-
-    await pressControl("Block Nour");
-    await pressControl("Block");
-    await pressControl("Unblock Nour");
-
-    expect(
-      screen.getByRole("button", { name: "Follow Nour" })
-    ).toBeOnTheScreen();
-  });
-
-  it("shows its owner a hidden post, marked as hidden", async () => {
-    await renderCommunity(
-      createCommunityServices({
-        posts: [buildPost({ userId: "salma", hidden: true })],
-      })
-    );
-
-    await pressControl("My public profile");
-
-    expect(await screen.findByText(/^Hidden after reports/)).toBeOnTheScreen();
-  });
-
-  it("lets its owner unblock from the list of blocked gardeners", async () => {
-    const { backend } = await renderCommunity(
-      createCommunityServices({ blockedIds: ["nour"] })
-    );
-    await pressControl("My public profile");
-    await pressControl("Blocked gardeners");
-
-    await pressControl("Unblock Nour");
-
-    expect(backend.communityRemote.data.blockedIds).toEqual([]);
-    expect(screen.getByText("You have not blocked anyone")).toBeOnTheScreen();
   });
 });

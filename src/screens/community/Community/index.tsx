@@ -9,7 +9,9 @@ import { TabHeader } from "@/components/navigation/TabHeader";
 import type { TabStackScreenProps } from "@/components/navigation/types";
 import { IconButton, Screen, SegmentedControl } from "@/components/ui";
 import { useWeeklyRankCaption } from "@/hooks/achievements/useWeeklyRankCaption";
-import { useAppSelector } from "@/hooks/useAppStore";
+import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { refreshScores } from "@/store/achievements/achievementsApi";
+import { refreshChallenges } from "@/store/achievements/challengesApi";
 import { selectAccount, selectStaffRole } from "@/store/profile/profileSlice";
 
 import { FollowingFeed } from "./FollowingFeed";
@@ -21,18 +23,24 @@ export function CommunityScreen({
   navigation,
 }: TabStackScreenProps<"Community">): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const caption = useWeeklyRankCaption();
   const { uid } = useAppSelector(selectAccount);
   const isModerator = useAppSelector(selectStaffRole) === "moderator";
   const [feedType, setFeedType] =
     useState<(typeof FEED_TYPES)[number]>("following");
 
+  function refreshHeader(): void {
+    dispatch(refreshScores());
+    dispatch(refreshChallenges());
+  }
+
   return (
     <Screen>
       <TabHeader caption={caption} title={t("community.title")}>
         <IconButton
           icon="trophy-outline"
-          label={t("community.leaderboard")}
+          label={t("achievements.leaderboard.title")}
           onPress={() => navigation.navigate("Leaderboard")}
         />
         <IconButton
@@ -43,7 +51,7 @@ export function CommunityScreen({
         />
       </TabHeader>
       <View style={styles.toolbar}>
-        <View style={styles.feedTabs}>
+        <View style={styles.fill}>
           <SegmentedControl
             role="tab"
             value={feedType}
@@ -68,10 +76,14 @@ export function CommunityScreen({
         />
       </View>
       {feedType === "following" ? (
-        <FollowingFeed onShowAll={() => setFeedType("all")} />
+        <FollowingFeed
+          onRefresh={refreshHeader}
+          onShowAll={() => setFeedType("all")}
+        />
       ) : (
         <PostFeed
           source={{ type: "all" }}
+          onRefresh={refreshHeader}
           header={<ChallengeBanner />}
           emptyState={
             <NoPostsView canPost message={t("community.feed.emptyMessage")} />

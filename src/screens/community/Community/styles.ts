@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { SCREEN_MARGIN, SPACING } from "@/theme";
 
 export const styles = StyleSheet.create({
-  feedTabs: { flex: 1 },
+  fill: { flex: 1 },
   toolbar: {
     flexDirection: "row",
     alignItems: "center",
@@ -11,6 +11,8 @@ export const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: SPACING.xs,
   },
+  emptyFeed: { gap: SPACING.md },
+  invitation: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   suggestions: { gap: SPACING.xs },
   suggestion: {
     width: 148,

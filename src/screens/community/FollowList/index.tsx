@@ -11,14 +11,18 @@ import {
 import { TopBar } from "@/components/navigation/TopBar";
 import type { TabStackScreenProps } from "@/components/navigation/types";
 import { QueryList, Screen, StatusView } from "@/components/ui";
-import type { Gardener } from "@/helpers/community/types";
+import type { FollowListItem } from "@/helpers/community/types";
+import { useUnblockedItems } from "@/hooks/community/useUnblockedItems";
 import { useGetFollowListInfiniteQuery } from "@/store/community/gardenerApi";
 
-function renderGardener({ item }: ListRenderItemInfo<Gardener>): ReactElement {
+/** The key stops a recycled row from showing another row's progress. */
+function renderGardener({
+  item,
+}: ListRenderItemInfo<FollowListItem>): ReactElement {
   return (
     <GardenerRow>
-      <GardenerLink gardener={item} />
-      <FollowButton gardener={item} />
+      <GardenerLink gardener={item.author} />
+      <FollowButton key={item.userId} gardener={item.author} />
     </GardenerRow>
   );
 }
@@ -28,15 +32,17 @@ export function FollowListScreen({
 }: TabStackScreenProps<"FollowList">): ReactNode {
   const { relation } = route.params;
   const { t } = useTranslation();
-  const query = useGetFollowListInfiniteQuery(route.params);
+  const { query, items } = useUnblockedItems(
+    useGetFollowListInfiniteQuery(route.params)
+  );
 
   return (
     <Screen>
       <TopBar title={t(`community.gardener.${relation}`)} />
       <QueryList
         query={query}
-        items={query.currentData?.pages.flat()}
-        keyExtractor={({ id }) => id}
+        items={items}
+        keyExtractor={({ userId }) => userId}
         renderItem={renderGardener}
         skeleton={<GardenerRowSkeleton />}
         emptyState={

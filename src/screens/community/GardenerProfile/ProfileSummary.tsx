@@ -80,7 +80,7 @@ export function ProfileSummary({
             <Tag
               tone="primary"
               icon="star"
-              label={t("community.gardener.points", { count: profile.points })}
+              label={t("achievements.points", { count: profile.points })}
             />
             {profile.streakDays > 0 && (
               <Tag

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { View } from "react-native";
 
 import { PhotoCaptureSheet } from "@/components/photos/PhotoCaptureSheet";
 import { PhotoThumbnail } from "@/components/photos/PhotoThumbnail";
@@ -94,10 +94,7 @@ export function PhotosField({
             icon="leaf-outline"
             title={t("community.newPost.fromGrowth")}
             subtitle={t("community.newPost.fromGrowthHint")}
-            onPress={() => {
-              Keyboard.dismiss();
-              setOpenSheet("growth");
-            }}
+            onPress={() => setOpenSheet("growth")}
           />
         </Card>
       )}

@@ -2,6 +2,7 @@ import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { CommentCard } from "@/components/community/CommentCard";
 import { PostCard } from "@/components/community/PostCard";
@@ -12,6 +13,7 @@ import { useGetCommentsInfiniteQuery } from "@/store/community/postApi";
 import type { PostComment } from "@gharsa/domain";
 
 import { CommentComposer } from "./CommentComposer";
+import { styles } from "./styles";
 
 const SKELETON_HEIGHTS = [94, 94];
 /** Keeps the heading and the end of the post in view. */
@@ -49,7 +51,7 @@ export function PostThread({
   }
 
   return (
-    <>
+    <KeyboardAvoidingView behavior="padding" style={styles.thread}>
       <QueryList
         ref={listRef}
         query={{
@@ -89,6 +91,6 @@ export function PostThread({
           onSent={scrollToNewestComment}
         />
       )}
-    </>
+    </KeyboardAvoidingView>
   );
 }

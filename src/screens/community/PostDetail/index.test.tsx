@@ -22,7 +22,11 @@ async function openPost(initialData = {}) {
     return null;
   });
   await pressControl("Three lemons");
-  return { data, callables: backend.callables };
+  return {
+    data,
+    remote: backend.communityRemote,
+    callables: backend.callables,
+  };
 }
 
 async function sendComment(text: string) {
@@ -120,11 +124,12 @@ it("reports a comment", async () => {
   });
 });
 
-it("deletes the viewer's own comment", async () => {
-  const { callables, data } = await openPost({
+it("removes the viewer's deleted comment, although the refetch fails", async () => {
+  const { callables, remote } = await openPost({
     comments: [buildComment(POST.id, { userId: "salma" })],
   });
-  callables.deleteComment = () => (data.comments = []);
+  callables.deleteComment = () => null;
+  remote.fetchComments = rejectAsUnreachable;
 
   await pressControl("Options for the comment by Salma");
   await pressControl("Delete comment");

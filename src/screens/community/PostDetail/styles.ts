@@ -1,27 +1,12 @@
-import { createStylesHook, RADII, SCREEN_MARGIN, SPACING } from "@/theme";
+import { StyleSheet } from "react-native";
 
-const CONTROL_HEIGHT = 52;
+import { SCREEN_MARGIN, SPACING } from "@/theme";
 
-export const useStyles = createStylesHook((palette) => ({
+export const styles = StyleSheet.create({
+  thread: { flex: 1 },
   composer: {
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
-    backgroundColor: palette.background,
   },
-  inputRow: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.sm },
-  inputBox: {
-    flex: 1,
-    paddingVertical: SPACING.xs,
-    borderRadius: CONTROL_HEIGHT / 2,
-  },
-  input: { maxHeight: 132, alignSelf: "center", alignContent: "center" },
-  sendButton: {
-    width: CONTROL_HEIGHT,
-    height: CONTROL_HEIGHT,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADII.pill,
-    backgroundColor: palette.primary,
-  },
-}));
+});

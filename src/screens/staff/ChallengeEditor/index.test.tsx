@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
 import { BackendError } from "@/helpers/errors/BackendError";
+import { fillField, pressControl } from "@/test-utils";
 import {
   buildChallenge,
-  createServicesWith,
-} from "@/screens/achievements/test-utils";
-import { fillField, pressControl } from "@/test-utils";
+  createAchievementsServices,
+} from "@/test-utils/achievementsFixtures";
 import { renderCommunity } from "@/test-utils/communityFixtures";
 
 const CHALLENGE = buildChallenge();
@@ -17,7 +17,7 @@ const TEXTS_BY_LABEL = {
 };
 
 async function openEditor(controlName) {
-  const services = createServicesWith({ challenges: [CHALLENGE] });
+  const services = createAchievementsServices({ challenges: [CHALLENGE] });
   const { auth, callables, achievementsRemote } = services.backend;
   auth.refreshRole.mockResolvedValue("moderator");
   callables.saveChallenge = jest.fn(async (challenge) => {

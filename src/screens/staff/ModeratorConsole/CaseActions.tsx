@@ -1,11 +1,12 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Notice, showToast } from "@/components/ui";
 import { useRequestId } from "@/hooks/community/useRequestId";
 import { useAsyncAction } from "@/hooks/ui/useAsyncAction";
-import { useResolveReportsMutation } from "@/store/community/moderationApi";
+import { useAppDispatch } from "@/hooks/useAppStore";
+import { resolveReports } from "@/store/community/moderationThunks";
 import type { ModerationCase, ReportResolution } from "@gharsa/domain";
 
 import { useStyles } from "./styles";
@@ -36,12 +37,14 @@ export function CaseActions({
   const { t } = useTranslation();
   const styles = useStyles();
   const sendWithRequestId = useRequestId();
-  const [resolveReports, { originalArgs }] = useResolveReportsMutation();
+  const dispatch = useAppDispatch();
+  const [sentResolution, setSentResolution] = useState<ReportResolution>();
 
   const { runAction, isRunning, errorMessage } = useAsyncAction(
     async (resolution: ReportResolution) => {
+      setSentResolution(resolution);
       await sendWithRequestId(resolution, (actionId) =>
-        resolveReports({ actionId, caseId: queueCase.id, resolution }).unwrap()
+        dispatch(resolveReports({ actionId, caseId: queueCase.id, resolution }))
       );
       await showToast({
         message: t(`community.moderation.resolved.${resolution}`),
@@ -52,7 +55,7 @@ export function CaseActions({
   return (
     <>
       {errorMessage && <Notice tone="error" message={errorMessage} />}
-      <View style={styles.actions}>
+      <View style={styles.row}>
         {listChoices(queueCase).map((choice) => {
           const resolution = RESOLUTIONS_BY_CHOICE[choice];
           return (
@@ -61,9 +64,9 @@ export function CaseActions({
               size="compact"
               variant={resolution === "hide" ? "destructive" : "secondary"}
               label={t(`community.moderation.${choice}`)}
-              isLoading={isRunning && originalArgs?.resolution === resolution}
+              isLoading={isRunning && sentResolution === resolution}
               onPress={() => runAction(resolution)}
-              style={styles.action}
+              style={styles.fill}
             />
           );
         })}

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressControl, TEST_NOW } from "@/test-utils";
+import { bringAppToForeground, pressControl, TEST_NOW } from "@/test-utils";
 import {
   createCommunityServices,
   NO_CONNECTION_MESSAGE,
@@ -46,7 +46,7 @@ async function openConsole(caseFields = {}) {
   };
   await renderCommunity(services);
   await pressControl("Moderation");
-  return callables;
+  return { auth, communityRemote, resolveReports: callables.resolveReports };
 }
 
 it("is not offered to a gardener", async () => {
@@ -55,6 +55,32 @@ it("is not offered to a gardener", async () => {
   expect(
     screen.queryByRole("button", { name: "Moderation" })
   ).not.toBeOnTheScreen();
+});
+
+it("hides the queue once the role is withdrawn", async () => {
+  const { auth } = await openConsole();
+  auth.refreshRole.mockResolvedValue(null);
+
+  await bringAppToForeground();
+
+  expect(screen.getByText("For moderators only")).toBeOnTheScreen();
+});
+
+it("opens any photo of a reported post without a swipe", async () => {
+  await openConsole({ photos: ["first", "second", "third", "fourth"] });
+
+  await pressControl("Photo 4 of 4");
+
+  expect(screen.getByText("4 of 4")).toBeOnTheScreen();
+});
+
+it("removes a resolved row, although the refetch fails", async () => {
+  const { communityRemote } = await openConsole();
+  communityRemote.fetchCases = rejectAsUnreachable;
+
+  await pressControl("Hide");
+
+  expect(screen.queryByText("Cheap seeds")).not.toBeOnTheScreen();
 });
 
 it("shows the reported content and its reasons", async () => {

@@ -3,25 +3,31 @@ import { createStylesHook, RADII, SCREEN_MARGIN, SPACING } from "@/theme";
 export const useStyles = createStylesHook((palette) => ({
   tabs: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xs },
   card: { gap: 0, padding: 0 },
-  header: {
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  fill: { flex: 1 },
+  reasons: {
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.sm,
-    paddingVertical: SPACING.sm,
+    gap: 10,
+    paddingVertical: 10,
     paddingHorizontal: SPACING.md,
+    borderTopStartRadius: RADII.md,
+    borderTopEndRadius: RADII.md,
+    backgroundColor: palette.warningContainer,
   },
-  body: { gap: SPACING.md, padding: SPACING.md, paddingTop: SPACING.sm },
+  flag: {
+    width: 40,
+    height: 40,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.pill,
+    backgroundColor: palette.surface,
+  },
+  body: { gap: SPACING.md, padding: SPACING.md },
   question: {
     padding: SPACING.md,
     borderRadius: RADII.sm,
     backgroundColor: palette.surfaceVariant,
   },
-  reasons: {
-    gap: SPACING.sm,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-    borderColor: palette.border,
-  },
-  actions: { flexDirection: "row", gap: SPACING.sm },
-  action: { flex: 1 },
+  photo: { flex: 1, maxWidth: 140 },
 }));

@@ -4,7 +4,8 @@ import { showToast } from "@/components/ui";
 import { getGardenerName } from "@/helpers/community/getGardenerName";
 import type { Gardener } from "@/helpers/community/types";
 import { useRequestId } from "@/hooks/community/useRequestId";
-import { useSetSuspensionMutation } from "@/store/community/moderationApi";
+import { useAppDispatch } from "@/hooks/useAppStore";
+import { setSuspension } from "@/store/community/moderationThunks";
 
 /** Returns a function that suspends `gardener`, or lifts the suspension. */
 export function useSuspension(
@@ -12,12 +13,12 @@ export function useSuspension(
 ): (isSuspended: boolean) => Promise<void> {
   const { t } = useTranslation();
   const sendWithRequestId = useRequestId();
-  const [setSuspension] = useSetSuspensionMutation();
+  const dispatch = useAppDispatch();
   const userId = gardener.id;
 
   return async (isSuspended) => {
     await sendWithRequestId(`${userId}/${isSuspended}`, (actionId) =>
-      setSuspension({ actionId, userId, isSuspended }).unwrap()
+      dispatch(setSuspension({ actionId, userId, isSuspended }))
     );
     await showToast({
       message: t(

@@ -1,15 +1,16 @@
 import { randomUUID } from "node:crypto";
 
-import {
-  buildSpaceWithPlants,
-  createTestServices,
-  pressControl,
-  renderApp,
-  TEST_NOW,
-  type TestServices,
-} from "@/test-utils";
 import { badges } from "@gharsa/content";
 import { type Challenge, UTC_DAY_MS } from "@gharsa/domain";
+
+import {
+  createTestServices,
+  TEST_NOW,
+  type TestServices,
+} from "./createTestServices";
+import { buildSpaceWithPlants } from "./gardenFixtures";
+import { pressControl } from "./interactions";
+import { renderApp } from "./renderApp";
 
 export function buildChallenge(fields: Partial<Challenge> = {}): Challenge {
   return {
@@ -27,7 +28,7 @@ export function buildChallenge(fields: Partial<Challenge> = {}): Challenge {
 }
 
 /** Services whose server holds the bundled badges and `serverData`. */
-export function createServicesWith(serverData = {}) {
+export function createAchievementsServices(serverData = {}) {
   const services = createTestServices();
   Object.assign(
     services.backend.achievementsRemote.data,
