@@ -88,7 +88,6 @@ export const shop: ArabicResource<typeof english> = {
     title: "إتمام الطلب",
     destination: "إلى أين نوصله؟",
     recipient: "من سيستلمه؟",
-    beforeDelivery: "قبل التوصيل",
     cityMissing: "اختر مدينتك في الأعلى لإرسال الطلب.",
     feePending: "حسب المدينة",
     noResponse: "لم يصلنا رد من المتجر. أعد المحاولة، ولن يتكرر طلبك.",

@@ -75,7 +75,6 @@ export const shop = {
     title: "Checkout",
     destination: "Where to?",
     recipient: "Who receives it?",
-    beforeDelivery: "Before delivery",
     cityMissing: "Choose your city above to place the order.",
     feePending: "Depends on the city",
     noResponse:

@@ -81,9 +81,7 @@ export function CheckoutFooter({
       : getShopErrorMessage(t, language, error);
   }
   const failureMessage = getFailureMessage();
-  const totalLabel = t(
-    city ? "shop.receipt.total" : "shop.checkout.beforeDelivery"
-  );
+  const totalLabel = t(city ? "shop.receipt.total" : "shop.receipt.subtotal");
   const totalText = formatMoney(t, totalMinor, currency);
 
   return (

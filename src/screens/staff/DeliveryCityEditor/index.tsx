@@ -12,23 +12,26 @@ import { Card, SwitchRow } from "@/components/ui";
 import { useServices } from "@/context/ServicesContext";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { callOperatorFunction } from "@/store/shop/operatorThunks";
+import { useGetDeliveryCitiesQuery } from "@/store/shop/shopApi";
 import { deliveryCityFormSchema, formatAmount } from "@gharsa/domain";
 
 const NEW_CITY_VALUES = { nameAr: "", nameEn: "", amount: "", active: true };
 
 export function DeliveryCityEditorScreen({
-  route: {
-    params: { city, currency },
-  },
+  route: { params },
 }: MainScreenProps<"DeliveryCityEditor">): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [newId] = useState(useServices().createUuid);
+  // A save writes every field, so a stale copy would undo a newer fee.
+  const { data: cities } = useGetDeliveryCitiesQuery();
+  const city = cities?.find(({ id }) => id === params.city?.id) ?? params.city;
   const form = useForm({
     resolver: zodResolver(deliveryCityFormSchema),
-    defaultValues: city
+    values: city
       ? { ...city, amount: formatAmount(city.feeMinor, city.currency) }
-      : { ...NEW_CITY_VALUES, id: newId, currency },
+      : { ...NEW_CITY_VALUES, id: newId, currency: params.currency },
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const { control } = form;
   const { field: active } = useController({ control, name: "active" });

@@ -166,3 +166,15 @@ it("changes a delivery city's fee", async () => {
     feeMinor: 0,
   });
 });
+
+it("keeps a delivery fee that changed after the list loaded", async () => {
+  const { callables, data } = await renderShopConsole();
+  callables.saveDeliveryCity = jest.fn(() => null);
+  await pressControl("Cities", "tab");
+  data.cities = [{ ...CAIRO_DELIVERY, feeMinor: 4000 }];
+  await pressControl("Cairo");
+
+  await pressControl("Save");
+
+  expect(callables.saveDeliveryCity.mock.lastCall[0].feeMinor).toBe(4000);
+});
