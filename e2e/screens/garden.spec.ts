@@ -76,7 +76,9 @@ test("a lived-in garden", async ({ app, t, language }) => {
   await app.pressControl(t("common.back"));
   await app.pressControl(t("garden.away.title"));
   await app.saveScreenshot("going-away.default");
-  await app.getText(`${balcony}:`).last().scrollIntoViewIfNeeded();
+  await app
+    .getText(t("garden.away.wateringDays"))
+    .evaluate((heading) => heading.scrollIntoView());
   await app.saveScreenshot("going-away.plan");
 });
 

@@ -4,7 +4,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { HarvestRow } from "@/components/garden/HarvestRow";
+import { TipCard } from "@/components/garden/TipCard";
 import { Card, ListRow } from "@/components/ui";
+import { useIsShortWindow } from "@/hooks/ui/useIsShortWindow";
 import { useAppSelector } from "@/hooks/useAppStore";
 import {
   selectActivePlants,
@@ -16,6 +18,7 @@ import { styles } from "./styles";
 export function GardenFooter(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
   const hasPlants = useAppSelector(
     (state) => selectActivePlants(state).length > 0
   );
@@ -25,6 +28,7 @@ export function GardenFooter(): ReactNode {
 
   return (
     <View style={styles.footer}>
+      {isShortWindow && <TipCard />}
       <HarvestRow />
       <Card isList>
         <ListRow

@@ -7,6 +7,7 @@ import { TipCard } from "@/components/garden/TipCard";
 import { TodayCard } from "@/components/garden/TodayCard";
 import { WeatherNotice } from "@/components/garden/WeatherNotice";
 import type { GardenPlant } from "@/helpers/garden/gardenPlant";
+import { useIsShortWindow } from "@/hooks/ui/useIsShortWindow";
 
 import { styles } from "./styles";
 
@@ -15,13 +16,16 @@ interface GardenOverviewProps {
 }
 
 export function GardenOverview({ onWater }: GardenOverviewProps): ReactNode {
+  // In a short window the tip moves to the footer, so that a plant is in view.
+  const isShortWindow = useIsShortWindow();
+
   return (
     <View style={styles.overview}>
       <TodayCard onWater={onWater} />
       <RestoreCard />
       <SyncNotice />
       <WeatherNotice />
-      <TipCard />
+      {!isShortWindow && <TipCard />}
     </View>
   );
 }
