@@ -77,6 +77,9 @@ test("assistant diagnose", async ({ app, t }) => {
   await app.pressControl(t("assistant.picker.submit"));
   await waitForRemainingCount({ app, t }, 29);
   await app.saveScreenshot("assistant.diagnosis");
+  await expect(
+    app.getText(t("assistant.diagnosis.confidence"))
+  ).toBeInViewport();
   await app.getText(t("assistant.diagnosis.note")).scrollIntoViewIfNeeded();
   await app.saveScreenshot("assistant.diagnosis-end");
 });

@@ -199,5 +199,5 @@ test("the moderator's console", async ({ app, page, t }) => {
   await expect(liftButton).toBeHidden();
   await app.pressControl(t("community.moderation.tabs.actioned"), "tab");
   await expect(page.getByRole("progressbar")).toHaveCount(0);
-  await app.saveScreenshot("moderator-console.empty");
+  await app.saveScreenshot("moderator-console.hidden");
 });

@@ -22,7 +22,7 @@ export const assistant: ArabicResource<typeof english> = {
   sendWithoutPhoto: "أرسل دون الصورة",
   modelAnswer: "كتبها نموذج ذكاء اصطناعي، وقد يخطئ",
   guideLink: "دليل «{{name}}»",
-  ownPlantLink: "«{{name}}» في حديقتي",
+  ownPlantLink: "نبتتي: {{name}}",
   moreLinks: "نباتات أخرى",
   modes: { ask: "اسأل", identify: "تعرّف", diagnose: "شخّص" },
   placeholders: {

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Keyboard, View } from "react-native";
 
 import { LIST_PROPS, Notice } from "@/components/ui";
+import type { OutgoingMessage } from "@/helpers/assistant/types";
 import { getErrorMessage } from "@/helpers/errors/getErrorMessage";
 import { usePalette } from "@/theme";
 
@@ -20,18 +21,21 @@ export function MessageList(rowProps: Omit<ChatRowProps, "item">): ReactNode {
   const listRef = useRef<FlashListRef<ChatRowProps["item"]>>(null);
   const newestOutgoing = outgoingMessages.at(-1);
 
-  // A tall row shows its top if it has an answer, and otherwise its buttons.
-  const scrollToNewestRow = useEffectEvent(() =>
-    newestOutgoing?.status === "answered"
-      ? listRef.current?.scrollToIndex({
-          index: items.length - 1,
-          animated: true,
-        })
-      : listRef.current?.scrollToEnd({ animated: true })
+  // A tall row shows its end for a failure's buttons or a photo's progress.
+  // `scrollToEnd` is delayed, so it could skip the start of a quick text answer.
+  const scrollToNewestRow = useEffectEvent(
+    async ({ status, draft }: OutgoingMessage) => {
+      const list = listRef.current;
+      if (status === "failed" || (status === "sending" && draft.photo)) {
+        list?.scrollToEnd({ animated: true });
+      } else {
+        await list?.scrollToIndex({ index: items.length - 1, animated: true });
+      }
+    }
   );
 
   useEffect(() => {
-    if (newestOutgoing) void scrollToNewestRow();
+    if (newestOutgoing) void scrollToNewestRow(newestOutgoing);
   }, [newestOutgoing]);
 
   useEffect(() => {

@@ -18,6 +18,7 @@ export const useStyles = createStylesHook((palette) => ({
   row: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   emptyChat: {
     flexGrow: 1,
+    justifyContent: "center",
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: SPACING.md,
   },
