@@ -12,7 +12,7 @@ export const watering: ArabicResource<typeof english> = {
   inDays_many: "بعد {{count}} يومًا",
   inDays_other: "بعد {{count}} يوم",
   overdue_zero: "موعده اليوم",
-  overdue_one: "متأخر يومًا واحدًا",
+  overdue_one: "متأخر يومًا",
   overdue_two: "متأخر يومين",
   overdue_few: "متأخر {{count}} أيام",
   overdue_many: "متأخر {{count}} يومًا",
