@@ -8,6 +8,7 @@ export const plant: ArabicResource<typeof english> = {
   needsSpace: "لكل نبتة مكان تعيش فيه. أضف مساحة أولًا ثم نكمل من هنا.",
   addGrowthEntry: "أضف صورة أو قياس طول",
   editTitle: "تعديل النبتة",
+  diagnose: "شخّص مشكلة",
   options: "خيارات النبتة",
   space: "المساحة",
   container: "مزروعة في",

@@ -6,6 +6,7 @@ export const plant = {
     "A plant needs a place to live. Add a space first, and we will carry on from here.",
   addGrowthEntry: "Add a photo or a height",
   editTitle: "Edit plant",
+  diagnose: "Diagnose a problem",
   options: "Plant options",
   space: "Space",
   container: "Growing in",

@@ -37,6 +37,17 @@ export function PlantMenu({ plant, onClose }: PlantMenuProps): ReactNode {
     action();
   }
 
+  function openDiagnosis(): void {
+    navigation.navigate("Tabs", {
+      screen: "AssistantTab",
+      params: {
+        screen: "Assistant",
+        params: { mode: "diagnose", catalogPlantId: plant.catalogPlantId },
+        pop: true,
+      },
+    });
+  }
+
   if (step === "delete") {
     return (
       <BottomSheet title={t("plant.delete.title", { name })} onClose={onClose}>
@@ -80,6 +91,11 @@ export function PlantMenu({ plant, onClose }: PlantMenuProps): ReactNode {
               navigation.navigate("PlantEditor", { plantId: plant.id })
             )
           }
+        />
+        <ListRow
+          icon="medkit-outline"
+          title={t("plant.diagnose")}
+          onPress={() => closeAndRun(openDiagnosis)}
         />
         {otherSpaces.length > 0 && (
           <ListRow

@@ -70,6 +70,14 @@ describe("Plant detail", () => {
     });
   });
 
+  it("opens the assistant to diagnose the plant", async () => {
+    await openBasilMenu();
+
+    await pressControl("Diagnose a problem");
+
+    expect(screen.getByRole("radio", { name: "Diagnose" })).toBeChecked();
+  });
+
   it("moves the plant to another space", async () => {
     await openBasilMenu([
       ...buildSpaceWithPlants([{}]),
