@@ -6,6 +6,8 @@ export interface TestLogin {
   email: string;
   displayName: string;
   role: StaffRole | null;
+  /** A care log from before the account existed earns no points. */
+  accountAgeDays?: number;
 }
 
 export const GARDENER_LOGIN: TestLogin = {
@@ -14,6 +16,7 @@ export const GARDENER_LOGIN: TestLogin = {
   email: "gardener@gharsa.test",
   displayName: "Salma",
   role: null,
+  accountAgeDays: 60,
 };
 
 export const TEST_LOGINS: TestLogin[] = [

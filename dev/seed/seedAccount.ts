@@ -1,6 +1,6 @@
 import { FieldValue } from "firebase-admin/firestore";
 
-import type { UserProfile } from "@gharsa/domain";
+import { type UserProfile, UTC_DAY_MS } from "@gharsa/domain";
 
 import { CAIRO_LOCATION } from "../fakes/locations";
 import type { TestLogin } from "../testLogins";
@@ -12,10 +12,21 @@ export const SEED_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 export async function seedAccount(
   { auth, firestore }: AdminClient,
-  { uid, email, displayName, role }: Omit<TestLogin, "label">,
+  {
+    uid,
+    email,
+    displayName,
+    role,
+    accountAgeDays = 0,
+  }: Omit<TestLogin, "label">,
   profileFields: Partial<UserProfile> = {}
 ): Promise<void> {
-  await auth.createUser({ uid, email, emailVerified: true });
+  const creationTime = new Date(
+    Date.now() - accountAgeDays * UTC_DAY_MS
+  ).toUTCString();
+  await auth.importUsers([
+    { uid, email, emailVerified: true, metadata: { creationTime } },
+  ]);
   if (role) await auth.setCustomUserClaims(uid, { role });
 
   const profile: UserProfile = {
