@@ -58,6 +58,11 @@ async function downloadJsonFile({ fileName, json }: JsonFile): Promise<void> {
 /** Stand-ins for what a browser lacks. */
 export function createBrowserServices(): DeviceServices {
   const { lat, lon } = CAIRO_LOCATION;
+  // On a phone, a multiline input grows with its text.
+  document.head.insertAdjacentHTML(
+    "beforeend",
+    "<style>textarea { field-sizing: content }</style>"
+  );
 
   return {
     layoutDirection: createBrowserLayoutDirection(),

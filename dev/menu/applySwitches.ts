@@ -1,5 +1,6 @@
 import { BackendError } from "@/helpers/errors/BackendError";
 import type { Backend } from "@/helpers/firebase";
+import { createObservableValue } from "@/helpers/state/createObservableValue";
 import type {
   MediaStore,
   NetworkService,
@@ -8,7 +9,6 @@ import type {
 } from "@/services/types";
 
 import { createFakeMediaStore } from "../fakes/createFakeMediaStore";
-import { createObservableValue } from "../fakes/createObservableValue";
 
 import { devSwitches } from "./devSwitches";
 

@@ -2,8 +2,7 @@ import { useSyncExternalStore } from "react";
 import { z } from "zod";
 
 import { readSetting, writeSetting } from "@/helpers/settings/storage";
-
-import { createObservableValue } from "../fakes/createObservableValue";
+import { createObservableValue } from "@/helpers/state/createObservableValue";
 
 const STORAGE_KEY = "devSwitches";
 

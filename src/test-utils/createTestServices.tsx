@@ -4,6 +4,7 @@ import { Linking, View } from "react-native";
 
 import { BackendError } from "@/helpers/errors/BackendError";
 import type { Account, Backend } from "@/helpers/firebase";
+import { createObservableValue } from "@/helpers/state/createObservableValue";
 import type {
   DateTimePickerProps,
   JsonFile,
@@ -27,7 +28,6 @@ import { createFakeMediaStore } from "../../dev/fakes/createFakeMediaStore";
 import { createFakePhotoCapture } from "../../dev/fakes/createFakePhotoCapture";
 import { createFakePhotoFileStore } from "../../dev/fakes/createFakePhotoFileStore";
 import { createFakePushService } from "../../dev/fakes/createFakePushService";
-import { createObservableValue } from "../../dev/fakes/createObservableValue";
 
 import { createSqlJsStorage } from "./createSqlJsStorage";
 import { createTestAchievementsRemote } from "./createTestAchievementsRemote";

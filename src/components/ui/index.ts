@@ -26,6 +26,7 @@ export * from "./PullToRefresh";
 export * from "./Rayhan";
 export * from "./Screen";
 export * from "./ScreenContent";
+export * from "./ScreenFooter";
 export * from "./SearchField";
 export * from "./SegmentedControl";
 export * from "./Skeleton";

@@ -6,10 +6,8 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { PullToRefresh } from "@/components/ui";
-import { useBottomInset } from "@/hooks/ui/useBottomInset";
+import { PullToRefresh, ScreenFooter } from "@/components/ui";
 import { useIsShortWindow } from "@/hooks/ui/useIsShortWindow";
-import { SPACING } from "@/theme";
 
 import { HeroBar } from "./HeroBar";
 import { useStyles } from "./styles";
@@ -39,7 +37,6 @@ export function HeroScreen({
 }: HeroScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const bottomInset = useBottomInset();
   const heroHeight = HERO_HEIGHTS[useIsShortWindow() ? "short" : "regular"];
   const contentOffset = useSharedValue(-heroHeight);
   const handleScroll = useAnimatedScrollHandler((event) => {
@@ -65,13 +62,7 @@ export function HeroScreen({
         <View style={{ height: insets.top + heroHeight }}>{hero}</View>
         <View style={styles.content}>{children}</View>
       </Animated.ScrollView>
-      {footer && (
-        <View
-          style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}
-        >
-          {footer}
-        </View>
-      )}
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </View>
   );
 }

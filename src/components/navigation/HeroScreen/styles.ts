@@ -23,9 +23,4 @@ export const useStyles = createStylesHook((palette) => ({
     borderTopRightRadius: RADII.lg,
     backgroundColor: palette.background,
   },
-  footer: {
-    gap: SPACING.sm,
-    paddingTop: SPACING.md,
-    paddingHorizontal: SCREEN_MARGIN,
-  },
 }));

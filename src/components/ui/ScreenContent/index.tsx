@@ -1,16 +1,17 @@
-import { type PropsWithChildren, type ReactNode, useState } from "react";
-import { View } from "react-native";
+import type { PropsWithChildren, ReactNode } from "react";
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
 } from "react-native-keyboard-controller";
 
 import { useBottomInset } from "@/hooks/ui/useBottomInset";
+import { useFooterHeight } from "@/hooks/ui/useFooterHeight";
 import { SPACING } from "@/theme";
 
 import { PullToRefresh } from "../PullToRefresh";
+import { ScreenFooter } from "../ScreenFooter";
 
-import { useStyles } from "./styles";
+import { styles } from "./styles";
 
 /** Keeps the message under the focused field visible too. */
 const FIELD_CLEARANCE = 56;
@@ -27,9 +28,8 @@ export function ScreenContent({
   onRefresh,
   children,
 }: ScreenContentProps): ReactNode {
-  const styles = useStyles();
   const bottomInset = useBottomInset();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const footerHeight = useFooterHeight();
 
   return (
     <>
@@ -46,14 +46,7 @@ export function ScreenContent({
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <View
-            onLayout={(event) =>
-              setFooterHeight(event.nativeEvent.layout.height)
-            }
-            style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}
-          >
-            {footer}
-          </View>
+          <ScreenFooter>{footer}</ScreenFooter>
         </KeyboardStickyView>
       )}
     </>

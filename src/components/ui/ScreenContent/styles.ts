@@ -1,16 +1,12 @@
-import { createStylesHook, SCREEN_MARGIN, SPACING } from "@/theme";
+import { StyleSheet } from "react-native";
 
-export const useStyles = createStylesHook((palette) => ({
+import { SCREEN_MARGIN, SPACING } from "@/theme";
+
+export const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     gap: 20,
     padding: SCREEN_MARGIN,
     paddingTop: SPACING.sm,
   },
-  footer: {
-    gap: SPACING.sm,
-    paddingTop: SPACING.md,
-    paddingHorizontal: SCREEN_MARGIN,
-    backgroundColor: palette.background,
-  },
-}));
+});

@@ -5,6 +5,7 @@ import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+import { useFooterHeight } from "@/hooks/ui/useFooterHeight";
 import { SPACING, TAB_BAR_HEIGHT } from "@/theme";
 
 import { AppPressable } from "../AppPressable";
@@ -28,6 +29,7 @@ export function ToastBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const footerHeight = useFooterHeight();
   useAnnouncement(message);
 
   return (
@@ -35,7 +37,10 @@ export function ToastBar({
       entering={FadeInDown.duration(200)}
       style={[
         styles.bar,
-        { marginBottom: insets.bottom + TAB_BAR_HEIGHT + SPACING.md },
+        {
+          marginBottom:
+            insets.bottom + TAB_BAR_HEIGHT + footerHeight + SPACING.md,
+        },
       ]}
     >
       <Icon name={icon} color="heroHighlight" />
