@@ -16,5 +16,8 @@ module.exports = {
     createNativeProject("acceptance", "android", [
       "<rootDir>/test/acceptance/**/*.test.tsx",
     ]),
-  ],
+  ].map((project) => ({
+    ...project,
+    setupFiles: ["<rootDir>/test/setup/disableKeepAlive.ts"],
+  })),
 };

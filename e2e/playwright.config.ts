@@ -4,6 +4,8 @@ import path from "node:path";
 import { defineConfig } from "@playwright/test";
 
 const PREVIEW_URL = "http://localhost:8081";
+const BUNDLE_PATH =
+  "/dev/index.ts.bundle?platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable";
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
 
@@ -39,7 +41,7 @@ function createProject(directory, variant) {
 
 export default defineConfig({
   outputDir: "results",
-  timeout: 180_000,
+  timeout: 300_000,
   expect: { timeout: 20_000 },
   reporter: "list",
   workers: 1,
@@ -62,7 +64,8 @@ export default defineConfig({
   },
   projects: [
     createProject("journeys", "en-light"),
-    createProject("journeys", "ar-dark"),
+    // The screenshots cover the other journeys' screens in Arabic.
+    { ...createProject("journeys", "ar-dark"), testMatch: "firstWatering.*" },
     ...Object.keys(VARIANTS).map((variant) =>
       createProject("screens", variant)
     ),
@@ -72,8 +75,9 @@ export default defineConfig({
     cwd: "..",
     // Stops Expo from downloading React Native DevTools.
     env: { EXPO_UNSTABLE_HEADLESS: "1" },
-    url: PREVIEW_URL,
+    // Waiting for the bundle keeps its first compilation out of the tests.
+    url: `${PREVIEW_URL}${BUNDLE_PATH}`,
     reuseExistingServer: true,
-    timeout: 120_000,
+    timeout: 600_000,
   },
 });

@@ -6,11 +6,6 @@ import {
 } from "../support/assistantSteps";
 import { expect, test } from "../support/test";
 
-test.skip(
-  ({ language }) => language !== "en",
-  "Acceptance tests cover Arabic."
-);
-
 test("a photographed plant is identified, added with its photo and asked about", async ({
   app,
   page,

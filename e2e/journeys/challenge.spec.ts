@@ -1,7 +1,6 @@
 import { addScenePhoto, openCommunity } from "../support/communitySteps";
 import { expect, test } from "../support/test";
 
-test.skip(({ language }) => language !== "en", "The screenshots cover Arabic.");
 test.use({ showsCelebrations: true });
 
 test("a challenge post earns points, badges and a rank", async ({

@@ -5,8 +5,6 @@ import { copyNameAndAvatar } from "../../functions/src/community/derivedFields";
 import { addScenePhoto, openCommunity } from "../support/communitySteps";
 import { expect, test } from "../support/test";
 
-test.skip(({ language }) => language !== "en", "The screenshots cover Arabic.");
-
 test("a post is shared, followed, liked, commented on, reported and hidden", async ({
   app,
   page,
@@ -21,15 +19,7 @@ test("a post is shared, followed, liked, commented on, reported and hidden", asy
   await copyNameAndAvatar(connectAdmin().firestore, author.uid);
 
   async function openCommunityAsNewUser(accountOptions = {}) {
-    // These write to the account's database, which the next switch closes.
-    const startupResponses = Promise.all([
-      page.waitForResponse("**/getWeather"),
-      page.waitForResponse((response) =>
-        /dailyTips/.test(response.request().postData())
-      ),
-    ]);
     await app.switchAccount(await app.createAccount(accountOptions));
-    await startupResponses;
     await openCommunity({ app, t });
   }
 

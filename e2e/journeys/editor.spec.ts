@@ -29,8 +29,6 @@ const GUIDE = {
   Problems: "Watch for aphids.",
 };
 
-test.skip(({ language }) => language !== "en", "Screenshots cover Arabic.");
-
 // Other tests share the catalogue, so a failed run must unpublish its plant too.
 test.afterEach(async () => {
   const { docs } = await connectAdmin()

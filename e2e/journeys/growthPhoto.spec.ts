@@ -57,8 +57,6 @@ async function inspectPhoto(bytes) {
   };
 }
 
-test.skip(({ language }) => language !== "en", "The bytes have no language.");
-
 test("a rotated photo picked offline uploads upright and without GPS", async ({
   app,
   page,

@@ -2,8 +2,6 @@ import { connectAdmin } from "../../dev/seed/connectAdmin";
 import { seedShop } from "../../dev/seed/seedShop";
 import { expect, test } from "../support/test";
 
-test.skip(({ language }) => language !== "en", "Screenshots cover Arabic.");
-
 test("an order goes from the product grid to delivered", async ({
   app,
   page,
