@@ -38,7 +38,8 @@ async function seedEmulators(): Promise<void> {
     await seedGarden(admin.firestore, GARDENER_LOGIN.uid, "en");
   }
 
-  console.log("\nTest logins (one tap in the dev menu, at the screen's edge):");
+  console.log("\nBrowser preview: http://localhost:8081");
+  console.log("Test logins (one tap in the dev menu, at the screen's edge):");
   for (const { label, email } of TEST_LOGINS)
     console.log(`  ${label}: ${email}`);
 }
