@@ -5,7 +5,7 @@ import { buildAssistantMessage } from "../../domain/src/test-utils/assistant";
 import { createTestServices } from "./createTestServices";
 import { buildSpaceWithPlants } from "./gardenFixtures";
 import { TEST_PHOTO_URL } from "./growthFixtures";
-import { fillField, pressControl } from "./interactions";
+import { fillField, openTab, pressControl } from "./interactions";
 import { renderApp } from "./renderApp";
 
 export const QUOTA_RESET_AT = Date.parse("2027-05-17T00:00:00+03:00");
@@ -74,7 +74,7 @@ export async function renderAppWithAssistant({
 
 export async function openChat(options?: AssistantOptions) {
   const assistant = await renderAppWithAssistant(options);
-  await pressControl("Assistant");
+  await openTab("Assistant");
   return assistant;
 }
 

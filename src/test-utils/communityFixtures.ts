@@ -14,7 +14,7 @@ import {
   TEST_NOW,
 } from "./createTestServices";
 import { TEST_PHOTO_URL } from "./growthFixtures";
-import { pressControl } from "./interactions";
+import { openTab, pressControl } from "./interactions";
 import { renderApp } from "./renderApp";
 
 export const NO_CONNECTION_MESSAGE = /^No connection/;
@@ -75,7 +75,7 @@ export async function renderCommunity(
   options = {}
 ) {
   await renderApp({ services, ...options });
-  await pressControl("Community");
+  await openTab("Community");
   return services;
 }
 

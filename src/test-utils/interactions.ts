@@ -1,7 +1,7 @@
 import { setImmediate as waitForNextTick } from "node:timers/promises";
 
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AppState, RefreshControl } from "react-native";
+import { AppState, Platform, RefreshControl } from "react-native";
 
 import { findUnlabelledControls } from "./findUnlabelledControls";
 
@@ -35,6 +35,13 @@ export async function pressControl(
 ): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));
   await flushPendingWork();
+}
+
+/** React Navigation gives a tab the role of a button on iOS. */
+export const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+
+export function openTab(name: string): Promise<void> {
+  return pressControl(name, TAB_ROLE);
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

@@ -6,7 +6,7 @@ import type { StaffRole } from "@gharsa/domain";
 import { buildProduct, CAIRO_DELIVERY } from "../../domain/src/test-utils/shop";
 
 import { createTestServices, type TestServices } from "./createTestServices";
-import { pressControl } from "./interactions";
+import { openTab, pressControl } from "./interactions";
 import { renderApp } from "./renderApp";
 
 export * from "../../domain/src/test-utils/shop";
@@ -52,7 +52,7 @@ export async function renderAppWithShop(
 
 export async function renderShop(data?: Partial<ShopData>) {
   const shop = await renderAppWithShop(data);
-  await pressControl("Store");
+  await openTab("Store");
   return shop;
 }
 

@@ -4,6 +4,7 @@ import { i18n } from "@/i18n";
 import {
   buildSpaceWithPlants,
   fillField,
+  openTab,
   pressControl,
   restartApp,
   runExternalEvent,
@@ -35,7 +36,7 @@ it("shows Not sure, and no match to add, for a confidence of 0.3", async () => {
   services.photoCapture.pickPhotos = async () => [
     `data:image/jpeg;base64,${jpeg.toString("base64")}`,
   ];
-  await pressControl("Assistant", "tab");
+  await openTab("Assistant");
   await pressControl("Identify", "radio");
   await attachPhoto();
 
@@ -65,7 +66,7 @@ describe("after switching to Arabic", () => {
     await pressControl("العربية", "radio");
     // A phone reloads the app when its direction changes.
     await restartApp(services);
-    await pressControl("المساعد", "tab");
+    await openTab("المساعد");
     return services;
   }
 

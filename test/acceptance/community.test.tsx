@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { screen } from "@testing-library/react-native";
 
-import { pressControl } from "@/test-utils";
+import { openTab, pressControl } from "@/test-utils";
 
 import { createEmulatorAccount } from "../support/createEmulatorAccount";
 import { launchOnEmulators } from "../support/launchOnEmulators";
@@ -44,7 +44,7 @@ it("hides a post that three users report, and shows it in the moderator's queue"
     });
   }
   await launchOnEmulators({ claims: { role: "moderator" } });
-  await pressControl("Community", "tab");
+  await openTab("Community");
   await pressControl("Moderation");
 
   expect(await screen.findByText(caption)).toBeOnTheScreen();

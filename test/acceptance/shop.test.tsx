@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { screen } from "@testing-library/react-native";
 
-import { fillField, pressControl, pullToRefresh } from "@/test-utils";
+import { fillField, openTab, pressControl, pullToRefresh } from "@/test-utils";
 import {
   buildProduct,
   CAIRO_DELIVERY,
@@ -39,7 +39,7 @@ afterAll(async () => {
 
 async function launchShop() {
   const account = await launchOnEmulators();
-  await pressControl("Store", "tab");
+  await openTab("Store");
   return account;
 }
 

@@ -6,6 +6,7 @@ import {
 } from "@/helpers/settings/userSettings";
 import {
   fillField,
+  openTab,
   pressControl,
   pullToRefresh,
   restartApp,
@@ -158,7 +159,7 @@ describe("the cart", () => {
     const { services } = await renderWithPotInCart();
 
     await restartApp(services);
-    await pressControl("Store");
+    await openTab("Store");
 
     expect(queryButton("Cart, 1 item")).toBeOnTheScreen();
   });
@@ -171,7 +172,7 @@ describe("the cart", () => {
     });
 
     await runExternalEvent(() => services.backend.auth.signIn("omar"));
-    await pressControl("Store");
+    await openTab("Store");
 
     expect(queryButton("Cart, 0 items")).toBeOnTheScreen();
   });

@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import {
   bringAppToForeground,
   fillField,
+  openTab,
   pressControl,
   restartApp,
   runExternalEvent,
@@ -81,7 +82,7 @@ describe("the checkout", () => {
     await pressControl("Place order");
 
     await restartApp(services);
-    await pressControl("Store");
+    await openTab("Store");
     await addSeedsAndOpenCheckout();
 
     expect(screen.getByLabelText("Phone")).toHaveDisplayValue("٠١٠١٢٣٤٥٦٧٨");
@@ -182,7 +183,7 @@ describe("the order id", () => {
     await submitWithFailure({ code: "timeout" });
 
     await restartApp(services);
-    await pressControl("Store");
+    await openTab("Store");
     await openCheckout();
     await pressControl("Place order");
 

@@ -26,6 +26,8 @@ export function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
+          accessible
+          aria-checked={value}
           aria-label={rowProps.title}
           value={value}
           onValueChange={onChange}

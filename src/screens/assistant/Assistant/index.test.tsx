@@ -5,6 +5,7 @@ import {
   bringAppToForeground,
   fillField,
   flushPendingWork,
+  openTab,
   pressControl,
   runExternalEvent,
 } from "@/test-utils";
@@ -38,7 +39,7 @@ describe("Ask", () => {
     getAssistantStatus.mockRejectedValueOnce(
       new BackendError({ code: "timeout" })
     );
-    await pressControl("Assistant");
+    await openTab("Assistant");
 
     await sendText("When do I water basil?");
 
@@ -262,7 +263,7 @@ describe("the history", () => {
     services.backend.assistantRemote.fetchMessages.mockRejectedValueOnce(
       new BackendError({ code: "unreachable" })
     );
-    await pressControl("Assistant");
+    await openTab("Assistant");
 
     await pressControl("Retry");
 

@@ -6,6 +6,8 @@ import {
   fillField,
   launchApp,
   prepareSignedInPhone,
+  openTab,
+  TAB_ROLE,
   pressControl,
   renderApp,
   TEST_TODAY,
@@ -63,7 +65,7 @@ describe("search", () => {
 
   it("finds an English name while the app is in Arabic", async () => {
     await renderApp({ language: "ar" });
-    await pressControl("الدليل");
+    await openTab("الدليل");
 
     await fillField("ابحث بالعربية أو English", "watermelon");
 
@@ -179,7 +181,7 @@ describe("stored content", () => {
     services.network.setValue(false);
     await launchApp(services);
 
-    await pressControl("Catalogue");
+    await openTab("Catalogue");
     await pressControl(/^Basil,/);
 
     expect(
@@ -256,6 +258,6 @@ describe("the identify button", () => {
 
     await pressControl("Identify a plant from a photo");
 
-    expect(screen.getByRole("button", { name: "Assistant" })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: "Assistant" })).toBeSelected();
   });
 });

@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import {
   bringAppToForeground,
   fillField,
+  openTab,
   pressControl,
   renderApp,
   type TestServices,
@@ -18,7 +19,7 @@ export function getBundledPlant(plantId: string) {
 
 export async function openCatalog(options?: RenderAppOptions) {
   const services = await renderApp(options);
-  await pressControl("Catalogue");
+  await openTab("Catalogue");
   return services;
 }
 

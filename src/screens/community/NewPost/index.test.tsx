@@ -4,6 +4,7 @@ import {
   buildGrowthEntryCreation,
   buildSpaceWithPlants,
   fillField,
+  openTab,
   pressControl,
   runExternalEvent,
 } from "@/test-utils";
@@ -159,7 +160,7 @@ describe("a growth photo", () => {
     await runExternalEvent(() => network.setValue(false));
     await pickPhotoForNewEntry();
     await pressControl("Save");
-    await pressControl("Community");
+    await openTab("Community");
     await pressControl("New post");
     await addGrowthPhoto();
     await runExternalEvent(() => network.setValue(true));
