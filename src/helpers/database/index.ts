@@ -1,5 +1,4 @@
 export {
-  type CareLogQuery,
   loadCareDays,
   loadCareLogs,
   loadHarvestTotals,

@@ -1,10 +1,3 @@
 export { createBuiltInAssistant } from "./createBuiltInAssistant";
 export { chooseLanguage } from "./text/words";
-export type {
-  AssistantContent,
-  BuiltInAnswer,
-  BuiltInAssistant,
-  DiagnosisInput,
-  ProblemMatch,
-  QuestionInput,
-} from "./types";
+export type { BuiltInAnswer, BuiltInAssistant, QuestionInput } from "./types";

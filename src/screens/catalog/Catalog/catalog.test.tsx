@@ -18,7 +18,7 @@ import { CAIRO_LOCATION } from "../../../../dev/fakes/locations";
 import {
   getBundledPlant,
   openCatalog,
-  searchPlants,
+  typeCatalogQuery,
   syncPlantEdit,
 } from "../test-utils";
 
@@ -58,7 +58,7 @@ describe("search", () => {
   it("finds an Arabic name while the app is in English", async () => {
     await openCatalog();
 
-    await searchPlants("بندورة");
+    await typeCatalogQuery("بندورة");
 
     expect(getRenderedNames()[0]).toBe("Tomato");
   });
@@ -78,14 +78,14 @@ describe("search", () => {
   it("names a query that has no matches", async () => {
     await openCatalog();
 
-    await searchPlants("xyzzy");
+    await typeCatalogQuery("xyzzy");
 
     expect(screen.getByText("No plant matches “xyzzy”")).toBeOnTheScreen();
   });
 
   it("is cleared by Show all plants", async () => {
     await openCatalog();
-    await searchPlants("xyzzy");
+    await typeCatalogQuery("xyzzy");
 
     await pressControl("Show all plants");
 
@@ -141,7 +141,7 @@ describe("filters", () => {
 
   it("are cleared without the query whose matches they exclude", async () => {
     await openCatalog();
-    await searchPlants("aubergine");
+    await typeCatalogQuery("aubergine");
     await pressControl("Succulents", "checkbox");
 
     await pressControl("Clear filters");
@@ -199,7 +199,7 @@ describe("stored content", () => {
 
   it("is searchable by a synonym that a sync added", async () => {
     const services = await openCatalog();
-    await searchPlants("xyzzy");
+    await typeCatalogQuery("xyzzy");
 
     await syncPlantEdit(services, "basil", { synonymsEn: ["Xyzzy"] });
 
@@ -233,7 +233,7 @@ describe("an unpublished plant", () => {
 
   it("leaves the search results", async () => {
     const services = await openCatalog();
-    await searchPlants("aubergine");
+    await typeCatalogQuery("aubergine");
 
     await syncPlantEdit(services, "eggplant", { published: false });
 

@@ -24,7 +24,7 @@ export async function openCatalog(options?: RenderAppOptions) {
 }
 
 /** Resolves once the debounced query has been applied. */
-export async function searchPlants(text: string) {
+export async function typeCatalogQuery(text: string) {
   await fillField("Search in English or العربية", text);
   await screen.findByText(/^\d+ plants?$|^No plant matches/);
 }
@@ -32,7 +32,7 @@ export async function searchPlants(text: string) {
 export async function openPlantPage(name: string, options?: RenderAppOptions) {
   const services = await openCatalog(options);
   const cellName = new RegExp(`^${name},`);
-  if (!screen.queryByLabelText(cellName)) await searchPlants(name);
+  if (!screen.queryByLabelText(cellName)) await typeCatalogQuery(name);
   await pressControl(cellName);
   return services;
 }
