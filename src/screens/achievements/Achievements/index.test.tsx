@@ -21,7 +21,6 @@ import {
 import { renderCommunity } from "@/test-utils/communityFixtures";
 import { publicProfileSchema, UTC_DAY_MS } from "@gharsa/domain";
 
-
 function buildEarnedBadge(id, isCelebrated) {
   return { id, isCelebrated, earnedAt: TEST_NOW - UTC_DAY_MS };
 }

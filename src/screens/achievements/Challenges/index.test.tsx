@@ -14,7 +14,6 @@ import {
 import { buildPost, renderCommunity } from "@/test-utils/communityFixtures";
 import { UTC_DAY_MS } from "@gharsa/domain";
 
-
 const ACTIVE = buildChallenge();
 const UPCOMING = buildChallenge({
   titleEn: "Cuttings",

@@ -8,7 +8,6 @@ import {
 } from "@/test-utils/achievementsFixtures";
 import { renderCommunity } from "@/test-utils/communityFixtures";
 
-
 function buildScore(displayName, points, id = displayName) {
   return { id, displayName, points, avatarUrl: null };
 }
