@@ -9,6 +9,8 @@ module.exports = {
   collectCoverageFrom: [
     "{App.tsx,index.ts}",
     "{src,content/src,domain/src,functions/src}/**/*.{ts,tsx}",
+    // It is tested as a built bundle, in a process of its own.
+    "!functions/src/index.ts",
     "!**/test-utils/**",
     "!**/*.{d,test}.{ts,tsx}",
   ],
