@@ -15,6 +15,7 @@ import { seedGarden } from "../../dev/seed/seedGarden";
 const SCREENSHOT_DIRECTORY = path.join(__dirname, "../screenshots");
 /** Covers a sheet's fade and the decoding of images. */
 const SCREENSHOT_DELAY_MS = 500;
+const SEARCH_DELAY_MS = 750;
 const IMAGE_TIMEOUT_MS = 3000;
 /** Metro compiles the bundle during the first page load. */
 const FIRST_LOAD_TIMEOUT_MS = 150_000;
@@ -123,12 +124,22 @@ export function createAppDriver({ page, language, variant }) {
 
     getText: (text) => page.getByText(text).filter({ visible: true }).first(),
 
-    fillField: (label, text) =>
-      page
+    async fillField(label, text) {
+      const field = page
         .getByLabel(label, { exact: true })
         .filter({ visible: true })
-        .last()
-        .fill(text),
+        .last();
+      const isSearchField = (await field.getAttribute("role")) === "searchbox";
+      await field.fill(text);
+      // Rows move when the debounced query applies, and a click could miss.
+      // The page's own timer fires after the debounce, however slow the page is.
+      if (isSearchField) {
+        await page.evaluate(
+          (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+          SEARCH_DELAY_MS
+        );
+      }
+    },
 
     /** Opens the app on Garden, signed in to a new account. */
     async openSignedIn(accountOptions) {
