@@ -44,6 +44,8 @@ export default defineConfig({
   timeout: 300_000,
   expect: { timeout: 20_000 },
   reporter: "list",
+  // A journey that passes only on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   workers: 1,
   use: {
     baseURL: PREVIEW_URL,
