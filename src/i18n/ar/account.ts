@@ -3,7 +3,6 @@ import type { ArabicResource } from "../types";
 
 export const account: ArabicResource<typeof english> = {
   sections: { community: "المجتمع", data: "الخصوصية والبيانات" },
-  editorConsole: "إدارة المحتوى",
   consoleHints: {
     store: "الطلبات والمنتجات ومدن التوصيل",
     moderator: "البلاغات والإيقافات والتحديات",

@@ -1,6 +1,5 @@
 export const account = {
   sections: { community: "Community", data: "Privacy and data" },
-  editorConsole: "Editor console",
   consoleHints: {
     store: "Orders, products and delivery cities",
     moderator: "Reports, suspensions and challenges",

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RadioList } from "@/components/profile/RadioList";
-import { Field, Notice } from "@/components/ui";
+import { Field, Notice, RadioList } from "@/components/ui";
 import { formatChallengeSummary } from "@/helpers/achievements/formatAchievements";
 import { useOpenChallenges } from "@/hooks/achievements/useOpenChallenges";
 import { useLanguage } from "@/hooks/ui/useLanguage";

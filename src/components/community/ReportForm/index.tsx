@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RadioList } from "@/components/profile/RadioList";
 import {
   AppText,
   Button,
   type IconName,
   Notice,
+  RadioList,
   showToast,
 } from "@/components/ui";
 import { useAsyncAction } from "@/hooks/ui/useAsyncAction";

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import {
   AppText,
-  Button,
   Card,
   ListRow,
   LoadErrorView,
+  NoResultsView,
   SkeletonList,
   StatusView,
 } from "@/components/ui";
@@ -79,19 +79,12 @@ export function CityResults({
 
   if (cities.length === 0) {
     return (
-      <StatusView
-        size="compact"
-        pose="thinking"
+      <NoResultsView
         title={t("profile.citySearch.noResultsTitle", { query })}
         message={t("profile.citySearch.noResultsMessage")}
-      >
-        <Button
-          variant="secondary"
-          size="compact"
-          label={t("profile.citySearch.startOver")}
-          onPress={onClear}
-        />
-      </StatusView>
+        clearLabel={t("profile.citySearch.startOver")}
+        onClear={onClear}
+      />
     );
   }
 

@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { ChoiceField } from "@/components/shop/ChoiceField";
-import { TextField } from "@/components/ui";
+import { ChoiceField, TextField } from "@/components/ui";
 import { CURRENCIES, type Currency } from "@gharsa/domain";
 
 interface AmountFieldsProps {

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { NoSearchResults } from "@/components/shop/NoSearchResults";
-import { QueryList, SearchField } from "@/components/ui";
+import { NoResultsView, QueryList, SearchField } from "@/components/ui";
 import { isolateLeftToRight } from "@/helpers/text/isolateLeftToRight";
 import type { useSearchQuery } from "@/hooks/ui/useSearchQuery";
 
@@ -28,6 +28,7 @@ export function SearchableList<Item>({
   emptyState,
   ...listProps
 }: SearchableListProps<Item>): ReactNode {
+  const { t } = useTranslation();
   const isSearching = query !== "";
 
   return (
@@ -41,15 +42,17 @@ export function SearchableList<Item>({
         />
       </View>
       <QueryList
-        // A new query starts at the top.
-        key={query}
+        scrollResetKey={query}
         {...listProps}
         header={!isSearching && header}
         emptyState={
           isSearching ? (
-            <NoSearchResults
-              query={isSearchLeftToRight ? isolateLeftToRight(query) : query}
-              message={noResultsMessage}
+            <NoResultsView
+              title={t("shop.noResults.title", {
+                query: isSearchLeftToRight ? isolateLeftToRight(query) : query,
+              })}
+              message={noResultsMessage ?? t("shop.noResults.message")}
+              clearLabel={t("shop.showAll")}
               onClear={() => setText("")}
             />
           ) : (

@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
 import { getErrorMessage } from "@/helpers/errors/getErrorMessage";
+import { useScrollReset } from "@/hooks/ui/useScrollReset";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectIsOnline } from "@/store/device/deviceSlice";
 import { usePalette } from "@/theme";
@@ -39,6 +40,8 @@ interface QueryListProps<Item> extends Pick<
   skeleton: ReactNode;
   emptyState: ReactNode;
   header?: ReactNode;
+  /** The list returns to its top whenever this changes. */
+  scrollResetKey?: unknown;
   /** For a screen that scrolls the list itself. */
   ref?: RefObject<FlashListRef<Item> | null>;
 }
@@ -54,6 +57,7 @@ export function QueryList<Item>({
   skeleton,
   emptyState,
   header,
+  scrollResetKey,
   ref,
   ...listProps
 }: QueryListProps<Item>): ReactNode {
@@ -63,6 +67,7 @@ export function QueryList<Item>({
   const ownRef = useRef<FlashListRef<Item>>(null);
   const listRef = ref ?? ownRef;
   useScrollToTop(listRef);
+  useScrollReset(listRef, scrollResetKey);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage?.();

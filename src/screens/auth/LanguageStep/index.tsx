@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { OnboardingScreen } from "@/components/auth/OnboardingScreen";
 import { StepIntro } from "@/components/auth/StepIntro";
-import { RadioList } from "@/components/profile/RadioList";
-import { Button, Notice } from "@/components/ui";
+import { Button, Notice, RadioList } from "@/components/ui";
 import { useAsyncAction } from "@/hooks/ui/useAsyncAction";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";

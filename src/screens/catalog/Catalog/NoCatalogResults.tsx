@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, StatusView } from "@/components/ui";
+import { NoResultsView } from "@/components/ui";
 
 interface NoCatalogResultsProps {
   query: string;
@@ -18,18 +18,11 @@ export function NoCatalogResults({
   const { t } = useTranslation();
 
   return (
-    <StatusView
-      size="compact"
-      pose="thinking"
+    <NoResultsView
       title={t(`catalog.noResults.${cause}.title`, { query })}
       message={t(`catalog.noResults.${cause}.message`)}
-    >
-      <Button
-        variant="secondary"
-        size="compact"
-        label={t(`catalog.noResults.${cause}.action`)}
-        onPress={onClear}
-      />
-    </StatusView>
+      clearLabel={t(`catalog.noResults.${cause}.action`)}
+      onClear={onClear}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, StatusView } from "@/components/ui";
+import { NoResultsView } from "@/components/ui";
 
 interface NoMatchingPlantsProps {
   /** Empty if only the due filter is on. */
@@ -16,21 +16,15 @@ export function NoMatchingPlants({
   const { t } = useTranslation();
 
   return (
-    <StatusView
-      size="compact"
+    <NoResultsView
       pose={query === "" ? "happy" : "thinking"}
       title={
         query === ""
           ? t("garden.noResults.dueTitle")
           : t("garden.noResults.title", { query })
       }
-    >
-      <Button
-        variant="secondary"
-        size="compact"
-        label={t("garden.noResults.action")}
-        onPress={onClear}
-      />
-    </StatusView>
+      clearLabel={t("garden.noResults.action")}
+      onClear={onClear}
+    />
   );
 }

@@ -11,13 +11,12 @@ import type { AddPlantRoutes } from "@/components/navigation/types";
 import { PhotoCaptureSheet } from "@/components/photos/PhotoCaptureSheet";
 import {
   Artwork,
-  Button,
   Card,
   LIST_PROPS,
   ListRow,
+  NoResultsView,
   Screen,
   SearchField,
-  StatusView,
 } from "@/components/ui";
 import { useOutgoingMessages } from "@/hooks/assistant/useOutgoingMessages";
 import { useCatalogSearch } from "@/hooks/catalog/useCatalogSearch";
@@ -108,19 +107,12 @@ export function PlantPickerScreen({
         )}
         ListHeaderComponent={query === "" ? photoSection : null}
         ListEmptyComponent={
-          <StatusView
-            size="compact"
-            pose="thinking"
+          <NoResultsView
             title={t("plant.picker.noResultsTitle", { query })}
             message={t("plant.picker.noResultsMessage")}
-          >
-            <Button
-              variant="secondary"
-              size="compact"
-              label={t("plant.picker.showAll")}
-              onPress={() => setText("")}
-            />
-          </StatusView>
+            clearLabel={t("plant.picker.showAll")}
+            onClear={() => setText("")}
+          />
         }
       />
       {isCaptureOpen && (

@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
-import { RadioList, type RadioOption } from "@/components/profile/RadioList";
 import {
   AppText,
   BottomSheet,
   type IconName,
   ListRow,
   Notice,
+  RadioList,
+  type RadioOption,
 } from "@/components/ui";
 import { useServices } from "@/context/ServicesContext";
 import { useAsyncAction } from "@/hooks/ui/useAsyncAction";

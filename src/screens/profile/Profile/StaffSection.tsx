@@ -20,7 +20,7 @@ const CONSOLES_BY_ROLE = {
   editor: {
     routeName: "EditorConsole",
     icon: "create-outline",
-    titleKey: "account.editorConsole",
+    titleKey: "editor.title",
   },
 } as const;
 

@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { ChoiceField } from "@/components/shop/ChoiceField";
-import { Notice } from "@/components/ui";
+import { ChoiceField, Notice } from "@/components/ui";
 import { getFieldErrorMessage } from "@/helpers/errors/getFieldErrorMessage";
 import { formatDeliveryFee } from "@/helpers/shop/formatShop";
 import { useLanguage } from "@/hooks/ui/useLanguage";

@@ -7,13 +7,13 @@ import { TabHeader } from "@/components/navigation/TabHeader";
 import type { TabStackScreenProps } from "@/components/navigation/types";
 import { ActiveOrderCard } from "@/components/shop/ActiveOrderCard";
 import { CartButton } from "@/components/shop/CartButton";
-import { NoSearchResults } from "@/components/shop/NoSearchResults";
 import { ProductGridRow } from "@/components/shop/ProductGridRow";
-import { RadioChips } from "@/components/shop/RadioChips";
 import {
   Button,
   IconButton,
+  NoResultsView,
   QueryList,
+  RadioChips,
   Screen,
   SearchField,
   StatusView,
@@ -85,8 +85,7 @@ export function ShopScreen({
         />
       </View>
       <QueryList
-        // A new query starts at the top.
-        key={query}
+        scrollResetKey={query}
         query={{ ...productsQuery, refetch: refetchAll }}
         items={rows}
         renderItem={({ item }) => <ProductGridRow products={item} />}
@@ -119,7 +118,12 @@ export function ShopScreen({
               )}
             </StatusView>
           ) : (
-            <NoSearchResults query={query} onClear={clearFilters} />
+            <NoResultsView
+              title={t("shop.noResults.title", { query })}
+              message={t("shop.noResults.message")}
+              clearLabel={t("shop.showAll")}
+              onClear={clearFilters}
+            />
           )
         }
       />

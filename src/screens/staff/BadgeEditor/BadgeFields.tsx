@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { BadgeArtwork } from "@/components/achievements/BadgeArtwork";
 import { NumberField } from "@/components/editor/NumberField";
-import { ChoiceField } from "@/components/shop/ChoiceField";
 import { BilingualFields } from "@/components/staff/BilingualFields";
-import { Card, ListRow, PictureChoice } from "@/components/ui";
+import { Card, ChoiceField, ListRow, PictureChoice } from "@/components/ui";
 import { formatBadgeGoal } from "@/helpers/achievements/formatAchievements";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import {

@@ -3,13 +3,13 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PlantPicture } from "@/components/catalog/PlantPicture";
-import { RadioChips } from "@/components/shop/RadioChips";
 import { SearchableList } from "@/components/staff/SearchableList";
 import {
   Card,
   Icon,
   ListRow,
   type QueryStatus,
+  RadioChips,
   StatusView,
 } from "@/components/ui";
 import { useLanguage } from "@/hooks/ui/useLanguage";

@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RadioChips } from "@/components/shop/RadioChips";
 import { SearchableList } from "@/components/staff/SearchableList";
-import { SkeletonList, StatusView } from "@/components/ui";
+import { RadioChips, SkeletonList, StatusView } from "@/components/ui";
 import { SERVER_SEARCH_DELAY_MS } from "@/helpers/shop/filters";
 import { useSearchQuery } from "@/hooks/ui/useSearchQuery";
 import { useGetProductsInfiniteQuery } from "@/store/shop/shopApi";

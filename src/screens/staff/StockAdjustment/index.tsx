@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 
 import { FormScreen } from "@/components/navigation/FormScreen";
 import type { MainScreenProps } from "@/components/navigation/types";
-import { RadioChips } from "@/components/shop/RadioChips";
 import { OfflineSaveNotice } from "@/components/staff/OfflineSaveNotice";
 import {
   Notice,
+  RadioChips,
   SegmentedControl,
   showToast,
   TextField,

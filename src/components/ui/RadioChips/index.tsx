@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
-import { Chip, ChipRow } from "@/components/ui";
+import { Chip } from "../Chip";
+import { ChipRow } from "../ChipRow";
 
 interface RadioChipsProps<Value> {
   options: readonly Value[];

@@ -1,12 +1,9 @@
 import type { ReactNode } from "react";
 
-import {
-  AppPressable,
-  Card,
-  Icon,
-  type IconName,
-  ListRow,
-} from "@/components/ui";
+import { AppPressable } from "../AppPressable";
+import { Card } from "../Card";
+import { Icon, type IconName } from "../Icon";
+import { ListRow } from "../ListRow";
 
 export interface RadioOption<Value> {
   value: Value;

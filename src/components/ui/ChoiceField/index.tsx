@@ -1,15 +1,13 @@
 import { type ReactNode, useState } from "react";
 import { Keyboard } from "react-native";
 
-import { RadioList, type RadioOption } from "@/components/profile/RadioList";
-import {
-  AppPressable,
-  AppText,
-  BottomSheet,
-  Field,
-  Icon,
-} from "@/components/ui";
-import { useInputBoxStyles } from "@/components/ui/inputBoxStyles";
+import { AppPressable } from "../AppPressable";
+import { AppText } from "../AppText";
+import { BottomSheet } from "../BottomSheet";
+import { Field } from "../Field";
+import { Icon } from "../Icon";
+import { useInputBoxStyles } from "../inputBoxStyles";
+import { RadioList, type RadioOption } from "../RadioList";
 
 const VALUE_STYLE = { flex: 1 };
 
