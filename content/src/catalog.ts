@@ -14,4 +14,4 @@ export const catalogPlants: CatalogPlant[] = buildCatalogPlants(
  * A hash of `catalogPlants` and `dailyTips`. The app reinstalls its SQLite copy
  * when this differs from the stored value. catalog.test.ts prints the new one.
  */
-export const CONTENT_VERSION: string = "ec67fcd48c92";
+export const CONTENT_VERSION: string = "be19846be515";
