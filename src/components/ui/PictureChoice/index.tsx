@@ -1,16 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { COMPACT_MAX_FONT_SCALE } from "@/theme";
-
-import { AppPressable } from "../AppPressable";
-import { AppText } from "../AppText";
 import { Artwork, type ArtworkName } from "../Artwork";
 import { Field } from "../Field";
+import { MAX_SINGLE_ROW_TILES, PictureTile } from "../PictureTile";
 
-import { useStyles } from "./styles";
-
-const MAX_SINGLE_ROW_OPTIONS = 4;
+import { styles } from "./styles";
 
 interface PictureChoiceProps<Value extends string> {
   label: string;
@@ -31,8 +26,7 @@ export function PictureChoice<Value extends string>({
   value,
   onChange,
 }: PictureChoiceProps<Value>): ReactNode {
-  const styles = useStyles();
-  const isWrapped = options.length > MAX_SINGLE_ROW_OPTIONS;
+  const isWrapped = options.length > MAX_SINGLE_ROW_TILES;
 
   return (
     <Field label={label} hint={hint}>
@@ -41,40 +35,25 @@ export function PictureChoice<Value extends string>({
         aria-label={label}
         style={[styles.options, isWrapped && styles.wrappedOptions]}
       >
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <AppPressable
-              key={option.value}
-              role="radio"
-              aria-label={option.label}
-              aria-checked={isSelected}
-              onPress={() => onChange(option.value)}
-              style={[
-                styles.option,
-                isWrapped && styles.wrappedOption,
-                isSelected && styles.selected,
-              ]}
-            >
-              {typeof option.artwork === "string" ? (
-                <Artwork
-                  name={option.artwork}
-                  size={options.length === MAX_SINGLE_ROW_OPTIONS ? 54 : 68}
-                />
-              ) : (
-                option.artwork
-              )}
-              <AppText
-                variant="caption"
-                color={isSelected ? "primary" : "text"}
-                isCentered
-                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-              >
-                {option.label}
-              </AppText>
-            </AppPressable>
-          );
-        })}
+        {options.map((option) => (
+          <PictureTile
+            key={option.value}
+            role="radio"
+            label={option.label}
+            isSelected={option.value === value}
+            isWrapped={isWrapped}
+            onPress={() => onChange(option.value)}
+          >
+            {typeof option.artwork === "string" ? (
+              <Artwork
+                name={option.artwork}
+                size={options.length === MAX_SINGLE_ROW_TILES ? 54 : 68}
+              />
+            ) : (
+              option.artwork
+            )}
+          </PictureTile>
+        ))}
       </View>
     </Field>
   );

@@ -1,22 +1,8 @@
-import { createStylesHook, RADII, SPACING } from "@/theme";
+import { StyleSheet } from "react-native";
 
-export const useStyles = createStylesHook((palette) => ({
+import { SPACING } from "@/theme";
+
+export const styles = StyleSheet.create({
   options: { flexDirection: "row", gap: SPACING.sm },
   wrappedOptions: { flexWrap: "wrap" },
-  option: {
-    flexGrow: 1,
-    flexBasis: 0,
-    alignItems: "center",
-    gap: SPACING.xs,
-    paddingVertical: SPACING.sm,
-    borderWidth: 1.5,
-    borderColor: palette.border,
-    borderRadius: RADII.md,
-    backgroundColor: palette.surface,
-  },
-  wrappedOption: { flexBasis: "30%" },
-  selected: {
-    borderColor: palette.primary,
-    backgroundColor: palette.primaryContainer,
-  },
-}));
+});
