@@ -1,7 +1,7 @@
 import { setImmediate as waitForNextTick } from "node:timers/promises";
 
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AppState, Platform, RefreshControl } from "react-native";
+import { AppState, Modal, Platform, RefreshControl } from "react-native";
 
 import { findUnlabelledControls } from "./findUnlabelledControls";
 
@@ -42,6 +42,12 @@ export const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export function openTab(name: string): Promise<void> {
   return pressControl(name, TAB_ROLE);
+}
+
+/** Presses Android's back button while a sheet is open. */
+export async function pressBackInSheet(): Promise<void> {
+  fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
+  await flushPendingWork();
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

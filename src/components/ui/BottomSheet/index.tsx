@@ -15,6 +15,8 @@ interface BottomSheetProps extends PropsWithChildren {
   title: string;
   /** Called by the close button, the backdrop and Android's back button. */
   onClose: () => void;
+  /** In a later step, Android's back button calls this instead of `onClose`. */
+  onBack?: () => void;
   /** Actions that stay visible while `children` scroll. */
   footer?: ReactNode;
   /** A step that fills the same modal in place of the sheet. */
@@ -28,6 +30,7 @@ interface BottomSheetProps extends PropsWithChildren {
 export function BottomSheet({
   title,
   onClose,
+  onBack = onClose,
   footer,
   fullScreenContent,
   children,
@@ -45,14 +48,14 @@ export function BottomSheet({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onClose}
+      onRequestClose={onBack}
     >
       {fullScreenContent || (
         <View style={[styles.container, { paddingTop: insets.top }]}>
           <Pressable aria-hidden onPress={onClose} style={styles.backdrop} />
           <Animated.View
             entering={FadeInDown.duration(200)}
-            onAccessibilityEscape={onClose}
+            onAccessibilityEscape={onBack}
             style={[styles.sheet, { paddingBottom: insets.bottom }]}
           >
             <View style={styles.header}>
@@ -67,6 +70,8 @@ export function BottomSheet({
               />
             </View>
             <ScrollView
+              // Each step starts at its top.
+              key={title}
               alwaysBounceVertical={false}
               contentContainerStyle={styles.content}
             >
