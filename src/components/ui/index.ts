@@ -24,6 +24,7 @@ export * from "./MessageInput";
 export * from "./NoResultsView";
 export * from "./Notice";
 export * from "./OfflineNotice";
+export * from "./PictureButton";
 export * from "./PictureChoice";
 export * from "./PictureTile";
 export * from "./ProgressBar";
