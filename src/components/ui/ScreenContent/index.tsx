@@ -5,7 +5,7 @@ import {
 } from "react-native-keyboard-controller";
 
 import { useBottomInset } from "@/hooks/ui/useBottomInset";
-import { useFooterHeight } from "@/hooks/ui/useFooterHeight";
+import { useFooterOffset } from "@/hooks/ui/useFooterOffset";
 import { SPACING } from "@/theme";
 
 import { PullToRefresh } from "../PullToRefresh";
@@ -29,12 +29,12 @@ export function ScreenContent({
   children,
 }: ScreenContentProps): ReactNode {
   const bottomInset = useBottomInset();
-  const footerHeight = useFooterHeight();
+  const footerOffset = useFooterOffset();
 
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + FIELD_CLEARANCE}
+        bottomOffset={footerOffset + FIELD_CLEARANCE}
         refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[

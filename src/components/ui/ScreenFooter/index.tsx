@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { useBottomInset } from "@/hooks/ui/useBottomInset";
-import { useFooterRegistration } from "@/hooks/ui/useFooterHeight";
+import { useFooterRegistration } from "@/hooks/ui/useFooterOffset";
 import { SPACING } from "@/theme";
 
 import { useStyles } from "./styles";

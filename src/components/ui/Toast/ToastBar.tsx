@@ -5,7 +5,7 @@ import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
-import { useFooterHeight } from "@/hooks/ui/useFooterHeight";
+import { useFooterOffset } from "@/hooks/ui/useFooterOffset";
 import { SPACING, TAB_BAR_HEIGHT } from "@/theme";
 
 import { AppPressable } from "../AppPressable";
@@ -29,19 +29,16 @@ export function ToastBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const footerHeight = useFooterHeight();
+  const bottomOffset = Math.max(
+    useFooterOffset(),
+    insets.bottom + TAB_BAR_HEIGHT
+  );
   useAnnouncement(message);
 
   return (
     <Animated.View
       entering={FadeInDown.duration(200)}
-      style={[
-        styles.bar,
-        {
-          marginBottom:
-            insets.bottom + TAB_BAR_HEIGHT + footerHeight + SPACING.md,
-        },
-      ]}
+      style={[styles.bar, { marginBottom: bottomOffset + SPACING.md }]}
     >
       <Icon name={icon} color="heroHighlight" />
       <AppText variant="bodySmall" color="onHero" style={styles.message}>
