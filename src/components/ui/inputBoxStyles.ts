@@ -1,4 +1,16 @@
-import { createStylesHook, SPACING, TEXT_VARIANTS } from "@/theme";
+import { Platform } from "react-native";
+
+import {
+  createStylesHook,
+  LINE_HEIGHT_RATIOS,
+  SPACING,
+  TEXT_VARIANTS,
+} from "@/theme";
+
+/** Arabic can be typed in either language, and the font's own line clips it. */
+export const INPUT_LINE_HEIGHT = Math.round(
+  TEXT_VARIANTS.body.fontSize * LINE_HEIGHT_RATIOS.rtl
+);
 
 /** The box that text, search and date inputs share. */
 export const useInputBoxStyles = createStylesHook((palette) => ({
@@ -17,6 +29,8 @@ export const useInputBoxStyles = createStylesHook((palette) => ({
   invalid: { borderColor: palette.error },
   input: {
     ...TEXT_VARIANTS.body,
+    // On iOS a line height moves a single line off the centre of its input.
+    lineHeight: Platform.OS === "ios" ? undefined : INPUT_LINE_HEIGHT,
     minWidth: 0,
     flex: 1,
     alignSelf: "stretch",
@@ -29,6 +43,7 @@ export const useInputBoxStyles = createStylesHook((palette) => ({
   },
   multiline: {
     minHeight: 96,
+    lineHeight: INPUT_LINE_HEIGHT,
     paddingVertical: SPACING.md,
     textAlignVertical: "top",
   },

@@ -1,7 +1,9 @@
 import { createStylesHook, MIN_TOUCH_TARGET, SPACING } from "@/theme";
 
-/** Six lines. A longer text scrolls. */
-const MAX_INPUT_HEIGHT = 124;
+import { INPUT_LINE_HEIGHT } from "../inputBoxStyles";
+
+/** A longer text scrolls. */
+const MAX_VISIBLE_LINES = 5;
 
 export const useStyles = createStylesHook((palette) => ({
   box: {
@@ -14,7 +16,8 @@ export const useStyles = createStylesHook((palette) => ({
   disabledBox: { backgroundColor: palette.surfaceVariant },
   buttons: { minWidth: SPACING.sm, flexDirection: "row" },
   input: {
-    maxHeight: MAX_INPUT_HEIGHT,
+    maxHeight: MAX_VISIBLE_LINES * INPUT_LINE_HEIGHT,
+    lineHeight: INPUT_LINE_HEIGHT,
     alignSelf: "center",
     alignContent: "center",
     marginVertical: 2,
