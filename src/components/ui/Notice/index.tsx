@@ -30,10 +30,12 @@ export function Notice({
 
   return (
     <View style={[styles.notice, { backgroundColor: palette[background] }]}>
-      <Icon name={icon} size={18} color={content} />
-      <AppText variant="bodySmall" color={content} style={styles.message}>
-        {message}
-      </AppText>
+      <View style={styles.content}>
+        <Icon name={icon} size={18} color={content} />
+        <AppText variant="bodySmall" color={content} style={styles.message}>
+          {message}
+        </AppText>
+      </View>
       {action && (
         <AppPressable onPress={() => action.onPress()} style={styles.action}>
           <AppText
