@@ -40,6 +40,8 @@ export function HeroScreen({
   const heroHeight = HERO_HEIGHTS[useIsShortWindow() ? "short" : "regular"];
   const contentOffset = useSharedValue(-heroHeight);
   const handleScroll = useAnimatedScrollHandler((event) => {
+    // A screen that another covers can report no size and an offset of 0.
+    if (event.layoutMeasurement.height === 0) return;
     contentOffset.set(event.contentOffset.y - heroHeight);
   });
 
