@@ -55,13 +55,14 @@ export function CameraCapture({
           )}
           <View style={styles.reviewActions}>
             <Button
-              variant="neutral"
+              variant="onDark"
               label={t("photos.camera.retake")}
               isDisabled={flow.isRunning}
               onPress={() => setPhotoUri(null)}
               style={styles.reviewAction}
             />
             <Button
+              variant="onHero"
               label={t("photos.camera.use")}
               isLoading={flow.isRunning}
               onPress={() => flow.submitPhotos([photoUri])}

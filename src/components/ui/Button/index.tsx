@@ -21,6 +21,7 @@ const VARIANT_COLORS = {
   neutral: { background: "surfaceVariant", content: "text" },
   destructive: { background: "error", content: "onPrimary" },
   onHero: { background: "onHero", content: "heroBackground" },
+  onDark: { background: "toastBackground", content: "onHero" },
   text: { background: null, content: "primary" },
   destructiveText: { background: null, content: "error" },
 } satisfies Record<
