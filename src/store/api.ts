@@ -5,6 +5,9 @@ import type { SessionContext } from "./types";
 /** Each area adds its tags and endpoints to this one cache. */
 export const api = createApi({
   baseQuery: fakeBaseQuery<unknown>(),
+  // The default waits for every request, so a slow network would delay the
+  // refresh of a list that is read from SQLite.
+  invalidationBehavior: "immediately",
   refetchOnFocus: true,
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
