@@ -8,6 +8,8 @@ import validateTrigger from "@notifee/react-native/dist/validators/validateTrigg
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Platform } from "react-native";
 
+import { addDays } from "@gharsa/domain";
+
 import { createNotifeePushService } from "./push";
 
 jest.mock("@notifee/react-native", () =>
@@ -19,10 +21,18 @@ const CAIRO_OPTIONS = {
   channelName: "Watering reminders",
 };
 
+const ANDROID_TRIGGER_LIMIT = 50;
+
 let pendingTriggers;
 
 function buildReminder(date, body = "Basil") {
   return { date, title: "1 plant needs water today", body };
+}
+
+function buildMonthOfReminders(firstDate) {
+  return Array.from({ length: 30 }, (_, dayIndex) =>
+    buildReminder(addDays(firstDate, dayIndex))
+  );
 }
 
 function setAuthorization(authorizationStatus) {
@@ -40,6 +50,9 @@ beforeEach(async () => {
       validateNotification(notification);
       validateTrigger(trigger);
       pendingTriggers.set(notification.id, { notification, trigger });
+      if (pendingTriggers.size > ANDROID_TRIGGER_LIMIT) {
+        throw new Error(`${pendingTriggers.size} triggers are pending.`);
+      }
     }
   );
   notifee.getTriggerNotificationIds.mockImplementation(async () => [
@@ -74,6 +87,33 @@ describe("schedule", () => {
     expect(pendingTriggers.get("2027-10-28").trigger.alarmManager).toEqual({
       type: AlarmType.SET_AND_ALLOW_WHILE_IDLE,
     });
+  });
+
+  it("gives Android a created channel, a small icon and a press action", async () => {
+    await createNotifeePushService().schedule(CAIRO_OPTIONS, [
+      buildReminder("2027-10-28"),
+    ]);
+
+    const [channel] = notifee.createChannel.mock.lastCall;
+    expect(
+      pendingTriggers.get("2027-10-28").notification.android
+    ).toMatchObject({
+      channelId: channel.id,
+      smallIcon: "notification_icon",
+      pressAction: { id: "default" },
+    });
+  });
+
+  it("stays within Android's limit when all 30 mornings move", async () => {
+    const push = createNotifeePushService();
+    await push.schedule(CAIRO_OPTIONS, buildMonthOfReminders("2027-10-28"));
+    const laterReminders = buildMonthOfReminders("2027-11-27");
+
+    await push.schedule(CAIRO_OPTIONS, laterReminders);
+
+    expect([...pendingTriggers.keys()]).toEqual(
+      laterReminders.map(({ date }) => date)
+    );
   });
 
   it("skips a morning that has passed", async () => {

@@ -106,10 +106,11 @@ export function createNotifeePushService(): PushService {
           name: channelName,
           sound: "default",
         });
+        // Cancels first: both lists together can exceed Android's 50 triggers.
+        await cancelRemindersExcept(dueList.map(({ date }) => date));
         await Promise.all(
           dueList.map((reminder) => scheduleReminder(reminder, timeZone))
         );
-        await cancelRemindersExcept(dueList.map(({ date }) => date));
       }),
 
     cancel: () => scheduleMutex.runExclusive(() => cancelRemindersExcept([])),
