@@ -9,6 +9,7 @@ import {
 import { releasePhotos } from "./photos";
 import { JSON_LIST } from "./sql";
 import type {
+  DocumentKey,
   DocumentWrite,
   GardenDatabase,
   SqlReader,
@@ -147,20 +148,29 @@ export function acknowledgeEntries(
   );
 }
 
-export function rejectEntries(
+export async function loadLastSequence(reader: SqlReader): Promise<number> {
+  const [row] = await reader.queryRows<{ sequence: number | null }>(
+    "SELECT max(sequence) AS sequence FROM outbox"
+  );
+  return row?.sequence ?? 0;
+}
+
+/**
+ * Rejects every entry of the record, also those beyond the sent batch. A record
+ * that was edited after `lastSequence` stays pending as a whole.
+ */
+export function rejectRecord(
   database: GardenDatabase,
-  sequences: number[]
+  { collection, id }: DocumentKey,
+  lastSequence: number
 ): Promise<void> {
+  const isRecordEntry = "collection = ? AND recordId = ?";
   return database.runTransaction("sync", (transaction) =>
-    // A record that was edited during the request stays pending as a whole.
     updateQueue(
       transaction,
-      `UPDATE outbox SET isRejected = 1 WHERE sequence IN ${JSON_LIST} AND NOT EXISTS (
-         SELECT 1 FROM outbox AS newer
-         WHERE newer.collection = outbox.collection
-           AND newer.recordId = outbox.recordId AND newer.sequence > ?
-       )`,
-      [JSON.stringify(sequences), Math.max(...sequences)]
+      `UPDATE outbox SET isRejected = 1 WHERE ${isRecordEntry}
+       AND (SELECT max(sequence) FROM outbox WHERE ${isRecordEntry}) <= ?`,
+      [collection, id, collection, id, lastSequence]
     )
   );
 }

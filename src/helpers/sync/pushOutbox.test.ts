@@ -198,3 +198,46 @@ describe("when the server denies one log", () => {
     expect(getIds(singleWrites)).toEqual(getIds([log, roof, plant, space]));
   });
 });
+
+describe("when the server denies a space's edits", () => {
+  test("more edits than one batch holds are rejected together", async () => {
+    await phone.commitMutations(
+      ...Array.from({ length: 201 }, (_, index) =>
+        buildSpaceUpdate(space.id, { name: `Space ${index}` })
+      ),
+      log
+    );
+    // One denial for the batch, and one for the space alone.
+    jest
+      .spyOn(phone.remote, "commitWrites")
+      .mockRejectedValueOnce(new BackendError({ code: "forbidden" }))
+      .mockRejectedValueOnce(new BackendError({ code: "forbidden" }));
+
+    await phone.syncOnce();
+
+    expect(await phone.loadGarden()).toMatchObject({
+      spaces: [{ syncState: "rejected" }],
+      careLogs: [{ syncState: "synced" }],
+    });
+  });
+
+  test("an edit made during the denied request is still sent", async () => {
+    await phone.commitMutations(buildSpaceUpdate(space.id, { name: "Denied" }));
+    server.denyWrites(({ fields }) => fields.name === "Denied");
+    jest
+      .spyOn(phone.remote, "commitWrites")
+      .mockImplementationOnce(server.commitWrites)
+      .mockImplementationOnce(async (writes) => {
+        await phone.commitMutations(
+          buildSpaceUpdate(space.id, { name: "Roof" })
+        );
+        await server.commitWrites(writes);
+      });
+
+    await phone.syncOnce();
+
+    expect(server.getDocument("spaces", space.id)).toMatchObject({
+      name: "Roof",
+    });
+  });
+});

@@ -4,11 +4,12 @@ import { applyWrite } from "@/helpers/database/documents";
 import {
   acknowledgeEntries,
   claimPendingEntries,
+  loadLastSequence,
   type OutboxEntry,
-  rejectEntries,
+  rejectRecord,
 } from "@/helpers/database/outbox";
 import type { DocumentWrite, GardenDatabase } from "@/helpers/database/types";
-import { BackendError } from "@/helpers/errors/BackendError";
+import { hasErrorCode } from "@/helpers/errors/hasErrorCode";
 
 import type { GardenRemote } from "./types";
 
@@ -52,7 +53,7 @@ async function sendBatch(
   try {
     await remote.commitWrites(batch.map(({ write }) => write));
   } catch (error) {
-    if (error instanceof BackendError && error.details.code === "forbidden") {
+    if (hasErrorCode(error, "forbidden")) {
       return false;
     }
     throw error;
@@ -69,9 +70,10 @@ async function sendSingly(
   remote: GardenRemote,
   batch: MergedWrite[]
 ): Promise<void> {
+  const lastSequence = await loadLastSequence(database);
   for (const mergedWrite of batch) {
     if (!(await sendBatch(database, remote, [mergedWrite]))) {
-      await rejectEntries(database, mergedWrite.sequences);
+      await rejectRecord(database, mergedWrite.write, lastSequence);
     }
   }
 }
