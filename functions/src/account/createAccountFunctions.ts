@@ -7,6 +7,7 @@ import {
 import { HOUR_MS } from "@gharsa/domain";
 
 import { type Callable, defineCallable } from "../callables/defineCallable";
+import { IP_ADDRESS_LIMIT } from "../callables/enforceRateLimit";
 import type { FunctionDependencies } from "../dependencies";
 import { SCHEDULED_FUNCTION_OPTIONS } from "../runtimeOptions";
 
@@ -15,17 +16,21 @@ import {
   sweepDeletedAccounts,
   writeDeletionMarker,
 } from "./accountDeletion";
+import { isAccountDeleted } from "./deletionMarker";
 
 const DELETION_TIMEOUT_SECONDS = 540;
 
 interface AccountFunctions {
   deleteUserAccount: Callable<"deleteUserAccount">;
+  getDeletionStatus: Callable<"getDeletionStatus">;
   finishAccountDeletions: ScheduleFunction;
 }
 
 export function createAccountFunctions(
   dependencies: FunctionDependencies
 ): AccountFunctions {
+  const { firestore } = dependencies;
+
   return {
     deleteUserAccount: defineCallable(dependencies, {
       name: "deleteUserAccount",
@@ -37,6 +42,17 @@ export function createAccountFunctions(
         await writeDeletionMarker(dependencies, uid);
         await eraseAccount(dependencies, uid);
         return null;
+      },
+    }),
+
+    // Public, because a deleted user's phone has no ID token. A live uid and an
+    // unknown one get the same answer.
+    getDeletionStatus: defineCallable(dependencies, {
+      name: "getDeletionStatus",
+      access: "public",
+      limit: IP_ADDRESS_LIMIT,
+      async handleRequest({ uid }) {
+        return { isDeleted: await isAccountDeleted({ firestore, uid }) };
       },
     }),
 

@@ -2,10 +2,11 @@ import { randomInt } from "node:crypto";
 
 import * as logger from "firebase-functions/logger";
 
-import { HOUR_MS, SECOND_MS, SIGN_IN_CODE_DIGITS } from "@gharsa/domain";
+import { SECOND_MS, SIGN_IN_CODE_DIGITS } from "@gharsa/domain";
 
 import { createCallableError } from "../callables/createCallableError";
 import { type Callable, defineCallable } from "../callables/defineCallable";
+import { IP_ADDRESS_LIMIT } from "../callables/enforceRateLimit";
 import type { FunctionDependencies } from "../dependencies";
 
 import { buildSignInMail } from "./buildSignInMail";
@@ -16,9 +17,6 @@ import {
   releaseSend,
   reserveSend,
 } from "./signInCodes";
-
-/** Generous, because mobile carriers put many phones behind one address. */
-const IP_ADDRESS_LIMIT = { maxRequests: 300, windowMs: HOUR_MS };
 
 interface AuthFunctions {
   requestCode: Callable<"requestCode">;

@@ -8,6 +8,7 @@ import type { HttpsError } from "firebase-functions/https";
 import {
   type CallableErrorDetails,
   COLLECTION_PATHS,
+  HOUR_MS,
   SECOND_MS,
 } from "@gharsa/domain";
 
@@ -21,6 +22,9 @@ export interface RequestLimit {
   /** Replaces the default `rateLimited` details. */
   errorDetails?: CallableErrorDetails;
 }
+
+/** Generous, because mobile carriers put many phones behind one address. */
+export const IP_ADDRESS_LIMIT = { maxRequests: 300, windowMs: HOUR_MS };
 
 export function createRateLimitError(
   { maxRequests, windowMs, errorDetails }: RequestLimit,

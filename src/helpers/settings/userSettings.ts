@@ -1,8 +1,11 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
 
 import { calendarDateSchema } from "@gharsa/domain";
 
 import { readSetting, writeSetting } from "./storage";
+
+const KEY_PREFIX = "settings/";
 
 // Every field has a default, so settings saved by an earlier release load.
 const userSettingsSchema = z
@@ -26,12 +29,19 @@ export type UserSettings = z.infer<typeof userSettingsSchema>;
 export const DEFAULT_USER_SETTINGS = userSettingsSchema.parse(undefined);
 
 export function readUserSettings(uid: string): Promise<UserSettings> {
-  return readSetting(`settings/${uid}`, userSettingsSchema);
+  return readSetting(KEY_PREFIX + uid, userSettingsSchema);
 }
 
 export function writeUserSettings(
   uid: string,
   settings: UserSettings
 ): Promise<void> {
-  return writeSetting(`settings/${uid}`, settings);
+  return writeSetting(KEY_PREFIX + uid, settings);
+}
+
+/** The accounts that have used this phone, signed in or not. */
+export async function listStoredUids(): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys())
+    .filter((key) => key.startsWith(KEY_PREFIX))
+    .map((key) => key.slice(KEY_PREFIX.length));
 }

@@ -2,14 +2,12 @@ import { Mutex } from "async-mutex";
 
 import {
   commitMutations,
-  deleteGardenDatabase,
   installBundledCatalog,
   loadRestoreState,
   loadWeather,
   openGardenDatabase,
 } from "@/helpers/database";
 import type { Account } from "@/helpers/firebase/types";
-import { deleteUserKeys } from "@/helpers/settings/storage";
 import { readUserSettings } from "@/helpers/settings/userSettings";
 import { createSyncWorker, INITIAL_SYNC_STATUS } from "@/helpers/sync";
 import type { Services } from "@/services/types";
@@ -33,6 +31,7 @@ import { selectIsAuthenticated, setSyncStatus } from "../sync/syncSlice";
 import type { AppThunk } from "../types";
 import { setWeather } from "../weather/weatherSlice";
 
+import { eraseDeletedAccounts, eraseLocalData } from "./eraseLocalData";
 import { subscribeToDevice } from "./subscribeToDevice";
 import { subscribeToState } from "./subscribeToState";
 
@@ -93,7 +92,7 @@ export async function openSession(
     database,
     syncWorker,
     // Parallel checks can each find the deletion marker.
-    eraseSession: () => (erasure ??= eraseLocalData()),
+    eraseSession: () => (erasure ??= signOutAndErase()),
     async saveMutations(mutations) {
       await commitMutations(database, mutations);
       await reloadMutex.waitForUnlock();
@@ -115,6 +114,7 @@ export async function openSession(
     ...subscribeToState(store, syncWorker),
     ...subscribeToDevice(store, services, account),
   ];
+  void eraseDeletedAccounts(services);
 
   async function closeSession(): Promise<void> {
     subscriptions.forEach((unsubscribe) => unsubscribe());
@@ -123,20 +123,18 @@ export async function openSession(
     await reloadMutex.waitForUnlock();
     await database.close();
     sessionMutex.release();
+    // Auth signs a deleted user out without giving the reason.
+    void eraseDeletedAccounts(services);
   }
 
-  async function eraseLocalData(): Promise<void> {
+  async function signOutAndErase(): Promise<void> {
     // Signing out closes the session and cancels the reminders. If Auth has
     // already done that, it may now hold another account.
     if (selectIsAuthenticated(store.getState())) {
       await services.backend.auth.signOut();
     }
     await sessionMutex.waitForUnlock();
-    await Promise.all([
-      deleteGardenDatabase(services, account.uid),
-      deleteUserKeys(account.uid),
-      services.deleteCachedFiles(),
-    ]);
+    await eraseLocalData(services, account.uid);
   }
 
   return { store, closeSession };

@@ -40,6 +40,7 @@ const MESSAGE = {
 export const CALLABLE_CASES: Record<CallableName, CallableCase> = {
   requestCode: { access: "public", input: { email: EMAIL, language: "ar" } },
   verifyCode: { access: "public", input: { email: EMAIL, code: "123456" } },
+  getDeletionStatus: { access: "public", input: { uid: ID } },
   deleteUserAccount: { access: "signedIn", input: {} },
   searchCities: { access: "signedIn", input: { query: "Cairo" } },
   findNearestCity: { access: "signedIn", input: COORDINATES },
