@@ -47,6 +47,27 @@ function runAuditedAction(
   });
 }
 
+function authorizeResolution(
+  { target, userId }: ModerationCase,
+  resolution: ReportResolution,
+  moderatorId: string
+): void {
+  const isAnswer = target.type === "assistantAnswer";
+  if (isAnswer && resolution !== "dismiss") {
+    throw createCallableError(
+      { code: "invalidInput", field: "resolution" },
+      'The only resolution for an assistantAnswer is "dismiss".'
+    );
+  }
+  // The `userId` of an answer is its reporter, not its author.
+  if (!isAnswer && userId === moderatorId) {
+    throw createCallableError(
+      { code: "forbidden" },
+      `The caller is the author of the reported ${target.type}.`
+    );
+  }
+}
+
 export function resolveReports(
   { actionId, caseId, resolution }: CommunityRequest<"resolveReports">,
   context: RequestContext
@@ -66,12 +87,7 @@ export function resolveReports(
     }
     const moderationCase = snapshot.data() as ModerationCase;
     const { target, userId } = moderationCase;
-    if (target.type === "assistantAnswer" && resolution !== "dismiss") {
-      throw createCallableError(
-        { code: "invalidInput", field: "resolution" },
-        'The only resolution for an assistantAnswer is "dismiss".'
-      );
-    }
+    authorizeResolution(moderationCase, resolution, uid);
 
     const { hidden, status } = applyResolution(moderationCase, resolution);
     await closeOpenReports(transaction, caseRef, status);

@@ -9,6 +9,7 @@ const {
   createModerator,
   createVisitor,
   findDocuments,
+  getRef,
   readDocument,
 } = setUpCommunity();
 
@@ -113,6 +114,42 @@ describe("resolveReports", () => {
     await resolveCase("hide", { actionId });
 
     expect(await isPostHidden()).toBe(false);
+  });
+});
+
+describe("a moderator's own content", () => {
+  async function dismissOwnCase({ uid, callFunction }) {
+    const [{ id: caseId }] = await findDocuments(
+      "moderationCases",
+      "userId",
+      uid
+    );
+    const request = { actionId: randomUUID(), caseId, resolution: "dismiss" };
+    return getErrorDetails(callFunction("resolveReports", request));
+  }
+
+  it.each([
+    ["post", (user) => user.createPost()],
+    ["comment", (user) => user.createComment(post)],
+  ])("needs another moderator if it is a %s", async (_type, createContent) => {
+    const reportedModerator = await createModerator();
+    await reportedModerator.callFunction("acceptCommunityRules", {});
+    await createVisitor().createReport(await createContent(reportedModerator));
+
+    expect(await dismissOwnCase(reportedModerator)).toEqual({
+      code: "forbidden",
+    });
+  });
+
+  it("does not include an assistant's answer that they reported", async () => {
+    const reporter = await createModerator();
+    const target = { type: "assistantAnswer", messageId: randomUUID() };
+    await getRef(
+      `users/${reporter.uid}/assistantMessages/${target.messageId}`
+    ).set({ text: "Water it daily." });
+    await reporter.createReport({ target });
+
+    expect(await dismissOwnCase(reporter)).toBeNull();
   });
 });
 
