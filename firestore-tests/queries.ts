@@ -58,7 +58,7 @@ export const QUERIES_BY_FILE: Record<string, SourceQueries> = {
       { collection: "stockAdjustments", equals: ["operatorId"] },
     ],
   },
-  "functions/src/achievements/challenges.ts": {
+  "functions/src/achievements/challengeEditing.ts": {
     clauseCount: 2,
     queries: [
       { collection: "posts", equals: ["challengeId"] },

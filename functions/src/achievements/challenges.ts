@@ -4,7 +4,6 @@ import {
   type Challenge,
   type ChallengeEntry,
   challengeSchema,
-  COLLECTION_PATHS,
   getChallengeEntryPath,
   getChallengePath,
   getChallengePhase,
@@ -69,35 +68,4 @@ export async function leaveChallenge(
     );
   }
   transaction.delete(entry.ref);
-}
-
-/** Refuses a challenge with posts, whose authors would lose their points. */
-export async function deleteChallenge(
-  firestore: Firestore,
-  challengeId: string
-): Promise<void> {
-  await firestore.runTransaction(async (transaction) => {
-    const posts = await transaction.get(
-      firestore
-        .collection(COLLECTION_PATHS.posts)
-        .where("challengeId", "==", challengeId)
-        .limit(1)
-    );
-    if (!posts.empty) {
-      throw createCallableError(
-        { code: "challengeHasPosts" },
-        `Challenge ${challengeId} has tagged posts.`
-      );
-    }
-    transaction.delete(firestore.doc(getChallengePath(challengeId)));
-  });
-
-  const entries = await firestore
-    .collection(COLLECTION_PATHS.challengeEntries)
-    .where("challengeId", "==", challengeId)
-    .select()
-    .get();
-  const writer = firestore.bulkWriter();
-  const deletions = entries.docs.map(({ ref }) => writer.delete(ref));
-  await Promise.all([...deletions, writer.close()]);
 }

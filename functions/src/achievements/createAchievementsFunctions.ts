@@ -7,7 +7,6 @@ import {
 
 import {
   type AchievementsResponses,
-  getChallengePath,
   getUserCollectionPath,
   HOUR_MS,
 } from "@gharsa/domain";
@@ -16,7 +15,8 @@ import { type Callable, defineCallable } from "../callables/defineCallable";
 import type { FunctionDependencies } from "../dependencies";
 import { SCHEDULED_FUNCTION_OPTIONS, TRIGGER_OPTIONS } from "../runtimeOptions";
 
-import { deleteChallenge, joinChallenge, leaveChallenge } from "./challenges";
+import { deleteChallenge, saveChallenge } from "./challengeEditing";
+import { joinChallenge, leaveChallenge } from "./challenges";
 import { runLedgerTransaction } from "./ledger";
 import { checkPublicStreaks } from "./publicStreak";
 import { scorePostWrite } from "./scorePost";
@@ -31,7 +31,7 @@ type AchievementsFunctions = {
 export function createAchievementsFunctions(
   dependencies: FunctionDependencies
 ): AchievementsFunctions {
-  const { firestore } = dependencies;
+  const { firestore, getCurrentTime } = dependencies;
 
   return {
     joinChallenge: defineCallable(dependencies, {
@@ -62,8 +62,12 @@ export function createAchievementsFunctions(
       name: "saveChallenge",
       access: "moderator",
       limit: REQUEST_LIMIT,
-      async handleRequest({ id, ...fields }) {
-        await firestore.doc(getChallengePath(id)).set(fields);
+      async handleRequest(challenge, uid) {
+        await saveChallenge(challenge, {
+          firestore,
+          uid,
+          now: getCurrentTime(),
+        });
         return null;
       },
     }),
@@ -72,8 +76,12 @@ export function createAchievementsFunctions(
       name: "deleteChallenge",
       access: "moderator",
       limit: REQUEST_LIMIT,
-      async handleRequest({ challengeId }) {
-        await deleteChallenge(firestore, challengeId);
+      async handleRequest({ challengeId }, uid) {
+        await deleteChallenge(challengeId, {
+          firestore,
+          uid,
+          now: getCurrentTime(),
+        });
         return null;
       },
     }),

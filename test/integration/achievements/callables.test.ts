@@ -158,6 +158,23 @@ describe("deleteChallenge", () => {
   });
 });
 
+it("records who saved a challenge with which points, and who deleted it", async () => {
+  const key = await createChallenge({ points: 500 });
+  scoring.now += 1;
+  await callAs(moderatorUid, "deleteChallenge", key);
+
+  const { docs } = await scoring.server.firestore
+    .collection("moderationActions")
+    .where("challengeId", "==", key.challengeId)
+    .orderBy("createdAt")
+    .get();
+
+  expect(docs.map((action) => action.data())).toMatchObject([
+    { action: "saveChallenge", points: 500, moderatorId: moderatorUid },
+    { action: "deleteChallenge", moderatorId: moderatorUid },
+  ]);
+});
+
 describe("markBadgeCelebrated", () => {
   async function markFirstDrop() {
     await callAs(scoring.uid, "markBadgeCelebrated", { badgeId: "logs-1" });
