@@ -8,6 +8,8 @@ jest.mock("expo-location", () => ({
   getCurrentPositionAsync: jest.fn(),
 }));
 
+afterEach(() => jest.useRealTimers());
+
 it("rounds the position to 0.1°", async () => {
   Location.getCurrentPositionAsync.mockResolvedValueOnce({
     coords: { latitude: 30.04442, longitude: 31.27571 },
@@ -35,4 +37,14 @@ it("reports a position that cannot be read", async () => {
   expect(await phoneLocation.requestLocation()).toEqual({
     status: "unavailable",
   });
+});
+
+it("reports a position that does not arrive within 15 s", async () => {
+  jest.useFakeTimers();
+  Location.getCurrentPositionAsync.mockReturnValueOnce(new Promise(() => {}));
+
+  const result = phoneLocation.requestLocation();
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(await result).toEqual({ status: "unavailable" });
 });

@@ -9,16 +9,11 @@ import {
   TEST_ACCOUNT,
 } from "@/test-utils";
 
+import { createBarrier } from "../../../test/support/createBarrier";
 import { refreshClock } from "../device/deviceThunks";
 import { fetchWeather } from "../weather/weatherThunks";
 
 import { openSession } from "./openSession";
-
-function createDeferred() {
-  let resolvePromise;
-  const promise = new Promise((resolve) => (resolvePromise = resolve));
-  return { promise, resolvePromise };
-}
 
 describe("a session", () => {
   it("closes its connection if the stored state fails to load", async () => {
@@ -40,13 +35,14 @@ describe("a session", () => {
 
   it("ignores a response that arrives after it has closed", async () => {
     const services = await prepareSignedInPhone();
-    const response = createDeferred();
-    services.backend.callables.getWeather = () => response.promise;
+    const barrier = createBarrier();
+    services.backend.callables.getWeather = () =>
+      barrier.waitForRelease().then(() => ({ snapshots: [] }));
     const { store, closeSession } = await openSession(services, TEST_ACCOUNT);
     const request = store.dispatch(fetchWeather());
 
     await closeSession();
-    response.resolvePromise({ snapshots: [] });
+    barrier.releaseRequest();
 
     await expect(request).resolves.toBeUndefined();
   });
@@ -56,12 +52,13 @@ describe("a session", () => {
       garden: buildSpaceWithPlants([{}]),
     });
     await writeSavedAccount(TEST_ACCOUNT);
-    const permission = createDeferred();
-    services.push.getPermission = () => permission.promise;
+    const barrier = createBarrier();
+    services.push.getPermission = () =>
+      barrier.waitForRelease().then(() => "granted");
     await launchApp(services);
 
     await runExternalEvent(services.backend.auth.signOut);
-    await runExternalEvent(() => permission.resolvePromise("granted"));
+    await runExternalEvent(barrier.releaseRequest);
 
     expect(services.push.calls.slice(-2)).toEqual(["schedule", "cancel"]);
   });
