@@ -9,7 +9,8 @@ import { QUERIES_BY_FILE } from "./queries";
 const REPOSITORY_ROOT = path.join(__dirname, "..");
 const SOURCE_DIRECTORIES = ["functions/src", "scripts/admin", "src"];
 /** Captures the field where it is a string literal. */
-const CLAUSE_PATTERN = /\b(?:where|orderBy)\((?:\s*"([^"]+)")?/g;
+const CLAUSE_PATTERN =
+  /\b(?:where|orderBy|buildPageConstraints)\((?:\s*\[?"([^"]+)")?/g;
 
 function listSourceFiles(): string[] {
   return SOURCE_DIRECTORIES.flatMap((directory) =>
@@ -27,7 +28,7 @@ function findClauses(file: string): RegExpMatchArray[] {
 // The emulator runs a query without its index, so queries.ts lists each one.
 // If these tests fail, describe the new or changed query there.
 describe("queries.ts", () => {
-  it("counts every where and orderBy call in the source", () => {
+  it("counts every filter and ordering in the source", () => {
     const sourceCounts = listSourceFiles()
       .map((file) => [file, findClauses(file).length] as const)
       .filter(([, clauseCount]) => clauseCount > 0);

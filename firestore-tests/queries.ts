@@ -10,7 +10,7 @@ export interface QueryShape {
 }
 
 interface SourceQueries {
-  /** The number of `where` and `orderBy` calls in the file. */
+  /** The number of `where`, `orderBy` and `buildPageConstraints` calls. */
   clauseCount: number;
   queries: QueryShape[];
 }
@@ -36,11 +36,10 @@ export const QUERIES_BY_FILE: Record<string, SourceQueries> = {
     ],
   },
   "functions/src/account/userDocuments.ts": {
-    clauseCount: 10,
+    clauseCount: 9,
     queries: [
       { collection: "posts", equals: ["userId"] },
       { collection: "comments", isCollectionGroup: true, equals: ["userId"] },
-      { collection: "moderationCases", equals: ["userId"] },
       { collection: "likes", isCollectionGroup: true, equals: ["userId"] },
       { collection: "follows", equals: ["followerId"] },
       { collection: "follows", equals: ["followeeId"] },
@@ -121,6 +120,7 @@ export const QUERIES_BY_FILE: Record<string, SourceQueries> = {
     queries: [
       { collection: "reports", equals: ["caseId", "status"] },
       { collection: "moderationCases", equals: ["target.postId"] },
+      { collection: "moderationCases", equals: ["userId"] },
     ],
   },
   "functions/src/editor/saveDailyTip.ts": {
@@ -150,8 +150,12 @@ export const QUERIES_BY_FILE: Record<string, SourceQueries> = {
     clauseCount: 2,
     queries: [{ collection: "weatherCells", descending: "lastUsedAt" }],
   },
+  "src/helpers/firebase/buildPageConstraints.ts": {
+    clauseCount: 2,
+    queries: [],
+  },
   "src/helpers/firebase/createAchievementsRemote.ts": {
-    clauseCount: 11,
+    clauseCount: 10,
     queries: [
       { collection: "badges", equals: ["isCelebrated"] },
       { collection: "profiles", descending: "points" },
@@ -165,11 +169,11 @@ export const QUERIES_BY_FILE: Record<string, SourceQueries> = {
     ],
   },
   "src/helpers/firebase/createAssistantRemote.ts": {
-    clauseCount: 2,
+    clauseCount: 1,
     queries: [{ collection: "assistantMessages", descending: "createdAt" }],
   },
   "src/helpers/firebase/createCommunityRemote.ts": {
-    clauseCount: 16,
+    clauseCount: 15,
     queries: [
       { collection: "posts", equals: ["hidden"], descending: "createdAt" },
       { collection: "posts", equals: ["userId"], descending: "createdAt" },
@@ -211,7 +215,7 @@ export const QUERIES_BY_FILE: Record<string, SourceQueries> = {
     ],
   },
   "src/helpers/firebase/createShopRemote.ts": {
-    clauseCount: 16,
+    clauseCount: 19,
     queries: [
       { collection: "products", descending: "createdAt" },
       { collection: "products", equals: ["active"], descending: "createdAt" },

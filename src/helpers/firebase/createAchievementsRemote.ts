@@ -1,12 +1,10 @@
 import {
   collection,
-  documentId,
   limit,
   orderBy,
   type Query,
   query,
   type QueryConstraint,
-  startAfter,
   where,
 } from "firebase/firestore/lite";
 
@@ -33,6 +31,7 @@ import {
   userBadgeSchema,
 } from "@gharsa/domain";
 
+import { buildPageConstraints } from "./buildPageConstraints";
 import type { FirebaseClient } from "./createFirebaseClient";
 import {
   readDocument,
@@ -147,10 +146,10 @@ export function createAchievementsRemote({
         buildQuery(
           COLLECTION_PATHS.challenges,
           where("endsAt", "<=", now),
-          orderBy("endsAt", "desc"),
-          orderBy(documentId(), "desc"),
-          ...(cursor ? [startAfter(cursor.endsAt, cursor.id)] : []),
-          limit(FINISHED_CHALLENGE_PAGE_SIZE)
+          ...buildPageConstraints(["endsAt"], "desc", {
+            cursor,
+            pageSize: FINISHED_CHALLENGE_PAGE_SIZE,
+          })
         ),
         challengeSchema
       ),

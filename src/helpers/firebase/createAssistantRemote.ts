@@ -1,11 +1,4 @@
-import {
-  collection,
-  documentId,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-} from "firebase/firestore/lite";
+import { collection, query } from "firebase/firestore/lite";
 
 import {
   type AssistantMessage,
@@ -13,6 +6,7 @@ import {
   getUserCollectionPath,
 } from "@gharsa/domain";
 
+import { buildPageConstraints } from "./buildPageConstraints";
 import type { FirebaseClient } from "./createFirebaseClient";
 import { readDocuments } from "./readDocuments";
 
@@ -38,10 +32,7 @@ export function createAssistantRemote({
             firestore,
             getUserCollectionPath(uid, "assistantMessages")
           ),
-          orderBy("createdAt", "desc"),
-          orderBy(documentId(), "desc"),
-          ...(cursor ? [startAfter(cursor.createdAt, cursor.id)] : []),
-          limit(pageSize)
+          ...buildPageConstraints(["createdAt"], "desc", { cursor, pageSize })
         ),
         assistantMessageSchema
       ),

@@ -41,6 +41,7 @@ import type {
 } from "../community/types";
 import { hasErrorCode } from "../errors/hasErrorCode";
 
+import { buildPageConstraints } from "./buildPageConstraints";
 import type { FirebaseClient } from "./createFirebaseClient";
 import { readDocument, readDocuments } from "./readDocuments";
 import { sendRequest } from "./sendRequest";
@@ -59,17 +60,8 @@ const followSchema = z.object({
   followeeId: z.string(),
 });
 
-function limitToPage(
-  baseQuery: Query,
-  { cursor, pageSize }: PageRequest
-): Query {
-  return query(
-    baseQuery,
-    orderBy("createdAt", "desc"),
-    orderBy(documentId(), "desc"),
-    ...(cursor ? [startAfter(cursor.createdAt, cursor.id)] : []),
-    limit(pageSize)
-  );
+function limitToPage(baseQuery: Query, page: PageRequest): Query {
+  return query(baseQuery, ...buildPageConstraints(["createdAt"], "desc", page));
 }
 
 function getPostConstraints({

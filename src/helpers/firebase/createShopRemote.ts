@@ -2,12 +2,9 @@ import {
   collection,
   documentId,
   FieldPath,
-  limit,
   orderBy,
-  type OrderByDirection,
   query,
   type QueryConstraint,
-  startAfter,
   where,
 } from "firebase/firestore/lite";
 
@@ -31,6 +28,7 @@ import {
   SHOP_PAGE_SIZE,
 } from "../shop/filters";
 
+import { buildPageConstraints } from "./buildPageConstraints";
 import type { FirebaseClient } from "./createFirebaseClient";
 import {
   readDocument,
@@ -57,28 +55,11 @@ export interface ShopRemote {
   countOrders(status: OrderStatus): Promise<number>;
 }
 
-/** One page by `sortFields` and then the id, which breaks ties. */
-function buildPageConstraints<Entity extends { id: string }>(
-  sortFields: (keyof Entity & string)[],
-  direction: OrderByDirection,
-  cursor: Entity | null
-): QueryConstraint[] {
-  const constraints: QueryConstraint[] = [
-    ...sortFields.map((field) => orderBy(field, direction)),
-    orderBy(documentId(), direction),
-    limit(SHOP_PAGE_SIZE),
-  ];
-  if (cursor) {
-    const sortValues = sortFields.map((field) => cursor[field]);
-    constraints.push(startAfter(...sortValues, cursor.id));
-  }
-  return constraints;
-}
-
 function buildProductConstraints(
   { searchTerms = [], isLowStock, ...fields }: ProductFilter,
   cursor: Product | null
 ): QueryConstraint[] {
+  const page = { cursor, pageSize: SHOP_PAGE_SIZE };
   const equalities = Object.entries(fields)
     .filter(([, value]) => value !== undefined)
     .map(([field, value]) => where(field, "==", value));
@@ -90,37 +71,35 @@ function buildProductConstraints(
       ...searchTerms.map((term) =>
         where(new FieldPath("searchTerms", term), "==", true)
       ),
-      ...buildPageConstraints([], "asc", cursor),
+      ...buildPageConstraints([], "asc", page),
     ];
   }
   if (isLowStock) {
     return [
       ...equalities,
       where("stock", "<=", LOW_STOCK_THRESHOLD),
-      ...buildPageConstraints(["stock"], "asc", cursor),
+      ...buildPageConstraints(["stock"], "asc", page),
     ];
   }
-  return [
-    ...equalities,
-    ...buildPageConstraints(["createdAt"], "desc", cursor),
-  ];
+  return [...equalities, ...buildPageConstraints(["createdAt"], "desc", page)];
 }
 
 function buildOrderConstraints(
   filter: OrderFilter,
   cursor: Order | null
 ): QueryConstraint[] {
+  const page = { cursor, pageSize: SHOP_PAGE_SIZE };
   if ("status" in filter) {
     return [
       where("status", "==", filter.status),
-      ...buildPageConstraints(["createdAt"], "asc", cursor),
+      ...buildPageConstraints(["createdAt"], "asc", page),
     ];
   }
   return [
     "userId" in filter
       ? where("userId", "==", filter.userId)
       : where("searchKeys", "array-contains", filter.searchKey),
-    ...buildPageConstraints(["createdAt"], "desc", cursor),
+    ...buildPageConstraints(["createdAt"], "desc", page),
   ];
 }
 
