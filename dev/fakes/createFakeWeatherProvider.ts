@@ -6,12 +6,9 @@ import type { WeatherProvider } from "../../functions/src/weather/types";
 import { getWeatherCellId } from "../../functions/src/weather/weatherCells";
 import type { DevWeather } from "../functions/contracts";
 
-export const MILD_WEATHER: DevWeather = {
-  maxTempC: 26,
-  rainLast24mm: 0,
-  rainNext24mm: 0,
-  meanHumidity: 45,
-};
+import { WEATHER_PRESETS } from "./weatherPresets";
+
+export const MILD_WEATHER = WEATHER_PRESETS.mild.weather;
 
 export interface FakeWeatherProvider extends WeatherProvider {
   /** Null makes the cell's weather unavailable. */

@@ -1,6 +1,7 @@
 import { badges, catalogPlants, dailyTips } from "@gharsa/content";
 import type { CatalogPlant } from "@gharsa/domain";
 
+import { findUser } from "../../functions/src/auth/findUser";
 import { writeContent } from "../../scripts/admin/writeContent";
 import { GARDENER_LOGIN, TEST_LOGINS } from "../testLogins";
 
@@ -29,8 +30,7 @@ async function seedEmulators(): Promise<void> {
   });
 
   // Data from an earlier run is kept as the developer left it.
-  const { users } = await admin.auth.getUsers([{ uid: GARDENER_LOGIN.uid }]);
-  if (users.length === 0) {
+  if (!(await findUser(admin.auth, { uid: GARDENER_LOGIN.uid }))) {
     await Promise.all(TEST_LOGINS.map((login) => seedAccount(admin, login)));
     await seedAchievements(admin);
     await seedCommunity(admin);

@@ -12,6 +12,7 @@ import {
   type ReportTarget,
 } from "@gharsa/domain";
 
+import { findUser } from "../../functions/src/auth/findUser";
 import { createReport } from "../../functions/src/community/createReport";
 import {
   copyNameAndAvatar,
@@ -76,8 +77,7 @@ async function seedGardener(
   uid: string,
   displayName: string
 ): Promise<void> {
-  const { users } = await admin.auth.getUsers([{ uid }]);
-  if (users.length > 0) return;
+  if (await findUser(admin.auth, { uid })) return;
 
   const scene = AVATAR_SCENES[uid];
   const avatarUrl = scene

@@ -2,15 +2,15 @@ import type { Auth } from "firebase-admin/auth";
 
 import type { StaffRole } from "@gharsa/domain";
 
+import { findUser } from "../../functions/src/auth/findUser";
+
 /** Grants `role`, or revokes the current one if it is null. Keeps other claims. */
 export async function writeRoleClaim(
   auth: Auth,
   email: string,
   role: StaffRole | null
 ): Promise<void> {
-  const {
-    users: [user],
-  } = await auth.getUsers([{ email }]);
+  const user = await findUser(auth, { email });
   if (!user) {
     throw new Error(`No account has the address ${email}. Sign in once first.`);
   }

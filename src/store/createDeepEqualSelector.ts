@@ -1,8 +1,8 @@
 import { createSelectorCreator, lruMemoize } from "@reduxjs/toolkit";
-import isDeepEqual from "fast-deep-equal";
+import isEqual from "fast-deep-equal";
 
 /** Like `createSelector`, but keeps the previous result if the new is equal. */
 export const createDeepEqualSelector = createSelectorCreator({
   memoize: lruMemoize,
-  memoizeOptions: { resultEqualityCheck: isDeepEqual },
+  memoizeOptions: { resultEqualityCheck: isEqual },
 });

@@ -1,12 +1,15 @@
-import { addDays, getUtcDate, getWeekdayIndex } from "../calendar/dates";
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getUtcDate,
+  getWeekdayIndex,
+} from "../calendar/dates";
 import type { CalendarDate } from "../calendar/schemas";
 
 export const POINTS_PER_CARE_LOG = 2;
 export const MAX_DAILY_CARE_POINTS = 20;
 export const POINTS_PER_POST = 5;
 export const LEADERBOARD_SIZE = 50;
-
-const DAYS_PER_WEEK = 7;
 
 /** Keyed by `getWeekStart`. One local date can fall in two UTC weeks. */
 export type PointsByWeek = Record<CalendarDate, number>;

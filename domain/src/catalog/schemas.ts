@@ -114,6 +114,9 @@ export const catalogPlantSchema = z.strictObject({
 });
 export type CatalogPlant = z.infer<typeof catalogPlantSchema>;
 
+/** Drops `updatedAt`, and any field that a later release has added. */
+export const storedCatalogPlantSchema = catalogPlantSchema.strip();
+
 /** An empty list sets no condition. */
 export const dailyTipSchema = z.strictObject({
   id: catalogIdSchema,

@@ -21,6 +21,7 @@ export type CareType = (typeof CARE_TYPES)[number];
 
 export const HARVEST_UNITS = ["g", "kg", "pieces"] as const;
 export type HarvestUnit = (typeof HARVEST_UNITS)[number];
+export const GRAMS_PER_KILOGRAM = 1000;
 
 /** Only `user` takes back the points and the streak day of a care log. */
 export const DELETION_REASONS = ["user", "replaced", "parentDeleted"] as const;

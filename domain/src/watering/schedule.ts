@@ -152,3 +152,13 @@ export function computeWateringSchedule(
     },
   };
 }
+
+export function findEarliestDueDate(
+  schedules: Pick<WateringSchedule, "dueDate">[]
+): CalendarDate | null {
+  return schedules.reduce<CalendarDate | null>(
+    (earliestDate, { dueDate }) =>
+      earliestDate !== null && earliestDate <= dueDate ? earliestDate : dueDate,
+    null
+  );
+}

@@ -7,9 +7,10 @@ import {
   type OrderStatus,
 } from "@gharsa/domain";
 
+import { findUser } from "../auth/findUser";
 import { deleteSignInCodes } from "../auth/signInCodes";
 import { createCallableError } from "../callables/createCallableError";
-import { deleteCallerRateLimits } from "../callables/defineCallable";
+import { deleteCallerRateLimits } from "../callables/enforceRateLimit";
 import type { FunctionDependencies } from "../dependencies";
 
 import {
@@ -77,7 +78,7 @@ export async function eraseAccount(
   await deleteCallerRateLimits(firestore, uid);
 
   // Auth is last: it lets the user retry, and only it holds the address.
-  const [user] = (await auth.getUsers([{ uid }])).users;
+  const user = await findUser(auth, { uid });
   if (user?.email) await deleteSignInCodes(dependencies, user.email);
   if (user) await auth.deleteUser(uid);
 }

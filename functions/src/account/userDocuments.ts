@@ -8,7 +8,7 @@ import {
 } from "@gharsa/domain";
 
 import { deleteComment, deletePost } from "../community/deleteContent";
-import { deleteCase } from "../community/moderationCases";
+import { deleteCases } from "../community/moderationCases";
 import { drainQuery } from "../documents/drainQuery";
 import { deleteUserMedia } from "../media/mediaStorage";
 
@@ -37,13 +37,7 @@ export async function deleteSharedDocuments(
     deleteComment
   );
   // The remaining cases hold copies of the user's chat with the assistant.
-  await drainQuery(
-    firestore
-      .collection(COLLECTION_PATHS.moderationCases)
-      .where("userId", "==", uid),
-    ({ ref }) =>
-      firestore.runTransaction((transaction) => deleteCase(transaction, ref))
-  );
+  await deleteCases(firestore, "userId", uid);
 
   const relationQueries = [
     firestore.collectionGroup("likes").where("userId", "==", uid),

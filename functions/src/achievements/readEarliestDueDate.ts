@@ -8,8 +8,8 @@ import type { z } from "zod";
 import {
   buildWeatherDays,
   type CalendarDate,
-  compareDates,
   computeWateringSchedule,
+  findEarliestDueDate,
   getCatalogPlantPath,
   getLocalDate,
   getUserCollectionPath,
@@ -116,10 +116,7 @@ export async function readEarliestDueDate(
     weatherDays: buildWeatherDays({ snapshots, timeZone, now }),
     today: getLocalDate(now, timeZone),
   };
-  const [earliestDueDate = null] = inputs
-    .filter((input) => input !== null)
-    .map((input) => computeWateringSchedule({ ...input, ...conditions }))
-    .map(({ dueDate }) => dueDate)
-    .sort(compareDates);
-  return earliestDueDate;
+  return findEarliestDueDate(
+    inputs.map((input) => computeWateringSchedule({ ...input, ...conditions }))
+  );
 }

@@ -17,6 +17,7 @@ import {
   scoreCareDate,
 } from "@gharsa/domain";
 
+import { findUser } from "../auth/findUser";
 import type { FunctionDependencies } from "../dependencies";
 
 import { readCareDays, writeCareDays } from "./careDays";
@@ -135,7 +136,7 @@ export async function scoreCareLogWrite(
   }
   if (dates.length === 0) return;
 
-  const [account] = (await dependencies.auth.getUsers([{ uid }])).users;
+  const account = await findUser(dependencies.auth, { uid });
   if (!account) return;
 
   const accountCreatedAt = Date.parse(account.metadata.creationTime);

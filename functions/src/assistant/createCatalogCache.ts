@@ -3,9 +3,9 @@ import * as logger from "firebase-functions/logger";
 
 import {
   type CatalogPlant,
-  catalogPlantSchema,
   COLLECTION_PATHS,
   MINUTE_MS,
+  storedCatalogPlantSchema,
 } from "@gharsa/domain";
 
 const DEFAULT_TTL_MS = 5 * MINUTE_MS;
@@ -42,9 +42,8 @@ export function createCatalogCache<Value>({
     const startedAt = getCurrentTime();
     const { docs } = await changesQuery.get();
     for (const snapshot of docs) {
-      const { updatedAt, ...fields } = snapshot.data();
-      const plant = catalogPlantSchema.safeParse({
-        ...fields,
+      const plant = storedCatalogPlantSchema.safeParse({
+        ...snapshot.data(),
         id: snapshot.id,
       });
       if (plant.success) {

@@ -1,12 +1,14 @@
 import type { Auth, UserRecord } from "firebase-admin/auth";
 import * as logger from "firebase-functions/logger";
 
+import { findUser } from "./findUser";
+
 /** Returns the account of someone who has proved that they own `email`. */
 export async function findOrCreateUser(
   auth: Auth,
   email: string
 ): Promise<UserRecord> {
-  const [user] = (await auth.getUsers([{ email }])).users;
+  const user = await findUser(auth, { email });
   if (user?.emailVerified) {
     return user;
   }

@@ -1,5 +1,4 @@
 import type { Auth } from "firebase-admin/auth";
-import type { Firestore } from "firebase-admin/firestore";
 import {
   type CallableFunction,
   type CallableOptions,
@@ -16,15 +15,12 @@ import {
 } from "@gharsa/domain";
 
 import { enforceLiveAccount } from "../account/deletionMarker";
+import { findUser } from "../auth/findUser";
 import type { FunctionDependencies } from "../dependencies";
 import { MAX_FUNCTION_INSTANCES } from "../runtimeOptions";
 
 import { createCallableError } from "./createCallableError";
-import {
-  deleteRateLimitCounters,
-  enforceRateLimit,
-  type RequestLimit,
-} from "./enforceRateLimit";
+import { enforceRateLimit, type RequestLimit } from "./enforceRateLimit";
 
 export type Callable<Name extends CallableName> = CallableFunction<
   unknown,
@@ -66,9 +62,7 @@ async function enforceRole(
   uid: string,
   role: StaffRole
 ): Promise<void> {
-  const {
-    users: [user],
-  } = await auth.getUsers([{ uid }]);
+  const user = await findUser(auth, { uid });
   if (user?.customClaims?.role !== role || user.disabled) {
     throw createCallableError(
       { code: "forbidden" },
@@ -82,21 +76,6 @@ function getCallerIpAddress({ rawRequest }: CallableRequest): string {
   // earlier ones, and `rawRequest.ip` is the first.
   const forwardedFor = rawRequest.get("x-forwarded-for");
   return forwardedFor?.split(",").at(-1)?.trim() ?? "unknown";
-}
-
-function getRateLimitKey(callableName: string, callerId: string): string {
-  return `${callableName}:${callerId}`;
-}
-
-export async function deleteCallerRateLimits(
-  firestore: Firestore,
-  uid: string
-): Promise<void> {
-  await Promise.all(
-    Object.keys(callableRequestSchemas).map((name) =>
-      deleteRateLimitCounters(firestore, getRateLimitKey(name, uid))
-    )
-  );
 }
 
 export function parseInput(schema: z.ZodType, data: unknown): unknown {
@@ -143,7 +122,8 @@ export function defineCallable<Name extends CallableName>(
         request.data
       ) as ParsedInput<Name>;
       await enforceRateLimit(firestore, {
-        key: getRateLimitKey(name, callerId),
+        callableName: name,
+        callerId,
         limit,
         now: getCurrentTime(),
       });

@@ -7,11 +7,13 @@ import type { HttpsError } from "firebase-functions/https";
 
 import {
   type CallableErrorDetails,
+  callableRequestSchemas,
   COLLECTION_PATHS,
   HOUR_MS,
   SECOND_MS,
 } from "@gharsa/domain";
 
+import { drainQuery } from "../documents/drainQuery";
 import { hashDocumentId } from "../documents/hashDocumentId";
 
 import { createCallableError } from "./createCallableError";
@@ -37,15 +39,26 @@ export function createRateLimitError(
   );
 }
 
-/** Counts one request for `key` in a fixed window, and throws past `limit`. */
+interface CountedRequest {
+  callableName: string;
+  callerId: string;
+  limit: RequestLimit;
+  now: number;
+}
+
+function getCounterIdPrefix(callableName: string, callerId: string): string {
+  return hashDocumentId(`${callableName}:${callerId}`);
+}
+
+/** Counts one request in a fixed window, and throws past `limit`. */
 export async function enforceRateLimit(
   firestore: Firestore,
-  { key, limit, now }: { key: string; limit: RequestLimit; now: number }
+  { callableName, callerId, limit, now }: CountedRequest
 ): Promise<void> {
   const windowEnd = now - (now % limit.windowMs) + limit.windowMs;
   const counterRef = firestore
     .collection(COLLECTION_PATHS.rateLimits)
-    .doc(`${hashDocumentId(key)}_${windowEnd}`);
+    .doc(`${getCounterIdPrefix(callableName, callerId)}_${windowEnd}`);
 
   // An increment and a read take no lock, unlike a transaction. Parallel
   // requests can read too high a count, but never too low a one.
@@ -59,16 +72,21 @@ export async function enforceRateLimit(
   }
 }
 
-/** Deletes the counters of `key` in every window. */
-export async function deleteRateLimitCounters(
+/** Deletes the counters of `uid` for every callable and window. */
+export async function deleteCallerRateLimits(
   firestore: Firestore,
-  key: string
+  uid: string
 ): Promise<void> {
-  const idPrefix = hashDocumentId(key);
-  const counters = await firestore
-    .collection(COLLECTION_PATHS.rateLimits)
-    .where(FieldPath.documentId(), ">=", idPrefix)
-    .where(FieldPath.documentId(), "<", `${idPrefix}\uf8ff`)
-    .get();
-  await Promise.all(counters.docs.map(({ ref }) => ref.delete()));
+  await Promise.all(
+    Object.keys(callableRequestSchemas).map((callableName) => {
+      const idPrefix = getCounterIdPrefix(callableName, uid);
+      return drainQuery(
+        firestore
+          .collection(COLLECTION_PATHS.rateLimits)
+          .where(FieldPath.documentId(), ">=", idPrefix)
+          .where(FieldPath.documentId(), "<", `${idPrefix}\uf8ff`),
+        ({ ref }) => ref.delete()
+      );
+    })
+  );
 }

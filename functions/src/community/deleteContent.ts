@@ -10,7 +10,7 @@ import {
 import { deleteMedia } from "../media/mediaStorage";
 
 import { enforceAuthorship } from "./membership";
-import { deleteCase, deletePostCases, getCaseRef } from "./moderationCases";
+import { deleteCase, deleteCases, getCaseRef } from "./moderationCases";
 import type { RequestContext } from "./types";
 
 /**
@@ -33,7 +33,7 @@ export async function deletePostDependents(
   );
   // By the time a delayed event runs, a new post may have the same id.
   if (!(await post.ref.get()).exists) {
-    await deletePostCases(firestore, post.id);
+    await deleteCases(firestore, "target.postId", post.id);
     await firestore.recursiveDelete(post.ref);
   }
 }

@@ -13,6 +13,7 @@ import {
   type ReportTarget,
 } from "@gharsa/domain";
 
+import { drainQuery } from "../documents/drainQuery";
 import { hashDocumentId } from "../documents/hashDocumentId";
 
 // Case and report ids are hashes, because they outlive a deleted account's uid.
@@ -73,18 +74,17 @@ export async function deleteCase(
   transaction.delete(caseRef);
 }
 
-/** Deletes the cases of a post and of its comments. */
-export async function deletePostCases(
+/** `target.postId` matches the cases of a post and of its comments. */
+export function deleteCases(
   firestore: Firestore,
-  postId: string
+  field: "target.postId" | "userId",
+  value: string
 ): Promise<void> {
-  const cases = await firestore
-    .collection(COLLECTION_PATHS.moderationCases)
-    .where("target.postId", "==", postId)
-    .get();
-  for (const { ref } of cases.docs) {
-    await firestore.runTransaction((transaction) =>
-      deleteCase(transaction, ref)
-    );
-  }
+  return drainQuery(
+    firestore
+      .collection(COLLECTION_PATHS.moderationCases)
+      .where(field, "==", value),
+    ({ ref }) =>
+      firestore.runTransaction((transaction) => deleteCase(transaction, ref))
+  );
 }

@@ -246,22 +246,21 @@ export async function deleteUnreferencedMedia(
   firestore: Firestore,
   { uploadedBefore }: { uploadedBefore: number }
 ): Promise<number> {
-  const candidates = await firestore
+  const candidates = firestore
     .collection(COLLECTION_PATHS.media)
-    .where("unreferencedSince", "<", uploadedBefore)
-    .select()
-    .get();
+    .where("unreferencedSince", "<", uploadedBefore);
 
   let deletedCount = 0;
-  for (const { ref } of candidates.docs) {
-    deletedCount += await firestore.runTransaction(async (transaction) => {
+  await drainQuery(candidates, async ({ ref }) => {
+    const isDeleted = await firestore.runTransaction(async (transaction) => {
       // A trigger may have attached the photo since the query.
-      if ((await transaction.get(ref)).get("documentPath") !== null) {
-        return 0;
+      if ((await transaction.get(ref)).get("unreferencedSince") === null) {
+        return false;
       }
       deleteMediaDocuments(transaction, ref);
-      return 1;
+      return true;
     });
-  }
+    if (isDeleted) deletedCount += 1;
+  });
   return deletedCount;
 }

@@ -2,12 +2,12 @@ import {
   addDays,
   type CalendarDate,
   type CareDay,
+  DAYS_PER_WEEK,
   getWeekdayIndex,
   type Language,
   listStreakRuns,
 } from "@gharsa/domain";
 
-const DAYS_PER_WEEK = 7;
 const LONGEST_MONTH_DAYS = 31;
 /** Saturday and Monday. */
 const FIRST_WEEKDAY_INDEX: Record<Language, number> = { ar: 6, en: 1 };

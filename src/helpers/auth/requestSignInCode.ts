@@ -1,6 +1,6 @@
 import { BackendError } from "@/helpers/errors/BackendError";
 import type { Services } from "@/services/types";
-import type { CallableInput } from "@gharsa/domain";
+import { type CallableInput, SECOND_MS } from "@gharsa/domain";
 
 export interface CodeRequestResult {
   /** False if a rate limit refused it. An earlier code may still be valid. */
@@ -14,7 +14,7 @@ export async function requestSignInCode(
   request: CallableInput<"requestCode">
 ): Promise<CodeRequestResult> {
   function getInstantAfter(seconds: number): number {
-    return clock.getNow() + seconds * 1000;
+    return clock.getNow() + seconds * SECOND_MS;
   }
 
   try {

@@ -1,4 +1,4 @@
-import isDeepEqual from "fast-deep-equal";
+import isEqual from "fast-deep-equal";
 
 import type { Services } from "@/services/types";
 import type { CommunityRequest, DraftPhoto, PostDraft } from "@gharsa/domain";
@@ -52,7 +52,7 @@ export function createPostPublisher({
   }
 
   return async (draft, { onProgress, isCancelled }) => {
-    if (unconfirmedDraft && !isDeepEqual(draft, unconfirmedDraft)) {
+    if (unconfirmedDraft && !isEqual(draft, unconfirmedDraft)) {
       await deleteUnconfirmedPost();
     }
     const photos: RequestPhoto[] = [];

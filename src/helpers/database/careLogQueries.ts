@@ -1,10 +1,15 @@
 import type { SqlValue } from "@/services/types";
-import type { CalendarDate, CareDay, CareLog, CareType } from "@gharsa/domain";
+import {
+  type CalendarDate,
+  type CareDay,
+  type CareLog,
+  type CareType,
+  GRAMS_PER_KILOGRAM,
+} from "@gharsa/domain";
 
 import { parseRecordRow, type RecordRow, selectRecordColumns } from "./sql";
 import type { GardenDatabase, HarvestTotals, StoredCareLog } from "./types";
 
-const GRAMS_PER_KILOGRAM = 1000;
 /** Removes binary rounding error, as in 1.005 kg = 1004.9999999999999 g. */
 const TOTAL_DECIMAL_PLACES = 6;
 

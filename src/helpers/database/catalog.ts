@@ -1,11 +1,10 @@
 import isEqual from "fast-deep-equal";
-import { z } from "zod";
 
 import {
   type CatalogPlant,
-  catalogPlantSchema,
   type DailyTip,
   dailyTipSchema,
+  storedCatalogPlantSchema,
 } from "@gharsa/domain";
 
 import { loadValue, saveValue } from "./keyValues";
@@ -28,8 +27,8 @@ interface BundledCatalog {
 
 /** Not strict: these strip the server's bookkeeping fields. */
 const PULLED_SCHEMAS = {
-  catalogPlants: z.object(catalogPlantSchema.shape),
-  dailyTips: z.object(dailyTipSchema.shape),
+  catalogPlants: storedCatalogPlantSchema,
+  dailyTips: dailyTipSchema.strip(),
 };
 
 async function loadRecords<Result extends CatalogRecord>(

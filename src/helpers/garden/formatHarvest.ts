@@ -1,10 +1,8 @@
 import type { TFunction } from "i18next";
 
-import type { HarvestUnit } from "@gharsa/domain";
+import { GRAMS_PER_KILOGRAM, type HarvestUnit } from "@gharsa/domain";
 
 import type { HarvestTotals } from "../database/types";
-
-const GRAMS_PER_KILOGRAM = 1000;
 
 export function formatHarvestAmount(
   t: TFunction,

@@ -52,13 +52,3 @@ export function computePlantSchedule(
   });
   return computeWateringSchedule({ ...input, weatherDays, today });
 }
-
-export function findEarliestDueDate(
-  schedules: Pick<WateringSchedule, "dueDate">[]
-): CalendarDate | null {
-  return schedules.reduce<CalendarDate | null>(
-    (earliestDate, { dueDate }) =>
-      earliestDate !== null && earliestDate <= dueDate ? earliestDate : dueDate,
-    null
-  );
-}

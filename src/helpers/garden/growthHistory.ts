@@ -1,12 +1,11 @@
 import {
   type CalendarDate,
+  DAYS_PER_WEEK,
   getDayDifference,
   type GrowthEntry,
 } from "@gharsa/domain";
 
 import type { StoredGrowthEntry, StoredPhoto } from "../database/types";
-
-const DAYS_PER_WEEK = 7;
 
 export interface HeightMeasurement {
   date: CalendarDate;

@@ -1,5 +1,7 @@
-const INITIAL_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
+import { MINUTE_MS, SECOND_MS } from "@gharsa/domain";
+
+const INITIAL_RETRY_DELAY_MS = 2 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 interface RetryingTask {
   /** Resolves when an attempt that started after this call has ended. */

@@ -3,6 +3,8 @@ import isEqual from "fast-deep-equal";
 
 import { loadRestoreState } from "@/helpers/database/keyValues";
 import { BackendError } from "@/helpers/errors/BackendError";
+import { createObservableValue } from "@/helpers/state/createObservableValue";
+import { SECOND_MS } from "@gharsa/domain";
 
 import {
   createRequestGate,
@@ -76,22 +78,20 @@ export function createSyncWorker(workerOptions: SyncWorkerOptions): SyncWorker {
   const gate = createRequestGate();
   const options = applyGate(workerOptions, gate);
   const { database, remote } = options;
-  const listeners = new Set<(status: SyncStatus) => void>();
+  const status = createObservableValue(INITIAL_SYNC_STATUS);
   // A page that was fetched during a push could undo the pushed edits locally.
   const rowMutex = new Mutex();
-  let status = INITIAL_SYNC_STATUS;
   let recheckTimer: ReturnType<typeof setTimeout> | undefined;
 
   function updateStatus(fields: Partial<SyncStatus>): void {
-    const nextStatus = { ...status, ...fields };
-    if (!isEqual(nextStatus, status)) {
-      status = nextStatus;
-      listeners.forEach((listener) => listener(status));
+    const nextStatus = { ...status.getValue(), ...fields };
+    if (!isEqual(nextStatus, status.getValue())) {
+      status.setValue(nextStatus);
     }
   }
 
   function pullChanges(): Promise<void> {
-    return status.hasRestored
+    return status.getValue().hasRestored
       ? pullGarden(database, remote)
       : restoreGarden(database, remote, updateStatus);
   }
@@ -110,7 +110,7 @@ export function createSyncWorker(workerOptions: SyncWorkerOptions): SyncWorker {
       updateStatus({ phase: "syncing" });
       await pushOutbox(database, remote, pullChanges);
       await pullChanges();
-      recheckTimer = setTimeout(startRecheck, COMMIT_LAG_SECONDS * 1000);
+      recheckTimer = setTimeout(startRecheck, COMMIT_LAG_SECONDS * SECOND_MS);
     }
   }
 
@@ -156,14 +156,9 @@ export function createSyncWorker(workerOptions: SyncWorkerOptions): SyncWorker {
         void requestSync();
       }
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      listener(status);
-      return () => listeners.delete(listener);
-    },
+    subscribe: status.subscribe,
     async stop() {
       unsubscribeFromDatabase();
-      listeners.clear();
       gate.close();
       await Promise.all([
         rowTask.stop(),

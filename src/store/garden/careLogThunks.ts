@@ -2,14 +2,12 @@ import {
   type GardenMutation,
   loadLastWateringsBefore,
 } from "@/helpers/database";
-import {
-  computePlantSchedule,
-  findEarliestDueDate,
-} from "@/helpers/garden/gardenPlant";
+import { computePlantSchedule } from "@/helpers/garden/gardenPlant";
 import {
   type CalendarDate,
   type CareLog,
   type CareLogFormValues,
+  findEarliestDueDate,
   getLocalDate,
 } from "@gharsa/domain";
 

@@ -3,13 +3,13 @@ import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import type { PlantSummary, StoredSpace } from "@/helpers/database/types";
 import {
   computePlantSchedule,
-  findEarliestDueDate,
   type GardenPlant,
 } from "@/helpers/garden/gardenPlant";
 import {
   type CalendarDate,
   type CatalogPlant,
   computeStreak,
+  findEarliestDueDate,
   type WeatherDays,
 } from "@gharsa/domain";
 

@@ -1,4 +1,4 @@
-import isDeepEqual from "fast-deep-equal";
+import isEqual from "fast-deep-equal";
 
 import {
   loadCareDays,
@@ -46,7 +46,7 @@ function reloadPlants(plantIds: string[]): AppThunk {
     dispatch(
       applyPlantChanges({
         changedPlants: plants.filter(
-          (plant) => !isDeepEqual(plant, selectPlantSummary(state, plant.id))
+          (plant) => !isEqual(plant, selectPlantSummary(state, plant.id))
         ),
         deletedIds: plantIds.filter((id) => !existingIds.has(id)),
       })

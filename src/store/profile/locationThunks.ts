@@ -1,4 +1,4 @@
-import isDeepEqual from "fast-deep-equal";
+import isEqual from "fast-deep-equal";
 
 import { ignoreBackendError } from "@/helpers/errors/ignoreBackendError";
 import type { LocationResult } from "@/services/types";
@@ -37,7 +37,7 @@ export function saveDeviceLocation(): AppThunk<
       .callFunction("findNearestCity", result.coordinates)
       .catch(ignoreBackendError);
     // A city that was chosen while these requests were in flight wins.
-    if (isDeepEqual(selectLocation(getState()), initialLocation)) {
+    if (isEqual(selectLocation(getState()), initialLocation)) {
       await dispatch(saveLocation(result.coordinates, response?.city ?? null));
     }
     return result.status;

@@ -2,6 +2,7 @@ import { AppState } from "react-native";
 
 import type { Account } from "@/helpers/firebase/types";
 import type { Services, Unsubscribe } from "@/services/types";
+import { MINUTE_MS } from "@gharsa/domain";
 
 import { api } from "../api";
 import type { SessionStore } from "../createSessionStore";
@@ -16,8 +17,8 @@ import { syncWithBackend } from "../sync/syncThunks";
 import type { AppThunk } from "../types";
 import { refreshWeather } from "../weather/weatherThunks";
 
-const CLOCK_INTERVAL_MS = 60_000;
-const WEATHER_CHECK_INTERVAL_MS = 15 * 60_000;
+const CLOCK_INTERVAL_MS = MINUTE_MS;
+const WEATHER_CHECK_INTERVAL_MS = 15 * MINUTE_MS;
 
 function resumeSession(): AppThunk {
   return async (dispatch) => {
