@@ -1,39 +1,30 @@
-import { parseArgs } from "node:util";
-
 import { initializeApp } from "firebase-admin/app";
 import { getFirestore } from "firebase-admin/firestore";
+import { z } from "zod";
 
 import { badges, catalogPlants, dailyTips } from "@gharsa/content";
 import { getCatalogPlantPath } from "@gharsa/domain";
 
 import { importPlantPhotos } from "./importPlantPhotos";
 import { linkImportedPhotos } from "./linkImportedPhotos";
+import { runCommand } from "./runCommand";
 import { writeContent } from "./writeContent";
 
-const USAGE =
-  "Usage: npm run admin:import-content -- --project ID --commons-api-url URL --contact EMAIL";
+const optionsSchema = z.object({
+  project: z.string().min(1),
+  "commons-api-url": z.url(),
+  contact: z.string().min(1),
+});
 
 function printList(title: string, items: string[]): void {
   console.log([`${title}: ${items.length}`, ...items].join("\n  "));
 }
 
-async function importContent(): Promise<void> {
-  const {
-    project,
-    contact,
-    "commons-api-url": apiUrl,
-  } = parseArgs({
-    options: {
-      project: { type: "string" },
-      contact: { type: "string" },
-      "commons-api-url": { type: "string" },
-    },
-  }).values;
-  if (!project || !contact || !apiUrl) {
-    console.error(USAGE);
-    process.exit(2);
-  }
-
+async function importContent({
+  project,
+  contact,
+  "commons-api-url": apiUrl,
+}: z.output<typeof optionsSchema>): Promise<void> {
   const firestore = getFirestore(initializeApp({ projectId: project }));
   const context = { firestore, commons: { apiUrl, contact } };
   const results = [];
@@ -64,4 +55,9 @@ async function importContent(): Promise<void> {
   process.exitCode = failures.length > 0 ? 1 : 0;
 }
 
-void importContent();
+runCommand({
+  usage:
+    "npm run admin:import-content -- --project ID --commons-api-url URL --contact EMAIL",
+  optionsSchema,
+  handleOptions: importContent,
+});

@@ -56,6 +56,12 @@ describe("admin:set-role", () => {
     });
   });
 
+  it("names an invalid option", async () => {
+    await expect(runSetRole("salma", "store")).rejects.toMatchObject({
+      stderr: expect.stringContaining("Missing or invalid: --email."),
+    });
+  });
+
   it("keeps the account's other claims", async () => {
     const { auth } = shop.getServer();
     const { uid, email } = await shop.createUser(null);
