@@ -8,6 +8,10 @@ service cloud.firestore {
       return request.auth != null;
     }
 
+    function isCaller(uid) {
+      return isSignedIn() && request.auth.uid == uid;
+    }
+
     function hasRole(role) {
       return isSignedIn() && request.auth.token.get('role', null) == role;
     }
@@ -163,55 +167,52 @@ service cloud.firestore {
     }
 
     match /users/{uid} {
-      function isOwner() {
-        return isSignedIn() && request.auth.uid == uid;
-      }
-
       // A tombstone is final, and no rule allows a hard delete.
       function canWriteRecord(id) {
-        return isOwner()
+        return isCaller(uid)
           && hasLiveAccount()
           && isUuid(id)
           && hasServerUpdatedAt()
           && (resource == null || !('deleted' in resource.data));
       }
 
-      allow get: if isOwner();
-      allow create, update: if isOwner() && hasLiveAccount() && hasServerUpdatedAt()
+      allow get: if isCaller(uid);
+      allow create, update: if isCaller(uid) && hasLiveAccount() && hasServerUpdatedAt()
         && isProfile(request.resource.data);
 
       match /spaces/{id} {
-        allow read: if isOwner();
+        allow read: if isCaller(uid);
         allow create, update: if canWriteRecord(id)
           && (isTombstone(request.resource.data)
             || (isSpace(request.resource.data) && hasValidCreatedAt()));
       }
 
       match /plants/{id} {
-        allow read: if isOwner();
+        allow read: if isCaller(uid);
         allow create, update: if canWriteRecord(id)
           && (isTombstone(request.resource.data)
             || (isPlant(request.resource.data) && hasValidCreatedAt()));
       }
 
       match /careLogs/{id} {
-        allow read: if isOwner();
+        allow read: if isCaller(uid);
         allow create, update: if canWriteRecord(id)
           && (isCareLogTombstone(request.resource.data)
             || (isCareLog(request.resource.data) && hasValidCreatedAt()
               && isNewOrLaterCareLog(request.resource.data)));
       }
 
-      match /{collection}/{id} {
-        allow read: if isOwner()
-          && collection in ['assistantMessages', 'badges', 'careDays', 'pointEvents', 'serverState'];
-      }
-
       match /growthEntries/{id} {
-        allow read: if isOwner();
+        allow read: if isCaller(uid);
         allow create, update: if canWriteRecord(id)
           && (isTombstone(request.resource.data)
             || (isGrowthEntry(request.resource.data) && hasValidCreatedAt()));
+      }
+
+      // Written only by the server.
+      match /{collection}/{id} {
+        allow read: if isCaller(uid)
+          && collection in ['assistantMessages', 'badges', 'careDays', 'pointEvents', 'serverState'];
       }
     }
 
@@ -223,10 +224,6 @@ service cloud.firestore {
 
     match /leaderboards/{weekStart}/scores/{uid} {
       allow read: if isSignedIn();
-    }
-
-    function isCaller(uid) {
-      return isSignedIn() && request.auth.uid == uid;
     }
 
     function hasBlocked(blockerId, blockedUserId) {
@@ -321,7 +318,7 @@ service cloud.firestore {
     }
 
     match /orders/{id} {
-      allow read: if hasRole('store') || (isSignedIn() && resource.data.userId == request.auth.uid);
+      allow read: if hasRole('store') || isCaller(resource.data.userId);
     }
   }
 }

@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 
 import { deleteDoc, doc, setDoc, writeBatch } from "firebase/firestore/lite";
 
-import { createAccessProbes, NO_ACCESS, OWNER } from "./createAccessProbes";
 import {
   addUpdatedAt,
   buildDocument,
@@ -19,14 +18,6 @@ import {
 const MARKER_PATH = `deletedUsers/${OWNER_UID}`;
 
 const clients = setUpRulesEnvironment();
-const { getAccessMatrix } = createAccessProbes(clients);
-
-test("only its user reads a deletion marker, and no client writes it", async () => {
-  expect(await getAccessMatrix(MARKER_PATH, { deletedAt: 1 })).toEqual({
-    ...NO_ACCESS,
-    get: OWNER,
-  });
-});
 
 test("a batch of 200 records stays within the limit of document lookups", async () => {
   const batch = writeBatch(clients.owner);

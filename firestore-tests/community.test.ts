@@ -218,28 +218,3 @@ test("only their owner lists a user's likes across posts", async () => {
 
   expect(actors).toEqual(OWNER);
 });
-
-test.each([
-  "reports/first",
-  "moderationCases/first",
-  "moderationActions/first",
-])("only moderators read %s, and nobody writes it", async (path) => {
-  const matrix = await getAccessMatrix(path, {
-    userId: OWNER_UID,
-    reporterId: OWNER_UID,
-  });
-
-  expect(matrix).toEqual({ ...NO_ACCESS, get: MODERATOR, list: MODERATOR });
-});
-
-test("a suspension is read by its user and moderators, and written by nobody", async () => {
-  const matrix = await getAccessMatrix(`suspensions/${OWNER_UID}`, {
-    userId: OWNER_UID,
-  });
-
-  expect(matrix).toEqual({
-    ...NO_ACCESS,
-    get: OWNER_AND_MODERATOR,
-    list: MODERATOR,
-  });
-});

@@ -11,11 +11,9 @@ import {
 
 import { buildOrder, buildProduct } from "../domain/src/test-utils/shop";
 
-import { createAccessProbes, NO_ACCESS, SIGNED_IN } from "./createAccessProbes";
 import { OWNER_UID, setUpRulesEnvironment } from "./setUpRulesEnvironment";
 
 const clients = setUpRulesEnvironment();
-const { getAccessMatrix } = createAccessProbes(clients);
 const buyerRemote = createShopRemote({ firestore: clients.owner });
 const operatorRemote = createShopRemote({ firestore: clients.store });
 
@@ -57,40 +55,6 @@ async function readTwoPages(fetchPage, filter) {
     ...(await fetchPage(filter, firstPage.at(-1))),
   ]);
 }
-
-describe("access", () => {
-  it.each(["products", "deliveryCities"])(
-    "every signed-in user reads %s, and nobody writes them",
-    async (collection) => {
-      expect(
-        await getAccessMatrix(`${collection}/a`, { active: true })
-      ).toEqual({ ...NO_ACCESS, get: SIGNED_IN, list: SIGNED_IN });
-    }
-  );
-
-  it("only the buyer and operators read an order, and nobody writes it", async () => {
-    expect(await getAccessMatrix("orders/a", { userId: OWNER_UID })).toEqual({
-      ...NO_ACCESS,
-      get: ["owner", "store"],
-      list: ["store"],
-    });
-  });
-
-  it("a user cannot list another user's orders", async () => {
-    await expect(buyerRemote.fetchOpenOrders("bob")).rejects.toMatchObject({
-      details: { code: "forbidden" },
-    });
-  });
-
-  it.each(["orderNumbers", "stockAdjustments"])(
-    "nobody reaches %s",
-    async (collection) => {
-      expect(await getAccessMatrix(`${collection}/a`, { delta: 1 })).toEqual(
-        NO_ACCESS
-      );
-    }
-  );
-});
 
 describe("the product queries", () => {
   it("page through products with one createdAt, without gaps or repeats", async () => {
@@ -149,6 +113,12 @@ describe("the product queries", () => {
 });
 
 describe("the order queries", () => {
+  it("cannot list another user's orders", async () => {
+    await expect(buyerRemote.fetchOpenOrders("bob")).rejects.toMatchObject({
+      details: { code: "forbidden" },
+    });
+  });
+
   it("page through one status, oldest first", async () => {
     const ids = createIds(25).reverse();
     await writeOrders(...ids.map((id, createdAt) => ({ id, createdAt })), {

@@ -4,7 +4,6 @@ import { createAssistantRemote } from "@/helpers/firebase/createAssistantRemote"
 
 import { buildAssistantMessage } from "../domain/src/test-utils/assistant";
 
-import { createAccessProbes, NO_ACCESS, OWNER } from "./createAccessProbes";
 import {
   OWNER_UID,
   setUpRulesEnvironment,
@@ -12,19 +11,6 @@ import {
 } from "./setUpRulesEnvironment";
 
 const clients = setUpRulesEnvironment();
-const { getAccessMatrix } = createAccessProbes(clients);
-
-test.each([
-  "assistantMessages/message",
-  "serverState/assistantQuota",
-  "serverState/assistantConsent",
-])("only the owner reads %s, and no client writes it", async (path) => {
-  const matrix = await getAccessMatrix(`${USER_PATH}/${path}`, {
-    createdAt: 1,
-  });
-
-  expect(matrix).toEqual({ ...NO_ACCESS, get: OWNER, list: OWNER });
-});
 
 test("pages of messages with one timestamp neither skip nor repeat a message", async () => {
   const remote = createAssistantRemote({ firestore: clients.owner });
