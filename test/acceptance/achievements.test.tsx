@@ -22,8 +22,8 @@ import {
   buildSpaceCreation,
 } from "../support/gardenMutations";
 import {
-  getMiddayTimeZone,
   launchOnEmulators,
+  MIDDAY_TIME_ZONE,
 } from "../support/launchOnEmulators";
 
 /** Covers the trigger's cold start and the app's last check. */
@@ -48,7 +48,7 @@ beforeAll(async () => {
 it("gives care on 3 consecutive days a streak of 3 and the 3-day badge", async () => {
   const [firstDay, secondDay] = [2, 1].map((ageDays) => {
     const at = Date.now() - ageDays * UTC_DAY_MS;
-    return { at, localDate: getLocalDate(at, getMiddayTimeZone()) };
+    return { at, localDate: getLocalDate(at, MIDDAY_TIME_ZONE) };
   });
   const space = buildSpaceCreation();
   const plant = buildPlantCreation(space.id, { addedDate: firstDay.localDate });

@@ -11,14 +11,14 @@ import { UTC_DAY_MS } from "@gharsa/domain";
 
 import { createFakePushService } from "../../dev/fakes/createFakePushService";
 import {
-  getMiddayTimeZone,
   launchOnEmulators,
+  MIDDAY_TIME_ZONE,
 } from "../support/launchOnEmulators";
 
 function getWeekdayInDays(dayCount) {
   return new Date(Date.now() + dayCount * UTC_DAY_MS).toLocaleDateString("en", {
     weekday: "long",
-    timeZone: getMiddayTimeZone(),
+    timeZone: MIDDAY_TIME_ZONE,
   });
 }
 

@@ -31,12 +31,10 @@ afterEach(async () => {
   );
 });
 
-/** A zone in which it is now about noon, so that no test crosses midnight. */
-export function getMiddayTimeZone() {
-  // The sign of an Etc/GMT zone is the opposite of its offset.
-  const hoursBehindUtc = new Date().getUTCHours() - 12;
-  return `Etc/GMT${hoursBehindUtc < 0 ? "" : "+"}${hoursBehindUtc}`;
-}
+// The sign of an Etc/GMT zone is the opposite of its offset.
+const HOURS_BEHIND_UTC = new Date().getUTCHours() - 12;
+/** It is about noon there when a file starts, so no test crosses midnight. */
+export const MIDDAY_TIME_ZONE = `Etc/GMT${HOURS_BEHIND_UTC < 0 ? "" : "+"}${HOURS_BEHIND_UTC}`;
 
 /** Returns a location with a weather cell of its own. */
 async function createLocationWithWeather(weather) {
@@ -63,12 +61,11 @@ export async function launchOnEmulators({
 } = {}) {
   const account = await createEmulatorAccount({ claims });
   openAccounts.push(account);
-  const timeZone = getMiddayTimeZone();
   const services = {
     ...createTestServices(),
     backend: account.backend,
     media: account.media,
-    clock: { getNow: Date.now, getTimeZone: () => timeZone },
+    clock: { getNow: Date.now, getTimeZone: () => MIDDAY_TIME_ZONE },
     ...serviceOverrides,
   };
 
@@ -78,7 +75,7 @@ export async function launchOnEmulators({
   );
   const profile = {
     displayName: "Salma",
-    timeZone,
+    timeZone: MIDDAY_TIME_ZONE,
     location: await createLocationWithWeather(weather),
   };
   await commitMutations(database, [
