@@ -1,4 +1,5 @@
 import { BackendError } from "@/helpers/errors/BackendError";
+import { HOUR_MS } from "@gharsa/domain";
 
 import {
   createFakeGardenRemote,
@@ -14,7 +15,6 @@ import { buildSpaceCreation } from "../../../test/support/gardenMutations";
 
 import { COMMIT_LAG_SECONDS } from "./pullGarden";
 
-const HOUR_MS = 60 * 60 * 1000;
 const space = buildSpaceCreation();
 let server: FakeGardenRemote;
 let phone: TestPhone;
@@ -148,16 +148,23 @@ describe("the recheck", () => {
     expect((await phone.loadGarden()).spaces).toHaveLength(2);
   });
 
-  test("reads a changed collection once, and no other", async () => {
+  test("reads only the changed collection", async () => {
     await phone.goOnline();
     const fetchSpy = jest.spyOn(phone.remote, "fetchPage");
+
     await jest.advanceTimersByTimeAsync(HOUR_MS);
+
     expect(fetchSpy.mock.calls.map(([collection]) => collection)).toEqual([
       "spaces",
     ]);
+  });
 
+  test("sends no request after a sync without changes", async () => {
+    await phone.goOnline();
+    await jest.advanceTimersByTimeAsync(HOUR_MS);
     await phone.worker.requestSync();
-    fetchSpy.mockClear();
+    const fetchSpy = jest.spyOn(phone.remote, "fetchPage");
+
     await jest.advanceTimersByTimeAsync(HOUR_MS);
 
     expect(fetchSpy).not.toHaveBeenCalled();

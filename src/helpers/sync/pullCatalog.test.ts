@@ -99,17 +99,25 @@ describe("pullCatalog", () => {
     expect(await pullCatalog(database, remote)).toBe(false);
   });
 
-  test("skips an invalid document and does not fetch it again", async () => {
-    remote.setDocument("catalogPlants", plant.id, {
-      ...plant,
-      baseWaterDays: 0,
+  describe("with an invalid document", () => {
+    beforeEach(() => {
+      remote.setDocument("catalogPlants", plant.id, {
+        ...plant,
+        baseWaterDays: 0,
+      });
+      return pullCatalog(database, remote);
     });
-    await pullCatalog(database, remote);
-    const fetchSpy = jest.spyOn(remote, "fetchPage");
 
-    await pullCatalog(database, remote);
+    test("keeps the bundled plant", async () => {
+      expect(await loadCatalogPlants(database)).toEqual([plant]);
+    });
 
-    expect(await loadCatalogPlants(database)).toEqual([plant]);
-    expect(await fetchSpy.mock.results[0]?.value).toEqual([]);
+    test("does not fetch it again", async () => {
+      const fetchSpy = jest.spyOn(remote, "fetchPage");
+
+      await pullCatalog(database, remote);
+
+      expect(await fetchSpy.mock.results[0]?.value).toEqual([]);
+    });
   });
 });

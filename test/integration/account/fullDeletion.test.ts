@@ -139,7 +139,7 @@ describe("a deletion that is interrupted and repeated", () => {
   });
 
   it("corrects the counts of another gardener's post", () => {
-    const path = `posts/${account.neighborPostId}`;
+    const path = `posts/${account.otherPostId}`;
 
     expect(initialScan.get(path).data()).toMatchObject({
       likeCount: 1,
@@ -152,7 +152,7 @@ describe("a deletion that is interrupted and repeated", () => {
   });
 
   it("corrects the counts of another gardener's profile", () => {
-    const path = `profiles/${account.neighborUid}`;
+    const path = `profiles/${account.otherUid}`;
 
     expect(initialScan.get(path).data()).toMatchObject({
       followerCount: 1,

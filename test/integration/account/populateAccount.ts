@@ -110,26 +110,26 @@ async function addReportedAnswer(user) {
   });
 }
 
-/** Returns the id of the neighbor's post. */
+/** Returns the id of the other user's post. */
 async function addCommunityActivity(
   { firestore, getCurrentTime },
   user,
-  neighbor
+  otherUser
 ) {
   const { id: challengeId, ...challenge } = buildChallenge({
     startsAt: 0,
     endsAt: getCurrentTime() + 1,
   });
   await firestore.doc(`challenges/${challengeId}`).set(challenge);
-  await firestore.doc(`users/${neighbor.uid}`).set({ displayName: "Nour" });
+  await firestore.doc(`users/${otherUser.uid}`).set({ displayName: "Nour" });
 
   const ownPostId = await user.createPost(PRIVATE_TEXT, challengeId);
-  const neighborPostId = await neighbor.createPost("Lemons");
-  await user.reactToPost(neighborPostId, PRIVATE_TEXT);
-  await neighbor.reactToPost(ownPostId, "Lovely");
+  const otherPostId = await otherUser.createPost("Lemons");
+  await user.reactToPost(otherPostId, PRIVATE_TEXT);
+  await otherUser.reactToPost(ownPostId, "Lovely");
   for (const [followerId, followeeId] of [
-    [user.uid, neighbor.uid],
-    [neighbor.uid, user.uid],
+    [user.uid, otherUser.uid],
+    [otherUser.uid, user.uid],
   ]) {
     await firestore
       .doc(`follows/${followerId}_${followeeId}`)
@@ -143,21 +143,24 @@ async function addCommunityActivity(
       .doc(`users/${blockerId}/blockedUsers/${blockedUserId}`)
       .set({ blockedUserId });
   }
-  return neighborPostId;
+  return otherPostId;
 }
 
-async function addModerationRecords({ firestore }, user, neighbor) {
+async function addModerationRecords({ firestore }, user, otherUser) {
   const { docs } = await firestore
     .collection("moderationCases")
-    .where("userId", "==", neighbor.uid)
+    .where("userId", "==", otherUser.uid)
     .get();
-  await Promise.all([user.setRole("moderator"), neighbor.setRole("moderator")]);
+  await Promise.all([
+    user.setRole("moderator"),
+    otherUser.setRole("moderator"),
+  ]);
   await user.callFunction("resolveReports", {
     actionId: randomUUID(),
     caseId: docs[0].id,
     resolution: "dismiss",
   });
-  await neighbor.callFunction("setSuspension", {
+  await otherUser.callFunction("setSuspension", {
     actionId: randomUUID(),
     userId: user.uid,
     isSuspended: true,
@@ -191,7 +194,7 @@ export async function populateAccount(shop, functions) {
   const server = shop.getServer();
   const { uid, email } = await shop.createUser(null);
   const user = createActor(server, functions, uid);
-  const neighbor = createActor(
+  const otherUser = createActor(
     server,
     functions,
     (await shop.createUser(null)).uid
@@ -201,8 +204,8 @@ export async function populateAccount(shop, functions) {
   await user.callFunction("requestCode", { email });
   await addGarden(server, user);
   await addReportedAnswer(user);
-  const neighborPostId = await addCommunityActivity(server, user, neighbor);
-  await addModerationRecords(server, user, neighbor);
+  const otherPostId = await addCommunityActivity(server, user, otherUser);
+  await addModerationRecords(server, user, otherUser);
   const product = await addOperatorRecords(shop, user);
   const deliveredOrder = await shop.advanceOrder(
     await shop.placeOrder([[product, 1]], { uid, ...CONTACT_DETAILS }),
@@ -214,8 +217,8 @@ export async function populateAccount(shop, functions) {
   return {
     uid,
     email,
-    neighborUid: neighbor.uid,
-    neighborPostId,
+    otherUid: otherUser.uid,
+    otherPostId,
     product,
     deliveredOrder,
   };

@@ -58,13 +58,18 @@ describe("post points", () => {
     expect(await readPoints()).toBe(5);
   });
 
-  it("are reversed by hiding, and returned by restoring", async () => {
-    const postId = await publishPost();
+  it("are reversed by hiding", async () => {
+    await changePost(await publishPost(), { hidden: true });
 
-    await changePost(postId, { hidden: true });
     expect(await readPoints()).toBe(0);
+  });
+
+  it("are returned by restoring", async () => {
+    const postId = await publishPost();
+    await changePost(postId, { hidden: true });
 
     await changePost(postId, { hidden: false });
+
     expect(await readPoints()).toBe(5);
   });
 

@@ -33,6 +33,10 @@ export function buildLog(ageDays = 0, fields = {}) {
   };
 }
 
+export function buildLogs(...agesInDays: number[]) {
+  return agesInDays.map((ageDays) => buildLog(ageDays));
+}
+
 export function buildTombstone(log, deletionReason = "user") {
   return { id: log.id, ...createTombstone("careLogs", log, deletionReason) };
 }

@@ -2,7 +2,7 @@ import { getErrorDetails } from "../../support/createTestServer";
 
 import { setUpCommunity } from "./setUpCommunity";
 
-const { createMember, createVisitor, findDocuments, getRef, readDocument } =
+const { createMember, createNonMember, findDocuments, getRef, readDocument } =
   setUpCommunity();
 
 let author;
@@ -32,7 +32,9 @@ describe("createComment", () => {
   });
 
   it("refuses a user who has not accepted the rules", async () => {
-    expect(await getErrorDetails(createVisitor().createComment(post))).toEqual({
+    expect(
+      await getErrorDetails(createNonMember().createComment(post))
+    ).toEqual({
       code: "rulesNotAccepted",
     });
   });
@@ -66,13 +68,19 @@ describe("createComment", () => {
 });
 
 describe("deleteComment", () => {
-  it("deletes the caller's comment, and is safe to repeat", async () => {
+  it("deletes the caller's comment", async () => {
     const { path, request } = await reader.createComment(post);
 
     await reader.callFunction("deleteComment", request);
-    await reader.callFunction("deleteComment", request);
 
     expect(await readDocument(path)).toBeUndefined();
+  });
+
+  it("is safe to repeat", async () => {
+    const { request } = await reader.createComment(post);
+    await reader.callFunction("deleteComment", request);
+
+    expect(await reader.callFunction("deleteComment", request)).toBeNull();
   });
 
   it("refuses another user", async () => {

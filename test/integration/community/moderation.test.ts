@@ -7,7 +7,7 @@ import { setUpCommunity } from "./setUpCommunity";
 const {
   createMember,
   createModerator,
-  createVisitor,
+  createNonMember,
   findDocuments,
   getRef,
   readDocument,
@@ -31,7 +31,7 @@ const findActions = () =>
 describe("resolveReports", () => {
   async function reportPost(reporterCount) {
     const reporters = Array.from({ length: reporterCount }, () =>
-      createVisitor()
+      createNonMember()
     );
     for (const reporter of reporters) await reporter.createReport(post);
     return reporters;
@@ -134,7 +134,9 @@ describe("a moderator's own content", () => {
   ])("needs another moderator if it is a %s", async (_type, createContent) => {
     const reportedModerator = await createModerator();
     await reportedModerator.callFunction("acceptCommunityRules", {});
-    await createVisitor().createReport(await createContent(reportedModerator));
+    await createNonMember().createReport(
+      await createContent(reportedModerator)
+    );
 
     expect(await dismissOwnCase(reportedModerator)).toEqual({
       code: "forbidden",

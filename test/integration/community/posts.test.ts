@@ -11,7 +11,7 @@ import { setUpCommunity } from "./setUpCommunity";
 
 const {
   createMember,
-  createVisitor,
+  createNonMember,
   findDocuments,
   getRef,
   getServer,
@@ -59,7 +59,7 @@ describe("createPost", () => {
   });
 
   it("refuses a user who has not accepted the rules", async () => {
-    expect(await getErrorDetails(createVisitor().createPost())).toEqual({
+    expect(await getErrorDetails(createNonMember().createPost())).toEqual({
       code: "rulesNotAccepted",
     });
   });
@@ -67,10 +67,10 @@ describe("createPost", () => {
 
 describe("a post's photos", () => {
   it.each([
-    ["another user's upload", () => createVisitor().uploadPhoto(), false],
+    ["another user's upload", () => createNonMember().uploadPhoto(), false],
     [
       "a copy of another user's photo",
-      () => createVisitor().uploadPhoto(),
+      () => createNonMember().uploadPhoto(),
       true,
     ],
     [
@@ -203,7 +203,9 @@ describe("deletePost", () => {
     const { request } = await author.createPost();
 
     expect(
-      await getErrorDetails(createVisitor().callFunction("deletePost", request))
+      await getErrorDetails(
+        createNonMember().callFunction("deletePost", request)
+      )
     ).toEqual({ code: "forbidden" });
   });
 });

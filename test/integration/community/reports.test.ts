@@ -7,7 +7,7 @@ import { setUpCommunity } from "./setUpCommunity";
 const {
   createMember,
   createModerator,
-  createVisitor,
+  createNonMember,
   findDocuments,
   getRef,
   readDocument,
@@ -24,7 +24,7 @@ const findCases = () =>
   findDocuments("moderationCases", "target.postId", post.postId);
 
 it("keeps a post visible when one user reports it three times", async () => {
-  const reporter = createVisitor();
+  const reporter = createNonMember();
   for (const reason of ["spam", "other", "harassment"]) {
     await reporter.createReport(post, reason);
   }
@@ -38,7 +38,7 @@ it("keeps a post visible when one user reports it three times", async () => {
 it("hides a post that three users report at the same time", async () => {
   await Promise.all(
     ["spam", "spam", "other"].map((reason) =>
-      createVisitor().createReport(post, reason)
+      createNonMember().createReport(post, reason)
     )
   );
 
@@ -46,8 +46,8 @@ it("hides a post that three users report at the same time", async () => {
 });
 
 it("groups a post's reports in one case, with its content and reasons", async () => {
-  await createVisitor().createReport(post, "spam");
-  await createVisitor().createReport(post, "other");
+  await createNonMember().createReport(post, "spam");
+  await createNonMember().createReport(post, "other");
 
   expect(await findCases()).toMatchObject([
     {
@@ -64,7 +64,7 @@ it("groups a post's reports in one case, with its content and reasons", async ()
 it("hides a comment, and not its post, after three reports", async () => {
   const comment = await author.createComment(post);
   for (let index = 0; index < 3; index += 1) {
-    await createVisitor().createReport(comment);
+    await createNonMember().createReport(comment);
   }
 
   expect(await readDocument(comment.path)).toMatchObject({ hidden: true });
@@ -78,7 +78,7 @@ it("refuses a report on the caller's own post", async () => {
 });
 
 it("refuses the 31st report in an hour", async () => {
-  const reporter = createVisitor();
+  const reporter = createNonMember();
   for (let index = 0; index < 30; index += 1) {
     await reporter.createReport(post);
   }
@@ -89,8 +89,8 @@ it("refuses the 31st report in an hour", async () => {
 });
 
 it("deletes the cases of a deleted post and of its comments", async () => {
-  await createVisitor().createReport(post);
-  await createVisitor().createReport(await author.createComment(post));
+  await createNonMember().createReport(post);
+  await createNonMember().createReport(await author.createComment(post));
 
   await author.callFunction("deletePost", post.request);
 
@@ -99,7 +99,7 @@ it("deletes the cases of a deleted post and of its comments", async () => {
 
 it("deletes the case of a deleted comment", async () => {
   const comment = await author.createComment(post);
-  await createVisitor().createReport(comment);
+  await createNonMember().createReport(comment);
 
   await author.callFunction("deleteComment", comment.request);
 
@@ -127,9 +127,9 @@ describe("an assistant's answer", () => {
   });
 
   it("cannot be reported from another user's chat", async () => {
-    expect(await getErrorDetails(createVisitor().createReport(answer))).toEqual(
-      { code: "contentUnavailable" }
-    );
+    expect(
+      await getErrorDetails(createNonMember().createReport(answer))
+    ).toEqual({ code: "contentUnavailable" });
   });
 
   it.each([

@@ -18,7 +18,7 @@ export function setUpCommunity() {
 
   const getRef = (path) => server.firestore.doc(path);
 
-  function createVisitor(uid = randomUUID()) {
+  function createNonMember(uid = randomUUID()) {
     const callFunction = (name, data) =>
       runCallable(functions[name], data, { uid });
     const uploadPhoto = (documentPath = null) =>
@@ -67,7 +67,7 @@ export function setUpCommunity() {
 
   return {
     getRef,
-    createVisitor,
+    createNonMember,
     getServer: () => server,
     readDocument: (path) => server.readDocument(path),
     readPhoto: (url) => readMedia(server.firestore, { url, variant: "full" }),
@@ -82,7 +82,7 @@ export function setUpCommunity() {
 
     /** A user who has accepted the community rules. */
     async createMember() {
-      const member = createVisitor();
+      const member = createNonMember();
       await Promise.all([
         getRef(`users/${member.uid}`).set({ displayName: "Nour" }),
         member.callFunction("acceptCommunityRules", {}),
@@ -92,7 +92,7 @@ export function setUpCommunity() {
 
     async createModerator() {
       const { uid } = await server.createUser("moderator");
-      return createVisitor(uid);
+      return createNonMember(uid);
     },
 
     /** Runs `writeDocument`, and returns a function that delivers its event. */

@@ -2,7 +2,7 @@ import { setUpCommunity } from "./setUpCommunity";
 
 const {
   createMember,
-  createVisitor,
+  createNonMember,
   getRef,
   readDocument,
   readPhoto,
@@ -13,7 +13,7 @@ let author;
 let reader;
 beforeEach(async () => {
   author = await createMember();
-  reader = createVisitor();
+  reader = createNonMember();
 });
 
 const deleteDocument = (ref) => ref.delete();
@@ -108,7 +108,7 @@ describe("with repeated and reversed events", () => {
   });
 
   it("the follow counts are the numbers of follows", async () => {
-    const formerFollower = createVisitor();
+    const formerFollower = createNonMember();
 
     await deliverTwiceInReverse([
       await recordFollow(reader, author),

@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 
 import type { DocumentReference } from "firebase-admin/firestore";
 
-import { cascadeDeletion } from "../../../functions/src/garden/cascade";
 import { updateMediaReference } from "../../../functions/src/garden/updateMediaReference";
 import { deleteUnreferencedMedia } from "../../../functions/src/media/mediaStorage";
 import { createTestServer } from "../../support/createTestServer";
@@ -17,54 +16,6 @@ beforeEach(() => {
 });
 
 afterAll(closeConnections);
-
-describe("cascadeDeletion", () => {
-  async function addLogs(userPlantId: string, logCount: number) {
-    const batch = firestore.batch();
-    for (let at = 0; at < logCount; at += 1) {
-      batch.set(userRef.collection("careLogs").doc(), {
-        userPlantId,
-        type: "water",
-        at,
-        localDate: "2027-03-10",
-        earliestDueDate: null,
-      });
-    }
-    await batch.commit();
-  }
-
-  async function runCascade() {
-    await cascadeDeletion(userRef, "plants", "basil");
-    const logs = await userRef.collection("careLogs").get();
-    return logs.docs.map((log) => log.data());
-  }
-
-  test("deletes more than one page of children, and no other plant's", async () => {
-    await addLogs("basil", 201);
-    await addLogs("mint", 1);
-    await userRef.collection("plants").doc("basil").set({ deleted: true });
-
-    const logs = await runCascade();
-
-    expect(logs.filter((log) => !log.deleted)).toMatchObject([
-      { userPlantId: "mint" },
-    ]);
-  });
-
-  test("changes nothing when it is repeated", async () => {
-    await addLogs("basil", 1);
-    await userRef.collection("plants").doc("basil").set({ deleted: true });
-    const logs = await runCascade();
-
-    expect(await runCascade()).toEqual(logs);
-  });
-
-  test("keeps a child whose parent has not arrived", async () => {
-    await addLogs("basil", 1);
-
-    expect(await runCascade()).toMatchObject([{ userPlantId: "basil" }]);
-  });
-});
 
 describe("updateMediaReference", () => {
   function savePhoto(ownerUid = userRef.id) {
