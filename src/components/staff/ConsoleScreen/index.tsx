@@ -9,6 +9,7 @@ import { styles } from "./styles";
 
 interface ConsoleScreenProps<Section extends string> extends PropsWithChildren {
   title: string;
+  headerAction?: ReactNode;
   sections: { value: Section; label: string }[];
   section: Section;
   onSectionChange: (section: Section) => void;
@@ -18,6 +19,7 @@ interface ConsoleScreenProps<Section extends string> extends PropsWithChildren {
 /** A staff console: tabs, the open tab's list, and a button that adds to it. */
 export function ConsoleScreen<Section extends string>({
   title,
+  headerAction,
   sections,
   section,
   onSectionChange,
@@ -28,7 +30,7 @@ export function ConsoleScreen<Section extends string>({
 
   return (
     <Screen>
-      <TopBar title={title} />
+      <TopBar title={title}>{headerAction}</TopBar>
       <View style={styles.control}>
         <SegmentedControl
           role="tab"
