@@ -48,7 +48,7 @@ export interface EditorResponses {
 export const editorErrorSchemas = [
   z.object({
     code: z.literal("editConflict"),
-    /** The stored plant, tip or badge. */
+    /** The stored plant, tip, badge, product or delivery city. */
     current: z.unknown(),
   }),
   z.object({

@@ -84,7 +84,7 @@ export const editedPlantSchema = catalogPlantSchema.extend({
         url: z.string().max(MAX_PHOTO_SOURCE_LENGTH).optional(),
       })
     )
-    .max(MAX_PLANT_PHOTOS),
+    .max(MAX_PLANT_PHOTOS, "photosTooMany" satisfies ValidationMessage),
   guideAr: guideSchema,
   guideEn: guideSchema,
   companions: linkedPlantIdsSchema,

@@ -69,6 +69,8 @@ export const shopRequestSchemas = {
   saveProduct: productFieldsSchema.extend({
     /** Ignored if the product exists. */
     initialStock: z.int().min(0).max(MAX_STOCK_DELTA),
+    /** As in `ContentSaveRequest`. App 0.1.0 omits it, which skips the check. */
+    expected: productFieldsSchema.nullish(),
   }),
   adjustStock: z.object({
     /** Made by the client, and repeated by each retry. */
@@ -76,7 +78,10 @@ export const shopRequestSchemas = {
     productId: shopIdSchema,
     delta: z.int().min(-MAX_STOCK_DELTA).max(MAX_STOCK_DELTA),
   }),
-  saveDeliveryCity: deliveryCitySchema,
+  saveDeliveryCity: deliveryCitySchema.extend({
+    /** As in `saveProduct`. */
+    expected: deliveryCitySchema.nullish(),
+  }),
 };
 
 /** A request as its handler receives it. */

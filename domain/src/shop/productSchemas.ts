@@ -49,10 +49,11 @@ export const productFieldsSchema = z.object({
   currency: currencySchema,
   photos: z
     .array(mediaUrlSchema)
-    .max(MAX_PRODUCT_PHOTOS)
+    .max(MAX_PRODUCT_PHOTOS, "photosTooMany" satisfies ValidationMessage)
     .overwrite((urls) => [...new Set(urls)]),
   active: z.boolean(),
 });
+export type ProductFields = z.infer<typeof productFieldsSchema>;
 
 export const productSchema = productFieldsSchema.extend({
   stock: z.int().min(0),

@@ -46,6 +46,7 @@ export const VALIDATION_MESSAGES = [
   "contentRequired",
   "contentTooLong",
   "synonymsTooLong",
+  "photosTooMany",
   "waterDaysOutOfRange",
   "minTempOutOfRange",
   "maxTempOutOfRange",

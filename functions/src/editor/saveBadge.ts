@@ -7,9 +7,10 @@ import {
   type ContentSaveRequest,
 } from "@gharsa/domain";
 
+import { enforceNoEditConflict } from "../documents/enforceNoEditConflict";
 import { parseDocument } from "../documents/parseDocument";
 
-import { enforceNoEditConflict, setContent } from "./contentDocuments";
+import { setContent } from "./setContent";
 
 export async function saveBadge(
   firestore: Firestore,

@@ -19,9 +19,10 @@ import {
 
 import { createCallableError } from "../callables/createCallableError";
 import { resolveCatalogPlant } from "../catalog/resolveCatalogPlant";
+import { enforceNoEditConflict } from "../documents/enforceNoEditConflict";
 import { replaceStaffMedia } from "../media/mediaStorage";
 
-import { enforceNoEditConflict, setContent } from "./contentDocuments";
+import { setContent } from "./setContent";
 
 function findPairEntry(
   plant: CatalogPlant,

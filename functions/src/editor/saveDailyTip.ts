@@ -8,9 +8,10 @@ import {
 } from "@gharsa/domain";
 
 import { createCallableError } from "../callables/createCallableError";
+import { enforceNoEditConflict } from "../documents/enforceNoEditConflict";
 import { parseDocument } from "../documents/parseDocument";
 
-import { enforceNoEditConflict, setContent } from "./contentDocuments";
+import { setContent } from "./setContent";
 
 const storedTipSchema = dailyTipSchema.strip();
 

@@ -3,12 +3,14 @@ import type { Firestore } from "firebase-admin/firestore";
 import {
   buildProductSearchTerms,
   getCatalogPlantPath,
+  productFieldsSchema,
   productSchema,
   type ShopRequest,
 } from "@gharsa/domain";
 
 import { createCallableError } from "../callables/createCallableError";
 import { resolveCatalogPlant } from "../catalog/resolveCatalogPlant";
+import { enforceNoEditConflict } from "../documents/enforceNoEditConflict";
 import { parseDocument } from "../documents/parseDocument";
 import { replaceStaffMedia } from "../media/mediaStorage";
 
@@ -29,7 +31,7 @@ async function readPlantNames(
 
 export async function saveProduct(
   { firestore, getCurrentTime }: ShopDependencies,
-  { initialStock, ...fields }: ShopRequest<"saveProduct">,
+  { initialStock, expected, ...fields }: ShopRequest<"saveProduct">,
   operatorId: string
 ): Promise<null> {
   const productRef = getProductRef(firestore, fields.id);
@@ -42,6 +44,13 @@ export async function saveProduct(
       await transaction.get(productRef),
       productSchema
     );
+    if (storedProduct && expected !== undefined) {
+      // The schema strips `stock`, so a sale is not a conflict.
+      enforceNoEditConflict(productFieldsSchema.parse(storedProduct), {
+        content: fields,
+        expected,
+      });
+    }
     const hasAllPhotos = await replaceStaffMedia(transaction, productRef, {
       previousUrls: storedProduct?.photos ?? [],
       urls: fields.photos,

@@ -19,6 +19,7 @@ export const editorValidation = {
   contentRequired: "املأ هذا الحقل.",
   contentTooLong: "النص طويل. اختصره إلى الحد المبيّن أعلاه.",
   synonymsTooLong: `الحد الأقصى ${MAX_PLANT_SYNONYMS} اسمًا بينها فواصل، و${MAX_PLANT_NAME_LENGTH} حرفًا لكل اسم.`,
+  photosTooMany: "الصور أكثر من الحد المسموح. أزل ما لا تحتاج إليه.",
   waterDaysOutOfRange: `اكتب عددًا صحيحًا من ${baseWaterDays.minValue} إلى ${baseWaterDays.maxValue}.`,
   minTempOutOfRange: `اكتب عددًا صحيحًا من ${isolateLeftToRight(String(minTempC.minValue))} إلى ${minTempC.maxValue}.`,
   maxTempOutOfRange: `اكتب عددًا صحيحًا من ${maxTempC.minValue} إلى ${maxTempC.maxValue}.`,

@@ -18,6 +18,7 @@ export const editorValidation = {
   contentRequired: "Fill this in.",
   contentTooLong: "Too long. Shorten it to the limit shown above.",
   synonymsTooLong: `Use up to ${MAX_PLANT_SYNONYMS} names of up to ${MAX_PLANT_NAME_LENGTH} characters, with commas between them.`,
+  photosTooMany: "There are too many photos. Remove the ones you do not need.",
   waterDaysOutOfRange: `Enter a whole number from ${baseWaterDays.minValue} to ${baseWaterDays.maxValue}.`,
   minTempOutOfRange: `Enter a whole number from ${minTempC.minValue} to ${minTempC.maxValue}.`,
   maxTempOutOfRange: `Enter a whole number from ${maxTempC.minValue} to ${maxTempC.maxValue}.`,
