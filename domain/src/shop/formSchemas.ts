@@ -56,7 +56,7 @@ export function createCheckoutFormSchema(
 }
 
 export const productFormSchema = productFieldsSchema
-  .omit({ priceMinor: true })
+  .omit({ id: true, priceMinor: true })
   .extend({ amount: z.string(), initialStock: unitCountSchema })
   .superRefine(checkAmount)
   .refine(({ amount, currency }) => parseAmount(amount, currency) !== 0, {
@@ -72,13 +72,14 @@ export const productFormSchema = productFieldsSchema
 export type ProductFormInput = z.input<typeof productFormSchema>;
 
 export const deliveryCityFormSchema = deliveryCitySchema
-  .omit({ feeMinor: true })
+  .omit({ id: true, feeMinor: true })
   .extend({ amount: z.string() })
   .superRefine(checkAmount)
   .transform(({ amount, ...fields }) => ({
     ...fields,
     feeMinor: getAmountMinor({ ...fields, amount }),
   }));
+export type DeliveryCityFormInput = z.input<typeof deliveryCityFormSchema>;
 
 export const cashFormSchema = z
   .object({ amount: z.string(), currency: currencySchema })

@@ -2,6 +2,7 @@ export * from "./callables";
 export * from "./cart";
 export * from "./daySummary";
 export * from "./deliveryCities";
+export * from "./formInputs";
 export * from "./formSchemas";
 export * from "./money";
 export * from "./orderSchemas";

@@ -50,4 +50,14 @@ describe("mergeEdits", () => {
 
     expect(merged).toEqual(buildPairs("dill", "okra"));
   });
+
+  it("merges a list of photo URLs row by row", () => {
+    const { merged } = mergeEdits({
+      base: { photos: ["/front", "/back"] },
+      local: { photos: ["/back", "/side"] },
+      remote: { photos: ["/front", "/back", "/top"] },
+    });
+
+    expect(merged).toEqual({ photos: ["/back", "/side", "/top"] });
+  });
 });

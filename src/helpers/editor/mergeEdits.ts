@@ -25,9 +25,10 @@ function isRecord(value: unknown): value is Fields {
   return typeof value === "object" && value !== null && !Array.isArray(value);
 }
 
+/** A string row, such as the URL of a product photo, is its own key. */
 function indexRows(rows: unknown, rowKey: string): Fields {
   return Object.fromEntries(
-    (rows as Fields[]).map((row) => [row[rowKey], row])
+    (rows as unknown[]).map((row) => [isRecord(row) ? row[rowKey] : row, row])
   );
 }
 

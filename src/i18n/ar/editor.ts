@@ -166,6 +166,8 @@ export const editor: ArabicResource<typeof english> = {
     editTitle: "تعديل النصيحة",
     search: "ابحث في النصائح",
     noResultsMessage: "جرّب كلمة واحدة من النصيحة بالعربية أو الإنجليزية.",
+    textHint: "خطوة واحدة تظهر في «حديقتي».",
+    audience: "لمن تظهر",
     schedule: "موعد ظهورها",
     schedules: {
       rotation: "بالتناوب",
@@ -195,6 +197,7 @@ export const editor: ArabicResource<typeof english> = {
     editTitle: "تعديل الشارة",
     emptyTitle: "لا شارات بعد",
     emptyMessage: "أضف أول شارة لينالها المستخدمون.",
+    sections: { titles: "اسمها", goal: "كيف تُنال" },
     thresholdHint: "من نال الشارة من قبل يحتفظ بها.",
     rules: {
       streak: "أيام العناية المتتالية",

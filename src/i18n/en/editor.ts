@@ -165,6 +165,8 @@ export const editor = {
     editTitle: "Edit tip",
     search: "Search tips",
     noResultsMessage: "Try one word of the tip, in English or Arabic.",
+    textHint: "One thing to do, shown in Garden.",
+    audience: "Who sees it",
     schedule: "When it shows",
     schedules: {
       rotation: "In the rotation",
@@ -195,6 +197,7 @@ export const editor = {
     editTitle: "Edit badge",
     emptyTitle: "No badges yet",
     emptyMessage: "Add the first one for gardeners to earn.",
+    sections: { titles: "Its name", goal: "How it is earned" },
     thresholdHint: "Gardeners who already have the badge keep it.",
     rules: {
       streak: "Days of a care streak",

@@ -1,7 +1,13 @@
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 
-import { Chip, ChipGroup, Field } from "@/components/ui";
+import {
+  Chip,
+  ChipGroup,
+  Field,
+  MAX_SINGLE_ROW_TILES,
+  PictureTile,
+} from "@/components/ui";
 
 interface MultipleChoiceFieldProps<Value> {
   /** The path of an array field in the enclosing `FormProvider`. */
@@ -10,6 +16,8 @@ interface MultipleChoiceFieldProps<Value> {
   hint?: string;
   options: readonly Value[];
   formatOption: (option: Value) => string;
+  /** Shows each option as a tile with this picture, instead of as a chip. */
+  renderPicture?: (option: Value) => ReactNode;
 }
 
 /** The selection keeps the order of `options`. */
@@ -19,6 +27,7 @@ export function MultipleChoiceField<Value extends string | number>({
   hint,
   options,
   formatOption,
+  renderPicture,
 }: MultipleChoiceFieldProps<Value>): ReactNode {
   const { field } = useController({ name });
   const selection: Value[] = field.value;
@@ -33,18 +42,29 @@ export function MultipleChoiceField<Value extends string | number>({
     );
   }
 
+  function renderOption(option: Value): ReactNode {
+    const optionProps = {
+      label: formatOption(option),
+      isSelected: selection.includes(option),
+      onPress: () => toggleOption(option),
+    };
+    if (!renderPicture) return <Chip key={option} {...optionProps} />;
+
+    return (
+      <PictureTile
+        key={option}
+        {...optionProps}
+        role="checkbox"
+        isWrapped={options.length > MAX_SINGLE_ROW_TILES}
+      >
+        {renderPicture(option)}
+      </PictureTile>
+    );
+  }
+
   return (
     <Field label={label} hint={hint}>
-      <ChipGroup>
-        {options.map((option) => (
-          <Chip
-            key={option}
-            label={formatOption(option)}
-            isSelected={selection.includes(option)}
-            onPress={() => toggleOption(option)}
-          />
-        ))}
-      </ChipGroup>
+      <ChipGroup>{options.map(renderOption)}</ChipGroup>
     </Field>
   );
 }

@@ -33,7 +33,7 @@ export function AmountFields({ label, hint }: AmountFieldsProps): ReactNode {
       />
       <ChoiceField
         label={t("shop.console.fields.currency")}
-        hint={t("shop.console.fields.currencyHint")}
+        hint={t("shop.console.currencyHint")}
         options={CURRENCIES.map((value) => ({
           value,
           label: t(`shop.currencies.${value}.name`),

@@ -5,7 +5,13 @@ import { useTranslation } from "react-i18next";
 import { BadgeArtwork } from "@/components/achievements/BadgeArtwork";
 import { NumberField } from "@/components/editor/NumberField";
 import { BilingualFields } from "@/components/staff/BilingualFields";
-import { Card, ChoiceField, ListRow, PictureChoice } from "@/components/ui";
+import {
+  Card,
+  ChoiceField,
+  FieldCard,
+  ListRow,
+  PictureChoice,
+} from "@/components/ui";
 import { formatBadgeGoal } from "@/helpers/achievements/formatAchievements";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import {
@@ -43,24 +49,31 @@ export function BadgeFields(): ReactNode {
           }
         />
       </Card>
-      <BilingualFields
-        names={{ en: "titleEn", ar: "titleAr" }}
-        labels={{
-          en: t("editor.fields.titleEn"),
-          ar: t("editor.fields.titleAr"),
-        }}
-        lengthLimit={MAX_BADGE_TITLE_LENGTH}
-      />
-      <ChoiceField
-        label={t("editor.fields.rule")}
-        options={BADGE_RULES.map((value) => ({
-          value,
-          label: t(`editor.badges.rules.${value}`),
-        }))}
-        value={rule.value}
-        onChange={rule.onChange}
-      />
-      <NumberField name="threshold" hint={t("editor.badges.thresholdHint")} />
+      <FieldCard
+        icon="ribbon-outline"
+        title={t("editor.badges.sections.titles")}
+      >
+        <BilingualFields
+          names={{ en: "titleEn", ar: "titleAr" }}
+          labels={{
+            en: t("editor.fields.titleEn"),
+            ar: t("editor.fields.titleAr"),
+          }}
+          lengthLimit={MAX_BADGE_TITLE_LENGTH}
+        />
+      </FieldCard>
+      <FieldCard icon="flag-outline" title={t("editor.badges.sections.goal")}>
+        <ChoiceField
+          label={t("editor.fields.rule")}
+          options={BADGE_RULES.map((value) => ({
+            value,
+            label: t(`editor.badges.rules.${value}`),
+          }))}
+          value={rule.value}
+          onChange={rule.onChange}
+        />
+        <NumberField name="threshold" hint={t("editor.badges.thresholdHint")} />
+      </FieldCard>
       <PictureChoice
         label={t("editor.fields.artwork")}
         options={BADGE_ARTWORKS.map((value) => ({

@@ -3,8 +3,8 @@ import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { ContentFormScreen } from "@/components/editor/ContentFormScreen";
 import type { MainScreenProps } from "@/components/navigation/types";
+import { ContentFormScreen } from "@/components/staff/ContentFormScreen";
 import { useServices } from "@/context/ServicesContext";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { saveContent } from "@/store/editor/editorThunks";
@@ -34,9 +34,10 @@ export function BadgeEditorScreen({
     <ContentFormScreen
       title={t(`editor.badges.${content ? "editTitle" : "newTitle"}`)}
       form={form}
-      initialContent={content}
+      content={content}
       contentSchema={badgeSchema}
       getFormInput={getBadgeFormInput}
+      fieldLabels={t("editor.fields", { returnObjects: true })}
       onSave={(fields, expected) =>
         dispatch(
           saveContent("saveBadge", { content: { ...fields, id }, expected })

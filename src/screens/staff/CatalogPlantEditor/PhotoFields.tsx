@@ -39,15 +39,20 @@ export function PhotoFields(): ReactNode {
           onRemove={() => remove(index)}
         />
       ))}
-      {fields.length < MAX_PLANT_PHOTOS ? (
+      {fields.length < MAX_PLANT_PHOTOS && (
         <Button
           variant="secondary"
           icon="camera"
           label={t("photos.add")}
           onPress={() => setIsSheetOpen(true)}
         />
-      ) : (
+      )}
+      {fields.length === MAX_PLANT_PHOTOS && (
         <Notice message={t("editor.listFull")} />
+      )}
+      {/* A merge of two edits can exceed the limit. */}
+      {fields.length > MAX_PLANT_PHOTOS && (
+        <Notice tone="error" message={t("validation.photosTooMany")} />
       )}
       {isSheetOpen && (
         <PhotoUploadSheet

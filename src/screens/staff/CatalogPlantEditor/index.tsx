@@ -4,8 +4,8 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { ContentFormScreen } from "@/components/editor/ContentFormScreen";
 import type { MainScreenProps } from "@/components/navigation/types";
+import { ContentFormScreen } from "@/components/staff/ContentFormScreen";
 import { Button } from "@/components/ui";
 import { useServices } from "@/context/ServicesContext";
 import { useAppDispatch } from "@/hooks/useAppStore";
@@ -45,9 +45,10 @@ export function CatalogPlantEditorScreen({
     <ContentFormScreen
       title={t(`editor.plants.${content ? "editTitle" : "newTitle"}`)}
       form={form}
-      initialContent={content}
+      content={content}
       contentSchema={catalogPlantSchema}
       getFormInput={getCatalogPlantFormInput}
+      fieldLabels={t("editor.fields", { returnObjects: true })}
       onSave={(fields, expected) =>
         dispatch(
           saveContent("saveCatalogPlant", {

@@ -1,66 +1,77 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
-import { FormProvider, useController, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { FormScreen } from "@/components/navigation/FormScreen";
 import type { MainScreenProps } from "@/components/navigation/types";
 import { AmountFields } from "@/components/staff/AmountFields";
 import { BilingualNameFields } from "@/components/staff/BilingualNameFields";
-import { OfflineSaveNotice } from "@/components/staff/OfflineSaveNotice";
-import { Card, SwitchRow } from "@/components/ui";
+import { ContentFormScreen } from "@/components/staff/ContentFormScreen";
+import { FieldCard } from "@/components/ui";
 import { useServices } from "@/context/ServicesContext";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { callOperatorFunction } from "@/store/shop/operatorThunks";
 import { useGetDeliveryCitiesQuery } from "@/store/shop/shopApi";
-import { deliveryCityFormSchema, formatAmount } from "@gharsa/domain";
+import {
+  deliveryCityFormSchema,
+  deliveryCitySchema,
+  getDeliveryCityFormInput,
+} from "@gharsa/domain";
 
-const NEW_CITY_VALUES = { nameAr: "", nameEn: "", amount: "", active: true };
+import { CoverageCard } from "./CoverageCard";
 
 export function DeliveryCityEditorScreen({
-  route: { params },
+  route: {
+    params: { city: knownCity, currency },
+  },
 }: MainScreenProps<"DeliveryCityEditor">): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [newId] = useState(useServices().createUuid);
-  // A save writes every field, so a stale copy would undo a newer fee.
+  // Refetches the cities, so that a stale list causes no edit conflict.
   const { data: cities } = useGetDeliveryCitiesQuery();
-  const city = cities?.find(({ id }) => id === params.city?.id) ?? params.city;
+  const city =
+    cities?.find(({ id }) => id === knownCity?.id) ?? knownCity ?? null;
+  const id = city?.id ?? newId;
   const form = useForm({
     resolver: zodResolver(deliveryCityFormSchema),
-    values: city
-      ? { ...city, amount: formatAmount(city.feeMinor, city.currency) }
-      : { ...NEW_CITY_VALUES, id: newId, currency: params.currency },
-    resetOptions: { keepDirtyValues: true, keepDirty: true },
+    defaultValues: getDeliveryCityFormInput(city, currency),
   });
-  const { control } = form;
-  const { field: active } = useController({ control, name: "active" });
 
   return (
-    <FormScreen
+    <ContentFormScreen
       title={t(`shop.console.cities.${city ? "editTitle" : "newTitle"}`)}
       form={form}
-      onSave={(values) =>
-        dispatch(callOperatorFunction("saveDeliveryCity", values))
+      content={city}
+      contentSchema={deliveryCitySchema}
+      getFormInput={(content) => getDeliveryCityFormInput(content, currency)}
+      fieldLabels={{
+        ...t("shop.console.fields", { returnObjects: true }),
+        amount: t("shop.console.cities.fee"),
+        active: t("shop.console.cities.active"),
+      }}
+      onSave={(fields, expected) =>
+        dispatch(
+          callOperatorFunction("saveDeliveryCity", { ...fields, id, expected })
+        )
       }
-      summary={<OfflineSaveNotice />}
     >
-      <FormProvider {...form}>
+      <CoverageCard />
+      <FieldCard
+        icon="location-outline"
+        title={t("shop.console.cities.sections.names")}
+      >
         <BilingualNameFields />
+      </FieldCard>
+      <FieldCard
+        icon="cash-outline"
+        title={t("shop.console.cities.sections.pricing")}
+      >
         <AmountFields
           label={t("shop.console.cities.fee")}
           hint={t("shop.console.cities.feeHint")}
         />
-      </FormProvider>
-      <Card isList>
-        <SwitchRow
-          icon="bicycle"
-          title={t("shop.console.cities.active")}
-          subtitle={t("shop.console.cities.activeHint")}
-          value={active.value}
-          onChange={active.onChange}
-        />
-      </Card>
-    </FormScreen>
+      </FieldCard>
+    </ContentFormScreen>
   );
 }

@@ -1,13 +1,16 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { PlantPicture } from "@/components/catalog/PlantPicture";
 import { PlantSearch } from "@/components/staff/PlantSearch";
-import { Card, Field, IconButton, ListRow } from "@/components/ui";
+import { Field, IconButton, ListRow } from "@/components/ui";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectCatalogPlantsById } from "@/store/catalog/catalogSlice";
 import { getLocalizedField } from "@gharsa/domain";
+
+import { useStyles } from "./styles";
 
 interface CatalogPlantFieldProps {
   plantId: string | null;
@@ -19,14 +22,15 @@ export function CatalogPlantField({
   onChange,
 }: CatalogPlantFieldProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const language = useLanguage();
   const plant = useAppSelector(selectCatalogPlantsById).get(plantId ?? "");
-  const label = t("shop.console.product.plant");
+  const label = t("shop.console.fields.catalogPlantId");
 
   if (plant) {
     return (
       <Field label={label}>
-        <Card isList>
+        <View style={styles.linkedPlant}>
           <ListRow
             leading={<PlantPicture catalogPlant={plant} size={56} />}
             title={getLocalizedField(plant, "name", language)}
@@ -40,7 +44,7 @@ export function CatalogPlantField({
               />
             }
           />
-        </Card>
+        </View>
       </Field>
     );
   }

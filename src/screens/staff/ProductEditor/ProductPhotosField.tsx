@@ -7,6 +7,7 @@ import { PhotoThumbnail } from "@/components/photos/PhotoThumbnail";
 import { PhotoUploadSheet } from "@/components/staff/PhotoUploadSheet";
 import { AppPressable, AppText, Field, Icon } from "@/components/ui";
 import { useServices } from "@/context/ServicesContext";
+import { getFieldErrorMessage } from "@/helpers/errors/getFieldErrorMessage";
 import { COMPACT_MAX_FONT_SCALE } from "@/theme";
 import { MAX_PRODUCT_PHOTOS, type ProductFormInput } from "@gharsa/domain";
 
@@ -19,6 +20,7 @@ export function ProductPhotosField(): ReactNode {
   const { control, getValues } = useFormContext<ProductFormInput>();
   const {
     field: { value: urls, onChange },
+    fieldState,
   } = useController({ control, name: "photos" });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -28,9 +30,10 @@ export function ProductPhotosField(): ReactNode {
 
   return (
     <Field
-      label={t("shop.console.product.photos")}
+      label={t("shop.console.fields.photos")}
       annotation={`${urls.length}/${MAX_PRODUCT_PHOTOS}`}
       hint={urls.length > 1 ? t("shop.console.product.photosHint") : undefined}
+      errorMessage={getFieldErrorMessage(t, fieldState.error)}
     >
       <View style={styles.tiles}>
         {urls.map((url, index) => (
@@ -66,7 +69,7 @@ export function ProductPhotosField(): ReactNode {
           >
             <Icon name="camera" size={26} color="primary" />
             <AppText
-              variant="caption"
+              variant="micro"
               color="primary"
               isCentered
               maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}

@@ -1,9 +1,14 @@
 import { createStylesHook, MIN_TOUCH_TARGET, RADII, SPACING } from "@/theme";
 
-/** Three fit in one row at 320 points. */
-export const PHOTO_TILE_SIZE = 90;
+/** Three fit in one row of a card at 320 points. */
+export const PHOTO_TILE_SIZE = 80;
 
 export const useStyles = createStylesHook((palette) => ({
+  previewPicture: { width: 72, height: 72, borderRadius: RADII.sm },
+  linkedPlant: {
+    borderRadius: RADII.md,
+    backgroundColor: palette.surfaceVariant,
+  },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   addTile: {
     width: PHOTO_TILE_SIZE,

@@ -2,8 +2,16 @@ import { type ReactNode, useState } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { PlantPicture } from "@/components/catalog/PlantPicture";
 import { MultipleChoiceField } from "@/components/editor/MultipleChoiceField";
-import { DateField, Field, SegmentedControl } from "@/components/ui";
+import { TIP_CONDITION_ICONS } from "@/components/editor/tipIcons";
+import {
+  AppText,
+  DateField,
+  FieldCard,
+  Icon,
+  SegmentedControl,
+} from "@/components/ui";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectToday } from "@/store/device/deviceSlice";
 import {
@@ -16,6 +24,14 @@ import {
 import { TipPlantsField } from "./TipPlantsField";
 
 const SCHEDULES = ["rotation", "dated"] as const;
+
+function renderConditionIcon(
+  condition: keyof typeof TIP_CONDITION_ICONS
+): ReactNode {
+  return (
+    <Icon name={TIP_CONDITION_ICONS[condition]} size={26} color="primary" />
+  );
+}
 
 export function ScheduleFields(): ReactNode {
   const { t } = useTranslation();
@@ -35,10 +51,7 @@ export function ScheduleFields(): ReactNode {
 
   return (
     <>
-      <Field
-        label={t("editor.tips.schedule")}
-        hint={t(`editor.tips.scheduleHints.${schedule}`)}
-      >
+      <FieldCard icon="calendar-outline" title={t("editor.tips.schedule")}>
         <SegmentedControl
           options={SCHEDULES.map((value) => ({
             value,
@@ -47,35 +60,52 @@ export function ScheduleFields(): ReactNode {
           value={schedule}
           onChange={changeSchedule}
         />
-      </Field>
-      {schedule === "dated" ? (
-        <DateField
-          control={control}
-          name="date"
-          label={t("editor.fields.date")}
-        />
-      ) : (
-        <>
-          <MultipleChoiceField
-            name="seasons"
-            label={t("editor.fields.seasons")}
-            options={SEASONS}
-            formatOption={(season) => t(`editor.tips.seasons.${season}`)}
+        <AppText variant="caption" color="textSecondary">
+          {t(`editor.tips.scheduleHints.${schedule}`)}
+        </AppText>
+        {schedule === "dated" ? (
+          <DateField
+            control={control}
+            name="date"
+            label={t("editor.fields.date")}
           />
-          <MultipleChoiceField
-            name="weatherConditions"
-            label={t("editor.fields.weatherConditions")}
-            options={WEATHER_CONDITIONS}
-            formatOption={(condition) => t(`editor.tips.weather.${condition}`)}
-          />
+        ) : (
+          <>
+            <MultipleChoiceField
+              name="seasons"
+              label={t("editor.fields.seasons")}
+              options={SEASONS}
+              formatOption={(season) => t(`editor.tips.seasons.${season}`)}
+              renderPicture={renderConditionIcon}
+            />
+            <MultipleChoiceField
+              name="weatherConditions"
+              label={t("editor.fields.weatherConditions")}
+              options={WEATHER_CONDITIONS}
+              formatOption={(condition) =>
+                t(`editor.tips.weather.${condition}`)
+              }
+              renderPicture={renderConditionIcon}
+            />
+          </>
+        )}
+      </FieldCard>
+      {schedule === "rotation" && (
+        <FieldCard icon="people-outline" title={t("editor.tips.audience")}>
           <MultipleChoiceField
             name="categories"
             label={t("editor.fields.categories")}
             options={PLANT_CATEGORIES}
             formatOption={(category) => t(`catalog.categories.${category}`)}
+            renderPicture={(category) => (
+              <PlantPicture
+                catalogPlant={{ id: category, category }}
+                size={56}
+              />
+            )}
           />
           <TipPlantsField />
-        </>
+        </FieldCard>
       )}
     </>
   );

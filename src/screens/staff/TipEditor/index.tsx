@@ -3,20 +3,15 @@ import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { ContentFormScreen } from "@/components/editor/ContentFormScreen";
 import type { MainScreenProps } from "@/components/navigation/types";
-import { BilingualFields } from "@/components/staff/BilingualFields";
+import { ContentFormScreen } from "@/components/staff/ContentFormScreen";
 import { useServices } from "@/context/ServicesContext";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { saveContent } from "@/store/editor/editorThunks";
-import {
-  dailyTipSchema,
-  getTipFormInput,
-  MAX_TIP_LENGTH,
-  tipFormSchema,
-} from "@gharsa/domain";
+import { dailyTipSchema, getTipFormInput, tipFormSchema } from "@gharsa/domain";
 
 import { ScheduleFields } from "./ScheduleFields";
+import { TipTextCard } from "./TipTextCard";
 
 export function TipEditorScreen({
   route: {
@@ -36,24 +31,17 @@ export function TipEditorScreen({
     <ContentFormScreen
       title={t(`editor.tips.${content ? "editTitle" : "newTitle"}`)}
       form={form}
-      initialContent={content}
+      content={content}
       contentSchema={dailyTipSchema}
       getFormInput={getTipFormInput}
+      fieldLabels={t("editor.fields", { returnObjects: true })}
       onSave={(fields, expected) =>
         dispatch(
           saveContent("saveDailyTip", { content: { ...fields, id }, expected })
         )
       }
     >
-      <BilingualFields
-        names={{ en: "textEn", ar: "textAr" }}
-        labels={{
-          en: t("editor.fields.textEn"),
-          ar: t("editor.fields.textAr"),
-        }}
-        lengthLimit={MAX_TIP_LENGTH}
-        isMultiline
-      />
+      <TipTextCard />
       <ScheduleFields />
     </ContentFormScreen>
   );

@@ -7,14 +7,20 @@ import type { EditOverlap } from "@/helpers/editor/mergeEdits";
 import type {
   BadgeFormInput,
   CatalogPlantFormInput,
+  ProductFormInput,
   TipFormInput,
 } from "@gharsa/domain";
 
-type FieldName = keyof (BadgeFormInput & CatalogPlantFormInput & TipFormInput);
+type FieldName =
+  | keyof BadgeFormInput
+  | keyof CatalogPlantFormInput
+  | keyof ProductFormInput
+  | keyof TipFormInput;
 
 /** Their values can be identifiers, such as `nonToxic`, which are not shown. */
 const CHOICE_FIELDS: string[] = [
   "artwork",
+  "catalogPlantId",
   "category",
   "difficulty",
   "heatTolerance",
@@ -28,6 +34,7 @@ const CHOICE_FIELDS: string[] = [
 
 interface ConflictSheetProps {
   overlaps: EditOverlap[];
+  formatFieldName: (field: string) => string;
   onMerge: () => void;
   onDiscard: () => void;
   onClose: () => void;
@@ -35,6 +42,7 @@ interface ConflictSheetProps {
 
 export function ConflictSheet({
   overlaps,
+  formatFieldName,
   onMerge,
   onDiscard,
   onClose,
@@ -74,9 +82,10 @@ export function ConflictSheet({
               key={index}
               icon="create-outline"
               tone="warning"
-              title={t(`editor.fields.${field as FieldName}`)}
+              title={formatFieldName(field)}
               subtitle={
                 typeof remoteValue === "string" &&
+                remoteValue !== "" &&
                 !CHOICE_FIELDS.includes(field)
                   ? t("editor.conflict.remoteValue", { text: remoteValue })
                   : undefined

@@ -1,4 +1,11 @@
-import { type PropsWithChildren, type ReactNode, useState } from "react";
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from "react";
 import {
   type FieldValues,
   FormProvider,
@@ -30,35 +37,47 @@ interface ContentFormScreenProps<
 > extends PropsWithChildren {
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
-  /** The source of the form's default values. Null for new content. */
-  initialContent: Content | null;
+  /** Null for new content. A newer value refills a form that has no edits. */
+  content: Content | null;
   contentSchema: z.ZodType<Content>;
   getFormInput: (content: Content | null) => Values;
-  onSave: (fields: Output, expected: Content | null) => Promise<void>;
+  fieldLabels: Record<keyof Values, string>;
+  onSave: (fields: Output, expected: Content | null) => Promise<unknown>;
   headerAction?: ReactNode;
 }
 
 /** A `FormScreen` that offers a merge when its save meets a newer edit. */
 export function ContentFormScreen<Values extends FieldValues, Output, Content>({
   form,
-  initialContent,
+  content,
   contentSchema,
   getFormInput,
+  fieldLabels,
   onSave,
   children,
   ...screenProps
 }: ContentFormScreenProps<Values, Output, Content>): ReactNode {
   const { t } = useTranslation();
-  const { errors } = useFormState({ control: form.control });
-  const [expected, setExpected] = useState(initialContent);
+  const { errors, isDirty } = useFormState({ control: form.control });
+  const expectedRef = useRef(content);
   const [conflict, setConflict] = useState<Conflict<Values, Content> | null>(
     null
   );
   const [resolutionCount, setResolutionCount] = useState(0);
 
+  function loadContent(current: Content | null): void {
+    form.reset(getFormInput(current));
+    expectedRef.current = current;
+  }
+
+  const loadIfUnedited = useEffectEvent((current: Content | null) => {
+    if (!isDirty && current !== expectedRef.current) loadContent(current);
+  });
+  useEffect(() => loadIfUnedited(content), [content]);
+
   async function saveFields(fields: Output): Promise<void> {
     try {
-      await onSave(fields, expected);
+      await onSave(fields, expectedRef.current);
     } catch (error) {
       if (
         error instanceof BackendError &&
@@ -75,7 +94,7 @@ export function ContentFormScreen<Values extends FieldValues, Output, Content>({
     setConflict({
       current,
       ...mergeEdits({
-        base: getFormInput(expected),
+        base: getFormInput(expectedRef.current),
         local: form.getValues(),
         remote: getFormInput(current),
       }),
@@ -83,10 +102,9 @@ export function ContentFormScreen<Values extends FieldValues, Output, Content>({
   }
 
   function resolveConflict(current: Content, merged?: Values): void {
-    form.reset(getFormInput(current));
+    loadContent(current);
     // The form stays dirty, so leaving it still asks.
     if (merged) form.reset(merged, { keepDefaultValues: true });
-    setExpected(current);
     setConflict(null);
     setResolutionCount(resolutionCount + 1);
   }
@@ -115,6 +133,7 @@ export function ContentFormScreen<Values extends FieldValues, Output, Content>({
       {conflict && (
         <ConflictSheet
           overlaps={conflict.overlaps}
+          formatFieldName={(field) => fieldLabels[field as keyof Values]}
           onMerge={() => resolveConflict(conflict.current, conflict.merged)}
           onDiscard={() => resolveConflict(conflict.current)}
           onClose={() => setConflict(null)}
