@@ -97,7 +97,7 @@ export const catalog: ArabicResource<typeof english> = {
   sowing: {
     title: "مواعيد الزراعة",
     thisMonth: "هذا وقت زراعتها",
-    nextMonth: "انتظر حتى {{month}}",
+    nextMonth: "زراعتها القادمة في {{month}}",
     allYear: "طوال العام",
     never: "لا تُزرع عادةً في هذا المناخ",
     monthRange: "من {{first}} إلى {{last}}",

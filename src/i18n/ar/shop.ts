@@ -145,6 +145,14 @@ export const shop: ArabicResource<typeof english> = {
     refused: "رُفض هذا الطلب عند الاستلام",
     cancelled: "أُلغي هذا الطلب",
   },
+  statusHints: {
+    placed: "سنؤكده قريبًا، ويمكنك إلغاؤه قبل ذلك.",
+    confirmed: "حجزناه لك، وسنسلّمه إلى المندوب.",
+    out_for_delivery: "أبقِ هاتفك قريبًا، فقد يتصل بك المندوب.",
+    delivered: "شكرًا لك، وزراعة موفقة!",
+    refused: "عاد إلى المتجر، ولن تدفع شيئًا.",
+    cancelled: "لن يُرسل إليك، ولن تدفع شيئًا.",
+  },
   orders: {
     title: "طلباتي",
     emptyTitle: "لا طلبات بعد",
@@ -154,7 +162,8 @@ export const shop: ArabicResource<typeof english> = {
   order: {
     title: "الطلب {{number}}",
     cashReady: "جهّز {{total}}",
-    pendingStep: "{{status}}: ليس بعد",
+    progress: "المرحلة {{position}} من {{total}}: {{status}}",
+    history: "سجل الطلب",
     deliverTo: "التوصيل إلى",
     reorder: "اطلبه مرة أخرى",
     addNamedToGarden: "أضف إلى حديقتي: {{name}}",

@@ -77,7 +77,7 @@ export const catalog = {
   sowing: {
     title: "When to sow or plant",
     thisMonth: "Good time to sow",
-    nextMonth: "Wait until {{month}}",
+    nextMonth: "Next sowing in {{month}}",
     allYear: "All year round",
     never: "Not usually grown in this climate",
     monthRange: "{{first}} to {{last}}",

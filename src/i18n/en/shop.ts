@@ -134,6 +134,14 @@ export const shop = {
     refused: "This order was refused at the door",
     cancelled: "This order was cancelled",
   },
+  statusHints: {
+    placed: "We will confirm it soon. Until then you can still cancel it.",
+    confirmed: "It is set aside for you, and goes to the courier next.",
+    out_for_delivery: "Keep your phone close. The courier may call you.",
+    delivered: "Thank you, and happy growing!",
+    refused: "It came back to the store. There is nothing to pay.",
+    cancelled: "Nothing will be delivered. There is nothing to pay.",
+  },
   orders: {
     title: "My orders",
     emptyTitle: "No orders yet",
@@ -143,7 +151,8 @@ export const shop = {
   order: {
     title: "Order {{number}}",
     cashReady: "Have {{total}} ready",
-    pendingStep: "{{status}}: not yet",
+    progress: "Step {{position}} of {{total}}: {{status}}",
+    history: "History",
     deliverTo: "Deliver to",
     reorder: "Order again",
     addNamedToGarden: "Add to garden: {{name}}",

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import type { CatalogPlant } from "@gharsa/domain";
 
+import { CareTiles } from "../CareTiles";
 import { CompanionList } from "../CompanionList";
 import { GuideSummary } from "../GuideSummary";
 import { GuideTopics } from "../GuideTopics";
 import { SectionHeading } from "../SectionHeading";
 import { SowingCalendar } from "../SowingCalendar";
 
-import { CareTiles } from "./CareTiles";
 import { CatalogPlantHeading } from "./CatalogPlantHeading";
 import { GrowingConditions } from "./GrowingConditions";
 import { OtherNames } from "./OtherNames";

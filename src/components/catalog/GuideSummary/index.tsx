@@ -5,7 +5,8 @@ import { AppText, Card } from "@/components/ui";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import { type CatalogPlant, getLocalizedField } from "@gharsa/domain";
 
-import { SafetyRow } from "./SafetyRow";
+import { SafetyRow } from "../SafetyRow";
+
 import { styles } from "./styles";
 
 /** Toxicity shares a card with the summary, which names the harmful parts. */

@@ -3,16 +3,16 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { AppText, Button, Card, Icon, Tag } from "@/components/ui";
-import { formatMonth } from "@/helpers/calendar/formatDate";
+import { AppText, Button, Card, Icon } from "@/components/ui";
 import {
-  findUpcomingMonth,
   formatClimate,
   formatSowingMonths,
 } from "@/helpers/catalog/formatSowing";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectSowingContext } from "@/store/catalog/sowingSelectors";
 import { type CatalogPlant, getSowingMonths } from "@gharsa/domain";
+
+import { SowingTag } from "../SowingTag";
 
 import { MonthStrip } from "./MonthStrip";
 import { useStyles } from "./styles";
@@ -35,22 +35,10 @@ export function SowingCalendar({
     context.climate,
     context.isSouthernHemisphere
   );
-  const upcomingMonth = findUpcomingMonth(months, context.month);
-  const isSowingMonth = upcomingMonth === context.month;
 
   return (
     <Card style={styles.card}>
-      {isSowingMonth && (
-        <Tag tone="primary" icon="leaf" label={t("catalog.sowing.thisMonth")} />
-      )}
-      {!isSowingMonth && upcomingMonth !== undefined && (
-        <Tag
-          icon="time-outline"
-          label={t("catalog.sowing.nextMonth", {
-            month: formatMonth(t, upcomingMonth),
-          })}
-        />
-      )}
+      <SowingTag plant={plant} />
       <AppText variant="bodyStrong">{formatSowingMonths(t, months)}</AppText>
       <MonthStrip sowingMonths={months} currentMonth={context.month} />
       <View style={styles.climateRow}>

@@ -1,20 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
-import { Fragment, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppPressable, AppText, Button, Card } from "@/components/ui";
 import { formatMoney } from "@/helpers/shop/formatShop";
-import { DELIVERY_STEPS, type Order } from "@gharsa/domain";
+import type { Order } from "@gharsa/domain";
 
-import { OrderStepMarker } from "../OrderStepMarker";
+import { OrderStepRow } from "../OrderStepRow";
 
-import { useStyles } from "./styles";
+import { styles } from "./styles";
 
 /** Shows the open order that is nearest to its delivery, if there is one. */
 export function ActiveOrderCard({ orders }: { orders: Order[] }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const [order] = [...orders].sort(
     (first, second) => second.history.length - first.history.length
@@ -37,21 +36,7 @@ export function ActiveOrderCard({ orders }: { orders: Order[] }): ReactNode {
             })}
           </AppText>
         </View>
-        <View style={styles.steps}>
-          {DELIVERY_STEPS.map((step, index) => (
-            <Fragment key={step}>
-              {index > 0 && (
-                <View
-                  style={[
-                    styles.connector,
-                    index < order.history.length && styles.reachedConnector,
-                  ]}
-                />
-              )}
-              <OrderStepMarker order={order} step={step} />
-            </Fragment>
-          ))}
-        </View>
+        <OrderStepRow order={order} />
       </AppPressable>
       {orders.length > 1 && (
         <Button

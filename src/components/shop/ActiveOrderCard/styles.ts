@@ -1,6 +1,8 @@
-import { createStylesHook, RADII, SPACING } from "@/theme";
+import { StyleSheet } from "react-native";
 
-export const useStyles = createStylesHook((palette) => ({
+import { SPACING } from "@/theme";
+
+export const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   order: { gap: 10, padding: 14 },
   texts: {
@@ -10,13 +12,5 @@ export const useStyles = createStylesHook((palette) => ({
     justifyContent: "space-between",
     columnGap: SPACING.xs,
   },
-  steps: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
-  connector: {
-    height: 3,
-    flex: 1,
-    borderRadius: RADII.pill,
-    backgroundColor: palette.border,
-  },
-  reachedConnector: { backgroundColor: palette.primary },
   allOrdersButton: { marginTop: -SPACING.sm },
-}));
+});

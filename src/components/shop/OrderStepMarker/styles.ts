@@ -1,9 +1,11 @@
 import { createStylesHook, RADII } from "@/theme";
 
+export const STEP_MARKER_SIZE = 32;
+
 export const useStyles = createStylesHook((palette) => ({
   marker: {
-    width: 32,
-    height: 32,
+    width: STEP_MARKER_SIZE,
+    height: STEP_MARKER_SIZE,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.pill,

@@ -2,14 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { ListSection } from "@/components/profile/ListSection";
 import { AppText } from "@/components/ui";
 import { useInstantFormatter } from "@/hooks/shop/useInstantFormatter";
-import {
-  DELIVERY_STEPS,
-  isOrderOpen,
-  type Order,
-  type OrderStatusChange,
-} from "@gharsa/domain";
+import type { Order, OrderStatusChange } from "@gharsa/domain";
 
 import { OrderStepMarker } from "../OrderStepMarker";
 
@@ -28,9 +24,6 @@ export function OrderTimeline({
   const { t } = useTranslation();
   const styles = useStyles();
   const formatInstant = useInstantFormatter();
-  const steps = isOrderOpen(order.status)
-    ? DELIVERY_STEPS
-    : order.history.map(({ status }) => status);
 
   function formatChange({ at, operator }: OrderStatusChange): string {
     if (!showsActors) return formatInstant(at);
@@ -41,46 +34,27 @@ export function OrderTimeline({
   }
 
   return (
-    <View>
-      {steps.map((step, index) => {
-        const change = order.history[index];
-        const status = t(`shop.statuses.${step}`);
-        return (
-          <View
-            key={step}
-            accessible
-            aria-label={
-              change ? undefined : t("shop.order.pendingStep", { status })
-            }
-            style={styles.step}
-          >
-            <View style={styles.rail}>
-              <OrderStepMarker order={order} step={step} />
-              {index < steps.length - 1 && (
-                <View
-                  style={[
-                    styles.connector,
-                    index + 1 < order.history.length && styles.reachedConnector,
-                  ]}
-                />
+    <ListSection title={t("shop.order.history")}>
+      <View style={styles.steps}>
+        {order.history.map((change) => (
+          <View key={change.status} accessible style={styles.step}>
+            <View style={styles.markerColumn}>
+              <OrderStepMarker order={order} step={change.status} />
+              {change.status !== order.status && (
+                <View style={styles.connector} />
               )}
             </View>
             <View style={styles.texts}>
-              <AppText
-                variant="label"
-                color={change ? "text" : "textSecondary"}
-              >
-                {status}
+              <AppText variant="label">
+                {t(`shop.statuses.${change.status}`)}
               </AppText>
-              {change && (
-                <AppText variant="caption" color="textSecondary">
-                  {formatChange(change)}
-                </AppText>
-              )}
+              <AppText variant="caption" color="textSecondary">
+                {formatChange(change)}
+              </AppText>
             </View>
           </View>
-        );
-      })}
-    </View>
+        ))}
+      </View>
+    </ListSection>
   );
 }

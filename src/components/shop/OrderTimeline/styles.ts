@@ -1,17 +1,17 @@
 import { createStylesHook, RADII, SPACING } from "@/theme";
 
 export const useStyles = createStylesHook((palette) => ({
+  steps: { padding: SPACING.md },
   step: { flexDirection: "row", gap: SPACING.md },
-  rail: { alignItems: "center" },
+  markerColumn: { alignItems: "center" },
   connector: {
     width: 3,
     minHeight: 14,
     flexGrow: 1,
     marginVertical: 3,
     borderRadius: RADII.pill,
-    backgroundColor: palette.border,
+    backgroundColor: palette.primary,
   },
-  reachedConnector: { backgroundColor: palette.primary },
   texts: {
     minHeight: 36,
     flex: 1,

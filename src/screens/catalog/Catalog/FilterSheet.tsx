@@ -7,9 +7,10 @@ import {
   BottomSheet,
   Button,
   Card,
-  Chip,
   ChipGroup,
   Field,
+  Icon,
+  PictureTile,
   SwitchRow,
 } from "@/components/ui";
 import { formatSowingContext } from "@/helpers/catalog/formatSowing";
@@ -74,15 +75,18 @@ export function FilterSheet({
       <Field label={t("catalog.facts.sun")}>
         <ChipGroup>
           {SUN_NEEDS.map((sun) => (
-            <Chip
+            <PictureTile
               key={sun}
-              icon={SUN_ICONS[sun]}
+              role="checkbox"
+              isWrapped={false}
               label={t(`plant.sun.${sun}`)}
               isSelected={filters.sun === sun}
               onPress={() =>
                 onChange({ ...filters, sun: filters.sun === sun ? null : sun })
               }
-            />
+            >
+              <Icon name={SUN_ICONS[sun]} size={26} color="primary" />
+            </PictureTile>
           ))}
         </ChipGroup>
       </Field>

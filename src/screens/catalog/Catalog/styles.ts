@@ -4,7 +4,7 @@ import { MIN_TOUCH_TARGET, SCREEN_MARGIN, SPACING } from "@/theme";
 
 export const styles = StyleSheet.create({
   search: { marginHorizontal: SCREEN_MARGIN, marginVertical: SPACING.xs },
-  listHeader: { gap: SPACING.sm, paddingBottom: SPACING.md },
+  listHeader: { gap: SPACING.md, paddingBottom: SPACING.md },
   summary: {
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: "row",

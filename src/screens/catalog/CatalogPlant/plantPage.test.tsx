@@ -105,7 +105,7 @@ describe("the sowing calendar", () => {
   });
 
   it.each([
-    { climate: "hotArid", expected: "Wait until September" },
+    { climate: "hotArid", expected: "Next sowing in September" },
     { climate: "temperate", expected: "Good time to sow" },
   ] as const)(
     "says $expected in a $climate May",

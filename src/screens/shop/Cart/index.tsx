@@ -6,6 +6,7 @@ import { TopBar } from "@/components/navigation/TopBar";
 import type { TabStackScreenProps } from "@/components/navigation/types";
 import { BrowseShopButton } from "@/components/shop/BrowseShopButton";
 import { CartChanges } from "@/components/shop/CartChanges";
+import { DeliveryCard } from "@/components/shop/DeliveryCard";
 import { Notice, Screen, ScreenContent, StatusView } from "@/components/ui";
 import { useCartReview } from "@/hooks/shop/useCartReview";
 import { useRefetchOnReturn } from "@/hooks/shop/useRefetchOnReturn";
@@ -21,6 +22,7 @@ export function CartScreen({
   const { t } = useTranslation();
   const { lines, changes, refreshProducts } = useCartReview();
   const isEmpty = lines.length === 0 && changes.length === 0;
+  const currency = lines[0]?.product.currency;
   useRefetchOnReturn(refreshProducts);
 
   return (
@@ -39,6 +41,7 @@ export function CartScreen({
           {lines.map((line) => (
             <CartLineCard key={line.product.id} line={line} />
           ))}
+          {currency && <DeliveryCard currency={currency} />}
         </View>
         {isEmpty && (
           <StatusView

@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { SectionHeading } from "@/components/catalog/SectionHeading";
-import { Card, TextField } from "@/components/ui";
+import { FieldCard, TextField } from "@/components/ui";
 import {
   type DeliveryCity,
   type DeliveryDetails,
@@ -13,7 +12,6 @@ import {
 } from "@gharsa/domain";
 
 import { CityField } from "./CityField";
-import { useStyles } from "./styles";
 
 interface DeliveryFieldsProps {
   form: UseFormReturn<DeliveryDetails>;
@@ -26,15 +24,10 @@ export function DeliveryFields({
   ...cityProps
 }: DeliveryFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
 
   return (
     <>
-      <Card style={styles.fields}>
-        <SectionHeading
-          icon="location-outline"
-          title={t("shop.checkout.destination")}
-        />
+      <FieldCard icon="location-outline" title={t("shop.checkout.destination")}>
         <CityField {...cityProps} control={control} />
         <TextField
           control={control}
@@ -45,12 +38,8 @@ export function DeliveryFields({
           autoComplete="street-address"
           multiline
         />
-      </Card>
-      <Card style={styles.fields}>
-        <SectionHeading
-          icon="person-outline"
-          title={t("shop.checkout.recipient")}
-        />
+      </FieldCard>
+      <FieldCard icon="person-outline" title={t("shop.checkout.recipient")}>
         <TextField
           control={control}
           name="name"
@@ -80,7 +69,7 @@ export function DeliveryFields({
           isOptional
           multiline
         />
-      </Card>
+      </FieldCard>
     </>
   );
 }

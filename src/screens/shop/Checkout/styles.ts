@@ -24,8 +24,6 @@ export const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.heroBackground,
   },
   paymentTexts: { flex: 1 },
-  // The heading brings its own top margin.
-  fields: { paddingTop: SPACING.xs },
   submitRow: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -6,22 +6,35 @@ import { TopBar } from "@/components/navigation/TopBar";
 import type { TabStackScreenProps } from "@/components/navigation/types";
 import { OrderReceipt } from "@/components/shop/OrderReceipt";
 import { OrderRecipient } from "@/components/shop/OrderRecipient";
+import { OrderStatusCard } from "@/components/shop/OrderStatusCard";
 import { OrderTimeline } from "@/components/shop/OrderTimeline";
 import {
-  AppText,
-  Card,
   OfflineNotice,
+  Rayhan,
+  type RayhanPose,
   Screen,
   ScreenContent,
 } from "@/components/ui";
-import { formatMoney, formatOrderNumber } from "@/helpers/shop/formatShop";
+import { formatOrderNumber } from "@/helpers/shop/formatShop";
 import { useCurrentOrder } from "@/hooks/shop/useCurrentOrder";
 import { useRefetchOnReturn } from "@/hooks/shop/useRefetchOnReturn";
-import { isOrderOpen } from "@gharsa/domain";
+import { SPACING } from "@/theme";
+import { isOrderOpen, type OrderStatus } from "@gharsa/domain";
 
 import { AddToGardenButton } from "./AddToGardenButton";
 import { CancelOrderButton } from "./CancelOrderButton";
 import { ReorderButton } from "./ReorderButton";
+
+const STATUS_STYLE = { gap: SPACING.xs };
+
+const RAYHAN_POSES: Record<OrderStatus, RayhanPose> = {
+  placed: "idle",
+  confirmed: "idle",
+  out_for_delivery: "happy",
+  delivered: "happy",
+  refused: "concerned",
+  cancelled: "concerned",
+};
 
 export function OrderScreen({
   navigation,
@@ -29,7 +42,7 @@ export function OrderScreen({
 }: TabStackScreenProps<"Order">): ReactNode {
   const { t } = useTranslation();
   const { order, refreshOrder } = useCurrentOrder(params.order);
-  const isOpen = isOrderOpen(order.status);
+  const { status } = order;
   useRefetchOnReturn(refreshOrder);
 
   return (
@@ -41,37 +54,32 @@ export function OrderScreen({
       />
       <ScreenContent
         onRefresh={refreshOrder}
-        footer={!isOpen && <ReorderButton order={order} />}
+        footer={!isOrderOpen(status) && <ReorderButton order={order} />}
       >
         <OfflineNotice message={t("shop.order.offline")} />
-        <Card>
-          <View>
-            <AppText role="heading" variant="heading">
-              {t(`shop.headlines.${order.status}`)}
-            </AppText>
-            {isOpen && (
-              <AppText color="textSecondary">
-                {t("shop.order.cashReady", {
-                  total: formatMoney(t, order.totalMinor, order.currency),
-                })}
-              </AppText>
-            )}
-          </View>
-          <OrderTimeline order={order} />
+        <View style={STATUS_STYLE}>
+          <OrderStatusCard
+            order={order}
+            title={t(`shop.headlines.${status}`)}
+            message={t(`shop.statusHints.${status}`)}
+            cashLabel={t("shop.confirmation.cash")}
+            picture={<Rayhan size={88} pose={RAYHAN_POSES[status]} />}
+          />
           <CancelOrderButton
             order={order}
             onCancelled={(cancelledOrder) =>
               navigation.setParams({ order: cancelledOrder })
             }
           />
-        </Card>
+        </View>
         <OrderReceipt
           order={order}
           renderItemAction={(item) =>
-            order.status === "delivered" && <AddToGardenButton item={item} />
+            status === "delivered" && <AddToGardenButton item={item} />
           }
         />
         <OrderRecipient order={order} />
+        <OrderTimeline order={order} />
       </ScreenContent>
     </Screen>
   );

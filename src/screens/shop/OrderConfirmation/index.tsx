@@ -24,13 +24,13 @@ export function OrderConfirmationScreen({
           />
         }
       >
-        <CashCard order={params.order} label={t("shop.confirmation.cash")} />
         <StatusView
           pose="happy"
           size="compact"
           title={t("shop.confirmation.thanks")}
           message={t("shop.confirmation.message")}
         />
+        <CashCard order={params.order} label={t("shop.confirmation.cash")} />
         <OrderRecipient order={params.order} />
       </ScreenContent>
     </Screen>

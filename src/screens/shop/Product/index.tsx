@@ -2,32 +2,31 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { CatalogPlantRow } from "@/components/catalog/CatalogPlantRow";
+import { SowingTag } from "@/components/catalog/SowingTag";
 import { HeroScreen } from "@/components/navigation/HeroScreen";
 import type { TabStackScreenProps } from "@/components/navigation/types";
 import { CartButton } from "@/components/shop/CartButton";
+import { DeliveryCard } from "@/components/shop/DeliveryCard";
 import { StockTag } from "@/components/shop/StockTag";
-import { AppText, Card, ListRow, OfflineNotice } from "@/components/ui";
-import { formatDeliveryFee, formatMoney } from "@/helpers/shop/formatShop";
+import { AppText, OfflineNotice } from "@/components/ui";
+import { formatMoney } from "@/helpers/shop/formatShop";
 import { useCurrentProduct } from "@/hooks/shop/useCurrentProduct";
-import { useDeliveryCities } from "@/hooks/shop/useDeliveryCities";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectCatalogPlantsById } from "@/store/catalog/catalogSlice";
 import { getLocalizedField } from "@gharsa/domain";
 
 import { AddToCartBar } from "./AddToCartBar";
+import { PlantCareCard } from "./PlantCareCard";
 import { ProductGallery } from "./ProductGallery";
 import { useStyles } from "./styles";
 
 export function ProductScreen({
-  navigation,
   route: { params },
 }: TabStackScreenProps<"Product">): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
-  const { homeCity, homeCityName } = useDeliveryCities();
   const { product, refreshProduct } = useCurrentProduct(params.product);
   const plant = useAppSelector(selectCatalogPlantsById).get(
     product.catalogPlantId ?? ""
@@ -56,35 +55,11 @@ export function ProductScreen({
       {description !== "" && (
         <AppText color="textSecondary">{description}</AppText>
       )}
-      {plant && (
-        <Card isList>
-          <CatalogPlantRow
-            plant={plant}
-            subtitle={t("shop.product.guide")}
-            onPress={() =>
-              navigation.navigate("CatalogPlant", { catalogPlantId: plant.id })
-            }
-          />
-        </Card>
+      {plant && product.category === "seeds" && (
+        <SowingTag size="large" plant={plant} />
       )}
-      <Card isList>
-        <ListRow
-          icon="cash-outline"
-          title={t("shop.cashOnDelivery")}
-          subtitle={
-            homeCity?.active
-              ? t("shop.product.deliveryTo", {
-                  city: homeCityName,
-                  fee: formatDeliveryFee(
-                    t,
-                    homeCity.feeMinor,
-                    homeCity.currency
-                  ),
-                })
-              : t("shop.checkout.paymentHint")
-          }
-        />
-      </Card>
+      {plant && <PlantCareCard plant={plant} />}
+      <DeliveryCard currency={product.currency} />
     </HeroScreen>
   );
 }

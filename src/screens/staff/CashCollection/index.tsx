@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { FormScreen } from "@/components/navigation/FormScreen";
 import type { MainScreenProps } from "@/components/navigation/types";
 import { CashCard } from "@/components/shop/CashCard";
+import { OrderReceipt } from "@/components/shop/OrderReceipt";
 import { OfflineSaveNotice } from "@/components/staff/OfflineSaveNotice";
 import { Notice, TextField } from "@/components/ui";
 import { formatMoney } from "@/helpers/shop/formatShop";
@@ -79,6 +80,7 @@ export function CashCollectionScreen({
         inputMode="decimal"
         selectTextOnFocus
       />
+      <OrderReceipt order={order} />
     </FormScreen>
   );
 }

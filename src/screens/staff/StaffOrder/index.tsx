@@ -5,15 +5,9 @@ import { TopBar } from "@/components/navigation/TopBar";
 import type { MainScreenProps } from "@/components/navigation/types";
 import { OrderReceipt } from "@/components/shop/OrderReceipt";
 import { OrderRecipient } from "@/components/shop/OrderRecipient";
-import { ORDER_STATUS_STYLES } from "@/components/shop/orderStatusStyles";
+import { OrderStatusCard } from "@/components/shop/OrderStatusCard";
 import { OrderTimeline } from "@/components/shop/OrderTimeline";
-import {
-  Card,
-  Notice,
-  OfflineNotice,
-  Screen,
-  ScreenContent,
-} from "@/components/ui";
+import { OfflineNotice, Screen, ScreenContent } from "@/components/ui";
 import { formatOrderNumber } from "@/helpers/shop/formatShop";
 import { useCurrentOrder } from "@/hooks/shop/useCurrentOrder";
 import { useInstantFormatter } from "@/hooks/shop/useInstantFormatter";
@@ -45,9 +39,11 @@ export function StaffOrderScreen({
         }
       >
         <OfflineNotice message={t("shop.order.offline")} />
-        <Notice
-          {...ORDER_STATUS_STYLES[order.status]}
-          message={`${t(`shop.statuses.${order.status}`)} · ${formatInstant(order.statusChangedAt)}`}
+        <OrderStatusCard
+          order={order}
+          title={t(`shop.console.order.headlines.${order.status}`)}
+          message={formatInstant(order.statusChangedAt)}
+          cashLabel={t("shop.console.cash.due")}
         />
         {order.userId !== null && (
           <OrderRecipient order={order}>
@@ -55,9 +51,7 @@ export function StaffOrderScreen({
           </OrderRecipient>
         )}
         <OrderReceipt order={order} />
-        <Card>
-          <OrderTimeline order={order} showsActors />
-        </Card>
+        <OrderTimeline order={order} showsActors />
       </ScreenContent>
     </Screen>
   );

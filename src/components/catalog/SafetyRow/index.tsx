@@ -46,10 +46,10 @@ export function SafetyRow({ plant, subject }: SafetyRowProps): ReactNode {
     <View
       accessible
       role="note"
-      style={[styles.safetyRow, { backgroundColor: palette[background] }]}
+      style={[styles.row, { backgroundColor: palette[background] }]}
     >
       <Icon name={SUBJECTS[subject].icon} color={content} />
-      <View style={styles.safetyTexts}>
+      <View style={styles.texts}>
         <AppText variant="caption" color={content}>
           {t(`catalog.safety.${subject}`)}
         </AppText>
