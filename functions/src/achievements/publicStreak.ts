@@ -1,7 +1,7 @@
 import * as logger from "firebase-functions/logger";
 
 import {
-  type CalendarDate,
+  addDays,
   type CareDay,
   computePublicStreak,
   getLocalDate,
@@ -21,28 +21,28 @@ import { readEarliestDueDate } from "./readEarliestDueDate";
 
 const PARALLEL_CHECK_COUNT = 10;
 
-/** With a null `earliestDueDate`, `checkPublicStreaks` decides the open gap. */
-export function writePublicStreak(
+export async function updatePublicStreak(
   ledger: Ledger,
-  careDays: CareDay[],
-  earliestDueDate: CalendarDate | null
-): void {
-  const timeZone = resolveTimeZone(ledger.user.get("timeZone"));
+  careDays: CareDay[]
+): Promise<void> {
+  const { user, now } = ledger;
+  const today = getLocalDate(now, resolveTimeZone(user.get("timeZone")));
+  // The schedule costs a read per plant, and matters only after a day without care.
+  const yesterday = addDays(today, -1);
+  const hasRecentCare = careDays.some(({ date }) => date >= yesterday);
   const { streakDays, streakCheckDate } = computePublicStreak({
     careDays,
-    today: getLocalDate(ledger.now, timeZone),
-    earliestDueDate,
+    today,
+    earliestDueDate: hasRecentCare
+      ? null
+      : await readEarliestDueDate(user, now),
   });
   mergePublicProfile(ledger, { streakDays });
   mergeAchievementState(ledger, { streakCheckDate });
 }
 
 async function checkPublicStreak(ledger: Ledger): Promise<void> {
-  const [careDays, earliestDueDate] = await Promise.all([
-    readCareDays(ledger),
-    readEarliestDueDate(ledger.user, ledger.now),
-  ]);
-  writePublicStreak(ledger, careDays, earliestDueDate);
+  await updatePublicStreak(ledger, await readCareDays(ledger));
 }
 
 /**

@@ -22,7 +22,7 @@ import type { FunctionDependencies } from "../dependencies";
 
 import { readCareDays, writeCareDays } from "./careDays";
 import { type Ledger, recordPointEvents, runLedgerTransaction } from "./ledger";
-import { writePublicStreak } from "./publicStreak";
+import { updatePublicStreak } from "./publicStreak";
 
 function parseReceivedLog(log: QueryDocumentSnapshot): ReceivedCareLog {
   return {
@@ -116,7 +116,7 @@ async function rescoreDates(
     }
   );
   writeCareDays(ledger, careDays, dates);
-  writePublicStreak(ledger, careDays, null);
+  await updatePublicStreak(ledger, careDays);
 }
 
 /** Updates the points, streak and badges after a write of one care log. */

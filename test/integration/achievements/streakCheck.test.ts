@@ -57,6 +57,15 @@ describe("the scheduled streak check", () => {
     expect(await checkStreakAfter(5)).toBe(0);
   });
 
+  it("is not reversed by a log that is added to an earlier care day", async () => {
+    await waterPlant();
+    await checkStreakAfter(5);
+
+    await syncLogs([buildLog(0, { type: "harvest" })]);
+
+    expect(await readProfile()).toMatchObject({ streakDays: 0 });
+  });
+
   it("ends the streak of a bundled plant that is not imported yet", async () => {
     await waterPlant("basil");
 
