@@ -1,6 +1,6 @@
 import { FieldValue } from "firebase-admin/firestore";
 
-import { type UserProfile, UTC_DAY_MS } from "@gharsa/domain";
+import { getUserPath, type UserProfile, UTC_DAY_MS } from "@gharsa/domain";
 
 import { CAIRO_LOCATION } from "../fakes/locations";
 import type { TestLogin } from "../testLogins";
@@ -39,6 +39,6 @@ export async function seedAccount(
     ...profileFields,
   };
   await firestore
-    .doc(`users/${uid}`)
+    .doc(getUserPath(uid))
     .set({ ...profile, updatedAt: FieldValue.serverTimestamp() });
 }

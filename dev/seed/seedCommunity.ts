@@ -5,6 +5,7 @@ import {
   getFollowPath,
   getLikePath,
   getPostPath,
+  getUserPath,
   HOUR_MS,
   type Post,
   type PostComment,
@@ -83,7 +84,7 @@ async function seedGardener(
   const avatarUrl = scene
     ? await saveScene(admin.firestore, scene, {
         ownerUid: uid,
-        documentPath: `users/${uid}`,
+        documentPath: getUserPath(uid),
       })
     : null;
   await seedAccount(

@@ -7,6 +7,7 @@ import {
   addDays,
   getInstant,
   getLocalDate,
+  getUserCollectionPath,
   type Language,
 } from "@gharsa/domain";
 
@@ -79,11 +80,14 @@ export async function seedGarden(
   const addDocument: AddDocument = (collection, fields) => {
     const id = randomUUID();
     const timestamp = FieldValue.serverTimestamp();
-    batch.set(firestore.doc(`users/${uid}/${collection}/${id}`), {
-      ...fields,
-      createdAt: timestamp,
-      updatedAt: timestamp,
-    });
+    batch.set(
+      firestore.doc(`${getUserCollectionPath(uid, collection)}/${id}`),
+      {
+        ...fields,
+        createdAt: timestamp,
+        updatedAt: timestamp,
+      }
+    );
     return id;
   };
   const { at: addedAt, localDate: addedDate } = getPastMorning(GARDEN_AGE_DAYS);

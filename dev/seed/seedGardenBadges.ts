@@ -3,8 +3,8 @@ import { FieldValue, type Firestore } from "firebase-admin/firestore";
 import { badges } from "@gharsa/content";
 import {
   badgeProgressSchema,
-  COLLECTION_PATHS,
   findReachedBadges,
+  getPublicProfilePath,
   getUserCollectionPath,
   UTC_DAY_MS,
 } from "@gharsa/domain";
@@ -42,7 +42,7 @@ export async function seedGardenBadges(
     });
   }
   batch.set(
-    firestore.doc(`${COLLECTION_PATHS.profiles}/${uid}`),
+    firestore.doc(getPublicProfilePath(uid)),
     { badgeIds: FieldValue.arrayUnion(...badgeIds) },
     { merge: true }
   );
