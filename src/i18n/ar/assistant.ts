@@ -19,6 +19,7 @@ export const assistant: ArabicResource<typeof english> = {
   inputLabel: "رسالتك إلى ريحان",
   yourPhoto: "صورتك",
   aboutPlant: "عن «{{name}}»",
+  clearPlant: "اسأل عن أي نبتة",
   sendWithoutPhoto: "أرسل دون الصورة",
   modelAnswer: "كتبها نموذج ذكاء اصطناعي، وقد يخطئ",
   guideLink: "دليل «{{name}}»",
@@ -49,6 +50,10 @@ export const assistant: ArabicResource<typeof english> = {
       message: "أخبرني بما تراه، وسأقترح السبب المرجّح وطريقة العلاج.",
     },
   },
+  viewfinder: {
+    start: "صوّر النبتة",
+    tips: { distance: "عن قرب", light: "في ضوء النهار", subject: "نبتة واحدة" },
+  },
   suggestions: {
     title: "أسئلة مقترحة",
     dueToday: "ما الذي يحتاج إلى ري اليوم؟",
@@ -58,8 +63,9 @@ export const assistant: ArabicResource<typeof english> = {
     heatWave: "كيف أحمي النباتات من موجة الحر؟",
   },
   alternatives: {
-    message: "يمكنك البحث عن النبتة باسمها، أو اختيار أعراضها.",
+    message: "التعرّف بالصور غير متاح. ابحث بالاسم، أو اختر الأعراض.",
     searchCatalog: "ابحث في الدليل",
+    searchCatalogHint: "بأي اسم تعرفه",
   },
   consent: {
     settings: "الذكاء الاصطناعي والخصوصية",

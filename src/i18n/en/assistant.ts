@@ -12,6 +12,7 @@ export const assistant = {
   inputLabel: "Message to Rayhan",
   yourPhoto: "Your photo",
   aboutPlant: "About {{name}}",
+  clearPlant: "Ask about any plant",
   sendWithoutPhoto: "Send without the photo",
   modelAnswer: "Written by an AI model, which can be wrong",
   guideLink: "{{name}} guide",
@@ -43,6 +44,14 @@ export const assistant = {
         "Tell me what you see, and I’ll suggest the likely cause and what to do.",
     },
   },
+  viewfinder: {
+    start: "Photograph the plant",
+    tips: {
+      distance: "Get close",
+      light: "Use daylight",
+      subject: "One plant",
+    },
+  },
   suggestions: {
     title: "Suggested questions",
     dueToday: "What needs water today?",
@@ -52,8 +61,10 @@ export const assistant = {
     heatWave: "How do I protect plants in a heat wave?",
   },
   alternatives: {
-    message: "You can look the plant up by name, or show me its symptoms.",
+    message:
+      "Photo recognition is unavailable. Search by name, or show me the symptoms.",
     searchCatalog: "Search the catalogue",
+    searchCatalogHint: "By any of its names",
   },
   consent: {
     settings: "AI model and privacy",

@@ -1,18 +1,17 @@
-import { Image } from "expo-image";
+import { Image, type ImageProps } from "expo-image";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { AppPressable, AppText, Icon } from "@/components/ui";
 import { COMPACT_MAX_FONT_SCALE } from "@/theme";
-import { SYMPTOM_PICTURES } from "@assets/symptoms";
 
 import { useStyles } from "./styles";
 
 interface PictureGridProps {
   role: "button" | "checkbox" | "radio";
   options: {
-    /** A key of `SYMPTOM_PICTURES`. */
-    pictureName: string;
+    id: string;
+    picture: ImageProps["source"];
     label: string;
     isSelected: boolean;
     onPress: () => void;
@@ -24,8 +23,8 @@ export function PictureGrid({ role, options }: PictureGridProps): ReactNode {
 
   return (
     <View style={styles.grid}>
-      {options.map(({ pictureName, label, isSelected, onPress }) => (
-        <View key={pictureName} style={styles.cell}>
+      {options.map(({ id, picture, label, isSelected, onPress }) => (
+        <View key={id} style={styles.cell}>
           <AppPressable
             role={role}
             aria-label={label}
@@ -33,11 +32,7 @@ export function PictureGrid({ role, options }: PictureGridProps): ReactNode {
             onPress={onPress}
             style={[styles.tile, isSelected && styles.selected]}
           >
-            <Image
-              aria-hidden
-              source={SYMPTOM_PICTURES[pictureName]}
-              style={styles.picture}
-            />
+            <Image aria-hidden source={picture} style={styles.picture} />
             <AppText
               variant="caption"
               isCentered

@@ -7,6 +7,20 @@ import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectGrownCatalogPlants } from "@/store/assistant/assistantSelectors";
 
+const GENERAL_SUGGESTIONS = [
+  { key: "sowing", icon: "calendar-outline", tone: "primary" },
+  { key: "heatWave", icon: "thermometer-outline", tone: "warning" },
+] as const;
+const GARDEN_SUGGESTIONS = [
+  { key: "dueToday", icon: "water-outline", tone: "water" },
+  { key: "plantLight", icon: "sunny-outline", tone: "warning" },
+  ...GENERAL_SUGGESTIONS,
+] as const;
+const BEGINNER_SUGGESTIONS = [
+  { key: "beginner", icon: "leaf-outline", tone: "primary" },
+  ...GENERAL_SUGGESTIONS,
+] as const;
+
 interface SuggestedQuestionsProps {
   onAsk: (question: string) => void;
 }
@@ -17,50 +31,24 @@ export function SuggestedQuestions({
   const { t } = useTranslation();
   const language = useLanguage();
   const [plant] = useAppSelector(selectGrownCatalogPlants);
-
-  function getRowProps(question: string): {
-    title: string;
-    onPress: () => void;
-  } {
-    return { title: question, onPress: () => onAsk(question) };
-  }
+  const name = plant ? getInlinePlantName(plant, language) : "";
 
   return (
     <Card isList>
-      {plant ? (
-        <>
-          <ListRow
-            icon="water-outline"
-            tone="water"
-            {...getRowProps(t("assistant.suggestions.dueToday"))}
-          />
-          <ListRow
-            icon="sunny-outline"
-            tone="warning"
-            {...getRowProps(
-              t("assistant.suggestions.plantLight", {
-                name: getInlinePlantName(plant, language),
-              })
-            )}
-          />
-        </>
-      ) : (
-        <>
-          <ListRow
-            icon="leaf-outline"
-            {...getRowProps(t("assistant.suggestions.beginner"))}
-          />
-          <ListRow
-            icon="sunny-outline"
-            tone="warning"
-            {...getRowProps(t("assistant.suggestions.heatWave"))}
-          />
-        </>
+      {(plant ? GARDEN_SUGGESTIONS : BEGINNER_SUGGESTIONS).map(
+        ({ key, icon, tone }) => {
+          const question = t(`assistant.suggestions.${key}`, { name });
+          return (
+            <ListRow
+              key={key}
+              icon={icon}
+              tone={tone}
+              title={question}
+              onPress={() => onAsk(question)}
+            />
+          );
+        }
       )}
-      <ListRow
-        icon="calendar-outline"
-        {...getRowProps(t("assistant.suggestions.sowing"))}
-      />
     </Card>
   );
 }

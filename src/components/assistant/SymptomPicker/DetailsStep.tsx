@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Chip, ChipGroup, Field } from "@/components/ui";
+import { Field } from "@/components/ui";
+import { getPlantIllustration } from "@/helpers/catalog/getPlantIllustration";
 import { useLanguage } from "@/hooks/ui/useLanguage";
+import { SYMPTOM_PICTURES } from "@assets/symptoms";
 import {
   type CatalogPlant,
   getLocalizedField,
@@ -41,7 +43,8 @@ export function DetailsStep({
         <PictureGrid
           role="radio"
           options={SOIL_STATES.map((soil) => ({
-            pictureName: `soil-${soil}`,
+            id: soil,
+            picture: SYMPTOM_PICTURES[`soil-${soil}`],
             label: t(`assistant.soil.${soil}`),
             isSelected: soil === value.soil,
             onPress: () =>
@@ -54,25 +57,23 @@ export function DetailsStep({
           label={t("assistant.picker.plantLabel")}
           annotation={t("common.optional")}
         >
-          <ChipGroup>
-            {plants.map((plant) => {
+          <PictureGrid
+            role="radio"
+            options={plants.map((plant) => {
               const isSelected = plant.id === value.catalogPlantId;
-              return (
-                <Chip
-                  key={plant.id}
-                  role="radio"
-                  label={getLocalizedField(plant, "name", language)}
-                  isSelected={isSelected}
-                  onPress={() =>
-                    onChange({
-                      ...value,
-                      catalogPlantId: isSelected ? undefined : plant.id,
-                    })
-                  }
-                />
-              );
+              return {
+                id: plant.id,
+                picture: getPlantIllustration(plant).source,
+                label: getLocalizedField(plant, "name", language),
+                isSelected,
+                onPress: () =>
+                  onChange({
+                    ...value,
+                    catalogPlantId: isSelected ? undefined : plant.id,
+                  }),
+              };
             })}
-          </ChipGroup>
+          />
         </Field>
       )}
     </>

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Field } from "@/components/ui";
+import { SYMPTOM_PICTURES } from "@assets/symptoms";
 import {
   type PlantPart,
   SYMPTOM_PARTS,
@@ -42,7 +43,8 @@ export function SymptomStep({
           );
           const isSelected = otherSigns.length < signs.length;
           return {
-            pictureName: `${part}-${symptom}`,
+            id: symptom,
+            picture: SYMPTOM_PICTURES[`${part}-${symptom}`],
             label: t(`assistant.symptoms.${symptom}`),
             isSelected,
             onPress: () =>

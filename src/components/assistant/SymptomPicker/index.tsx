@@ -8,18 +8,21 @@ import { useAppSelector } from "@/hooks/useAppStore";
 import { selectGrownCatalogPlants } from "@/store/assistant/assistantSelectors";
 import {
   type CatalogPlant,
-  PLANT_PARTS,
   type PlantPart,
   type SymptomSelection,
 } from "@gharsa/domain";
 
-import { PictureGrid } from "../PictureGrid";
+import { PlantPartGrid } from "../PlantPartGrid";
 
 import { DetailsStep, type SymptomDetails } from "./DetailsStep";
 import { styles } from "./styles";
 import { SymptomStep } from "./SymptomStep";
 
+type Step = "part" | "symptom" | "details";
+
 interface SymptomPickerProps {
+  /** Skips the first step. */
+  initialPart: PlantPart | undefined;
   initialPlant: CatalogPlant | undefined;
   onSubmit: (content: MessageContent) => void;
   onClose: () => void;
@@ -27,14 +30,15 @@ interface SymptomPickerProps {
 
 /** A sheet of three steps: the plant part, its symptoms, and soil and plant. */
 export function SymptomPicker({
+  initialPart,
   initialPlant,
   onSubmit,
   onClose,
 }: SymptomPickerProps): ReactNode {
   const { t } = useTranslation();
   const grownPlants = useAppSelector(selectGrownCatalogPlants);
-  const [step, setStep] = useState<"part" | "symptom" | "details">("part");
-  const [currentPart, setCurrentPart] = useState<PlantPart>("leaves");
+  const [step, setStep] = useState<Step>(initialPart ? "symptom" : "part");
+  const [currentPart, setCurrentPart] = useState(initialPart ?? "leaves");
   const [signs, setSigns] = useState<SymptomSelection["signs"]>([]);
   const [details, setDetails] = useState<SymptomDetails>({
     soil: null,
@@ -44,6 +48,12 @@ export function SymptomPicker({
   function openPart(part: PlantPart): void {
     setCurrentPart(part);
     setStep("symptom");
+  }
+
+  function goBack(): void {
+    if (step === "details") setStep("symptom");
+    else if (step === "symptom") setStep("part");
+    else onClose();
   }
 
   function submitSymptoms(): void {
@@ -62,17 +72,13 @@ export function SymptomPicker({
         <Button
           variant="neutral"
           label={t("assistant.picker.otherPart")}
-          onPress={() => setStep("part")}
+          onPress={goBack}
           style={styles.button}
         />
       )}
       {step === "details" ? (
         <>
-          <Button
-            variant="neutral"
-            label={t("common.back")}
-            onPress={() => setStep("symptom")}
-          />
+          <Button variant="neutral" label={t("common.back")} onPress={goBack} />
           <Button
             label={t("assistant.picker.submit")}
             onPress={submitSymptoms}
@@ -94,17 +100,13 @@ export function SymptomPicker({
     <BottomSheet
       title={t(`assistant.picker.${step}Title`)}
       onClose={onClose}
+      onBack={goBack}
       footer={(step !== "part" || signs.length > 0) && footer}
     >
       {step === "part" && (
-        <PictureGrid
-          role="button"
-          options={PLANT_PARTS.map((part) => ({
-            pictureName: `part-${part}`,
-            label: t(`assistant.parts.${part}`),
-            isSelected: signs.some((sign) => sign.part === part),
-            onPress: () => openPart(part),
-          }))}
+        <PlantPartGrid
+          markedParts={signs.map(({ part }) => part)}
+          onSelect={openPart}
         />
       )}
       {step === "symptom" && (

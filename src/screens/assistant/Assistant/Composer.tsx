@@ -1,26 +1,16 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, View } from "react-native";
 
 import { AttachedPhotoRow } from "@/components/assistant/AttachedPhotoRow";
 import { DiscardGuard } from "@/components/navigation/DiscardGuard";
-import { PhotoCaptureSheet } from "@/components/photos/PhotoCaptureSheet";
-import {
-  Chip,
-  ChipRow,
-  IconButton,
-  type IconName,
-  MessageInput,
-} from "@/components/ui";
-import { getInlinePlantName } from "@/helpers/assistant/getInlinePlantName";
+import { IconButton, MessageInput } from "@/components/ui";
 import type { MessageContent } from "@/helpers/assistant/types";
 import { useAsyncAction } from "@/hooks/ui/useAsyncAction";
-import { useLanguage } from "@/hooks/ui/useLanguage";
 import type { CapturedPhoto } from "@/services/types";
 import {
-  ASSISTANT_MODES,
   type AssistantMode,
   type CatalogPlant,
   cleanText,
@@ -30,22 +20,21 @@ import {
 
 import { ComposerNotice } from "./ComposerNotice";
 import { SymptomPickerHint, UnavailableHint } from "./hints";
+import { ModeChips } from "./ModeChips";
+import { SelectedPlantRow } from "./SelectedPlantRow";
 import { useStyles } from "./styles";
 import type { Chat } from "./useChat";
-
-const MODE_ICONS: Record<AssistantMode, IconName> = {
-  ask: "chatbubble-outline",
-  identify: "scan-outline",
-  diagnose: "medkit-outline",
-};
 
 interface ComposerProps {
   chat: Chat;
   mode: AssistantMode;
   /** The plant that the next message is about. */
   plant: CatalogPlant | undefined;
+  photo: CapturedPhoto | undefined;
   onModeChange: (mode: AssistantMode) => void;
   onClearPlant: () => void;
+  onRequestPhoto: () => void;
+  onRemovePhoto: () => void;
   onPickSymptoms: () => void;
   onSend: (content: MessageContent) => void;
 }
@@ -54,13 +43,15 @@ export function Composer({
   chat,
   mode,
   plant,
+  photo,
   onModeChange,
   onClearPlant,
+  onRequestPhoto,
+  onRemovePhoto,
   onPickSymptoms,
   onSend,
 }: ComposerProps): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
   const styles = useStyles();
   const form = useForm({
     resolver: zodResolver(questionFormSchema),
@@ -68,19 +59,16 @@ export function Composer({
     mode: "onChange",
   });
   const typedText = useWatch({ control: form.control, name: "text" });
-  const [capturedPhoto, setCapturedPhoto] = useState<CapturedPhoto>();
-  const [isCaptureOpen, setIsCaptureOpen] = useState(false);
 
-  // Ask sends no photo, but keeps it for a return to the other modes.
-  const photo = mode === "ask" ? undefined : capturedPhoto;
   const hasContent = cleanText(typedText) !== "" || photo !== undefined;
-  const offersPicker = mode === "diagnose" && chat.canSend && !hasContent;
+  const isModeUnavailable = chat.isModelUnavailable && mode === "identify";
+  const isDisabled = !chat.canCompose || isModeUnavailable;
+  // `ChatStart` has its own symptom picker and photo alternatives.
+  const offersPicker =
+    mode === "diagnose" && !chat.isNew && chat.canSend && !hasContent;
   // The picker's card would cover the diagnosis that the gardener is reading.
   const isPickerCompact =
-    chat.outgoingMessages.at(-1)?.draft.mode === "diagnose";
-  const hasNoModel = chat.status?.modelStatus === "unavailable";
-  const isModeUnavailable = hasNoModel && mode === "identify";
-  const isDisabled = !chat.canCompose || isModeUnavailable;
+    !plant && chat.outgoingMessages.at(-1)?.draft.mode === "diagnose";
 
   const { runAction: submitMessage } = useAsyncAction(
     form.handleSubmit(({ text }) => {
@@ -88,33 +76,22 @@ export function Composer({
       const messageMode = mode === "identify" && !photo ? "ask" : mode;
       onSend({ mode: messageMode, text, photo, catalogPlantId: plant?.id });
       form.reset();
-      if (photo) setCapturedPhoto(undefined);
+      if (photo) onRemovePhoto();
       // An answer can fill the screen.
       Keyboard.dismiss();
     })
   );
 
-  function requestPhoto(): void {
-    // Without a model, Identify says so and offers the alternatives.
-    if (hasNoModel) onModeChange("identify");
-    else setIsCaptureOpen(true);
-  }
-
-  function attachPhoto([newPhoto]: CapturedPhoto[]): void {
-    setCapturedPhoto(newPhoto);
-    if (mode === "ask") onModeChange("identify");
-  }
-
   function renderAccessory(): ReactNode {
     if (!chat.canCompose) return <ComposerNotice chat={chat} />;
-    if (isModeUnavailable)
+    if (isModeUnavailable && !chat.isNew)
       return <UnavailableHint onPickSymptoms={onPickSymptoms} />;
     if (photo && mode !== "ask") {
       return (
         <AttachedPhotoRow
           uri={photo.uri}
           subtitle={t(`assistant.photoPurposes.${mode}`)}
-          onRemove={() => setCapturedPhoto(undefined)}
+          onRemove={onRemovePhoto}
         />
       );
     }
@@ -138,28 +115,8 @@ export function Composer({
           {accessory}
         </ScrollView>
       )}
-      <ChipRow>
-        {plant && (
-          <Chip
-            isSelected
-            icon="close"
-            label={t("assistant.aboutPlant", {
-              name: getInlinePlantName(plant, language),
-            })}
-            onPress={onClearPlant}
-          />
-        )}
-        {ASSISTANT_MODES.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            icon={MODE_ICONS[option]}
-            label={t(`assistant.modes.${option}`)}
-            isSelected={option === mode}
-            onPress={() => onModeChange(option)}
-          />
-        ))}
-      </ChipRow>
+      {plant && <SelectedPlantRow plant={plant} onClear={onClearPlant} />}
+      <ModeChips value={mode} onChange={onModeChange} />
       <MessageInput
         control={form.control}
         label={t("assistant.inputLabel")}
@@ -176,7 +133,7 @@ export function Composer({
           variant="accent"
           label={t("photos.add")}
           isDisabled={isDisabled}
-          onPress={requestPhoto}
+          onPress={onRequestPhoto}
         />
         {offersPicker && isPickerCompact && (
           <IconButton
@@ -188,13 +145,6 @@ export function Composer({
         )}
       </MessageInput>
       <DiscardGuard hasUnsavedEdits={hasContent} />
-      {isCaptureOpen && (
-        <PhotoCaptureSheet
-          title={t("photos.add")}
-          onCapture={attachPhoto}
-          onClose={() => setIsCaptureOpen(false)}
-        />
-      )}
     </View>
   );
 }

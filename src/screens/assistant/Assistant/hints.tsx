@@ -18,7 +18,7 @@ export function UnavailableHint({ onPickSymptoms }: HintProps): ReactNode {
   return (
     <Card>
       <AppText variant="bodySmall">
-        {`${t("errors.photoRecognitionUnavailable")} ${t("assistant.alternatives.message")}`}
+        {t("assistant.alternatives.message")}
       </AppText>
       <PhotoAlternatives onPickSymptoms={onPickSymptoms} />
     </Card>

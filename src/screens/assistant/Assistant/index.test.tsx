@@ -24,14 +24,28 @@ function getInput() {
 }
 
 describe("Ask", () => {
-  it("shows the answer, and one question fewer left", async () => {
-    await openChat({ usedCount: 2 });
+  it("shows the answer", async () => {
+    await openChat();
 
     await sendText("When do I water basil?");
 
     expect(screen.getByText("Every 3 days.")).toBeOnTheScreen();
-    expect(screen.getByText("27 questions left today")).toBeOnTheScreen();
+  });
+
+  it("empties the input once the question is sent", async () => {
+    await openChat();
+
+    await sendText("When do I water basil?");
+
     expect(getInput()).toHaveDisplayValue("");
+  });
+
+  it("decrements the questions left", async () => {
+    await openChat({ usedCount: 2 });
+
+    await sendText("When do I water basil?");
+
+    expect(screen.getByText("27 questions left today")).toBeOnTheScreen();
   });
 
   it("shows the questions left after an answer, although the first count failed", async () => {
@@ -108,7 +122,7 @@ describe("Ask", () => {
     expect(screen.getByText("Lemon guide")).toBeOnTheScreen();
   });
 
-  it("shows Rayhan thinking, and holds the next message meanwhile", async () => {
+  it("disables Send while an answer is pending", async () => {
     const { assistantAsk } = await openChat();
     assistantAsk.mockReturnValue(new Promise(() => {}));
 

@@ -5,10 +5,13 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { SymptomPicker } from "@/components/assistant/SymptomPicker";
 import { ReportSheet } from "@/components/community/ReportSheet";
 import type { TabStackScreenProps } from "@/components/navigation/types";
+import { PhotoCaptureSheet } from "@/components/photos/PhotoCaptureSheet";
 import { IconButton, Screen } from "@/components/ui";
 import type { MessageContent } from "@/helpers/assistant/types";
 import { useAppSelector } from "@/hooks/useAppStore";
+import type { CapturedPhoto } from "@/services/types";
 import { selectCatalogPlantsById } from "@/store/catalog/catalogSlice";
+import type { AssistantMode, PlantPart } from "@gharsa/domain";
 
 import { ChatHeader } from "./ChatHeader";
 import { ChatMenu } from "./ChatMenu";
@@ -19,7 +22,9 @@ import { useStyles } from "./styles";
 import { useChat } from "./useChat";
 
 type OpenSheet =
-  { name: "menu" | "symptoms" } | { name: "report"; messageId: string };
+  | { name: "menu" | "photo" }
+  | { name: "symptoms"; part?: PlantPart }
+  | { name: "report"; messageId: string };
 
 export function AssistantScreen({
   navigation,
@@ -31,6 +36,9 @@ export function AssistantScreen({
   const { mode = "ask", catalogPlantId = "" } = route.params ?? {};
   const plant = useAppSelector(selectCatalogPlantsById).get(catalogPlantId);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [capturedPhoto, setCapturedPhoto] = useState<CapturedPhoto>();
+  // Ask sends no photo, but keeps it for a return to the other modes.
+  const photo = mode === "ask" ? undefined : capturedPhoto;
 
   function closeSheet(): void {
     setSheet(null);
@@ -38,6 +46,25 @@ export function AssistantScreen({
 
   function clearPlant(): void {
     navigation.setParams({ catalogPlantId: undefined });
+  }
+
+  function changeMode(nextMode: AssistantMode): void {
+    navigation.setParams({ mode: nextMode });
+  }
+
+  function openSymptomPicker(part?: PlantPart): void {
+    setSheet({ name: "symptoms", part });
+  }
+
+  function requestPhoto(): void {
+    // Without a model, Identify says so and offers the alternatives.
+    if (chat.isModelUnavailable) changeMode("identify");
+    else setSheet({ name: "photo" });
+  }
+
+  function attachPhoto([newPhoto]: CapturedPhoto[]): void {
+    setCapturedPhoto(newPhoto);
+    if (mode === "ask") changeMode("identify");
   }
 
   function sendMessage(content: MessageContent): void {
@@ -65,26 +92,44 @@ export function AssistantScreen({
             chat={chat}
             onAsk={askQuestion}
             onReport={(messageId) => setSheet({ name: "report", messageId })}
-            onPickSymptoms={() => setSheet({ name: "symptoms" })}
+            onPickSymptoms={openSymptomPicker}
           />
         ) : (
-          <EmptyChat chat={chat} mode={mode} onAsk={askQuestion} />
+          <EmptyChat
+            chat={chat}
+            mode={mode}
+            photoUri={photo?.uri}
+            onAsk={askQuestion}
+            onRequestPhoto={requestPhoto}
+            onPickSymptoms={openSymptomPicker}
+          />
         )}
         <Composer
           chat={chat}
           mode={mode}
           plant={plant}
-          onModeChange={(nextMode) => navigation.setParams({ mode: nextMode })}
+          photo={photo}
+          onModeChange={changeMode}
           onClearPlant={clearPlant}
-          onPickSymptoms={() => setSheet({ name: "symptoms" })}
+          onRequestPhoto={requestPhoto}
+          onRemovePhoto={() => setCapturedPhoto(undefined)}
+          onPickSymptoms={openSymptomPicker}
           onSend={sendMessage}
         />
       </KeyboardAvoidingView>
       {sheet?.name === "menu" && (
         <ChatMenu chat={chat} onAsk={askQuestion} onClose={closeSheet} />
       )}
+      {sheet?.name === "photo" && (
+        <PhotoCaptureSheet
+          title={t("photos.add")}
+          onCapture={attachPhoto}
+          onClose={closeSheet}
+        />
+      )}
       {sheet?.name === "symptoms" && (
         <SymptomPicker
+          initialPart={sheet.part}
           initialPlant={plant}
           onSubmit={sendMessage}
           onClose={closeSheet}

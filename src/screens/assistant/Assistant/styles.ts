@@ -18,10 +18,11 @@ export const useStyles = createStylesHook((palette) => ({
   row: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   emptyChat: {
     flexGrow: 1,
-    justifyContent: "center",
+    gap: SPACING.md,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingBottom: SPACING.md,
+    paddingVertical: SPACING.xs,
   },
+  skeleton: { marginTop: "auto" },
   skeletonQuestion: { alignItems: "flex-end" },
   composer: {
     flexShrink: 1,
@@ -32,5 +33,15 @@ export const useStyles = createStylesHook((palette) => ({
   // It scrolls where large text or the keyboard would push the input out of view.
   accessory: { flexGrow: 0, margin: -SPACING.sm },
   accessoryContent: { padding: SPACING.sm },
+  selectedPlant: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingStart: SPACING.xs,
+    borderWidth: 1,
+    borderColor: palette.border,
+    borderRadius: RADII.md,
+    backgroundColor: palette.surface,
+  },
   hintPicture: { width: 40, height: 40 },
 }));

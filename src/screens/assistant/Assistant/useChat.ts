@@ -25,10 +25,14 @@ import { type AssistantStatus, getRemainingMessageCount } from "@gharsa/domain";
 
 export interface Chat extends Omit<OutgoingMessages, "sendMessage"> {
   items: ChatItem[];
+  /** The history has loaded, and there is no message. */
+  isNew: boolean;
   historyQuery: QueryStatus & PagingStatus & { data?: unknown };
   /** Both are undefined until the server has answered. */
   status: AssistantStatus | undefined;
   remainingCount: number | undefined;
+  /** The server has no model, so it cannot read photos. */
+  isModelUnavailable: boolean;
   /** False while offline, and once the daily limit is reached. */
   canCompose: boolean;
   /** Also false while a message waits for its answer. */
@@ -67,9 +71,11 @@ export function useChat(): Chat {
     ...outgoingActions,
     outgoingMessages,
     items,
+    isNew: pages !== undefined && items.length === 0,
     historyQuery,
     status,
     remainingCount,
+    isModelUnavailable: status?.modelStatus === "unavailable",
     canCompose,
     canSend: canCompose && !items.some((item) => item.status === "sending"),
     sendMessage: (content) => sendMessage(content, lastAnswer?.id),
