@@ -2,12 +2,20 @@ import type { TFunction } from "i18next";
 
 import {
   type Badge,
+  type CalendarDate,
   type Challenge,
   getChallengePhase,
   HOUR_MS,
   MINUTE_MS,
   UTC_DAY_MS,
 } from "@gharsa/domain";
+
+import { formatDate } from "../calendar/formatDate";
+
+export interface DateRange {
+  firstDate: CalendarDate;
+  lastDate: CalendarDate;
+}
 
 /** The largest whole unit: "6 days", "5 hours" or "1 minute". */
 export function formatTimeSpan(t: TFunction, durationMs: number): string {
@@ -32,6 +40,17 @@ export function formatChallengeTiming(
   const deadline = phase === "active" ? challenge.endsAt : challenge.startsAt;
   return t(`achievements.challenges.timing.${phase}`, {
     duration: formatTimeSpan(t, deadline - now),
+  });
+}
+
+export function formatChallengeDates(
+  t: TFunction,
+  { firstDate, lastDate }: DateRange,
+  today: CalendarDate
+): string {
+  return t("achievements.challenges.dates", {
+    first: formatDate(t, firstDate, today),
+    last: formatDate(t, lastDate, today),
   });
 }
 

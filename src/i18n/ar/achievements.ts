@@ -24,7 +24,6 @@ export const achievements: ArabicResource<typeof english> = {
     },
     longest: "أطول سلسلة",
     totalPoints: "النقاط",
-    badgeCount: "الشارات",
   },
   calendar: {
     previous: "الشهر السابق",
@@ -34,6 +33,7 @@ export const achievements: ArabicResource<typeof english> = {
   },
   badges: {
     earned: "شاراتك",
+    title: "الشارات",
     locked: "شارات بانتظارك",
     emptyTitle: "لا شارات بعد",
     emptyMessage: "أول ريّة تمنحك شارتك الأولى.",
@@ -165,7 +165,6 @@ export const achievements: ArabicResource<typeof english> = {
     },
     picker: {
       label: "شارك في تحدٍّ",
-      none: "بلا تحدٍّ",
       closed: "التحدي الذي اخترته غير جارٍ الآن.",
       remove: "أزِله",
       loadError: "تعذّر تحميل التحديات.",
@@ -176,7 +175,10 @@ export const achievements: ArabicResource<typeof english> = {
     emptyMessage: "يمنح التحدي البستانيين فكرة يصوّرونها ويشاركونها.",
     newTitle: "تحدٍّ جديد",
     editTitle: "تعديل التحدي",
+    untitled: "عنوان التحدي",
     cover: "الصورة",
+    textSection: "موضوع التحدي",
+    rewardSection: "المدة والمكافأة",
     titleAr: "العنوان بالعربية",
     titleEn: "العنوان بالإنجليزية",
     descriptionAr: "الوصف بالعربية",

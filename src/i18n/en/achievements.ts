@@ -13,7 +13,6 @@ export const achievements = {
     },
     longest: "Best streak",
     totalPoints: "Points",
-    badgeCount: "Badges",
   },
   calendar: {
     previous: "Previous month",
@@ -23,6 +22,7 @@ export const achievements = {
   },
   badges: {
     earned: "Your badges",
+    title: "Badges",
     locked: "Still to earn",
     emptyTitle: "No badges yet",
     emptyMessage: "Your first watering earns the first one.",
@@ -128,7 +128,6 @@ export const achievements = {
     },
     picker: {
       label: "Enter a challenge",
-      none: "No challenge",
       closed: "The challenge you chose is not running.",
       remove: "Remove",
       loadError: "Challenges could not be loaded.",
@@ -140,7 +139,10 @@ export const achievements = {
       "A challenge gives gardeners something to photograph and share.",
     newTitle: "New challenge",
     editTitle: "Edit challenge",
+    untitled: "Your title here",
     cover: "Picture",
+    textSection: "What to photograph",
+    rewardSection: "Dates and reward",
     titleAr: "Title in Arabic",
     titleEn: "Title in English",
     descriptionAr: "Description in Arabic",

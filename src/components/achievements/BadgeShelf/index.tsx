@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
 
-import { ChipRow, Skeleton } from "@/components/ui";
+import { AppText, ChipRow, Skeleton } from "@/components/ui";
 import { useGetBadgesQuery } from "@/store/achievements/badgesApi";
 import type { Badge } from "@gharsa/domain";
 
@@ -15,6 +16,7 @@ interface BadgeShelfProps {
 
 /** A gardener's badges, newest first. Renders nothing without any. */
 export function BadgeShelf({ badgeIds }: BadgeShelfProps): ReactNode {
+  const { t } = useTranslation();
   const query = useGetBadgesQuery(undefined, { skip: badgeIds.length === 0 });
   const [openBadge, setOpenBadge] = useState<Badge | null>(null);
 
@@ -36,6 +38,9 @@ export function BadgeShelf({ badgeIds }: BadgeShelfProps): ReactNode {
 
   return (
     <>
+      <AppText role="heading" variant="subheading">
+        {t("achievements.badges.title")}
+      </AppText>
       <ChipRow>
         {badges.map((badge) => (
           <BadgeTile

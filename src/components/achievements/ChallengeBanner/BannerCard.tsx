@@ -1,45 +1,30 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
-import { AppPressable, AppText, Icon } from "@/components/ui";
+import { AppPressable, Icon } from "@/components/ui";
 import { usePalette } from "@/theme";
-import type { ChallengeCoverName } from "@gharsa/domain";
 
-import { ChallengeCover, COVER_TINTS } from "../ChallengeCover";
+import { COVER_TINTS } from "../ChallengeCover";
+import { ChallengeLabel, type ChallengeLabelProps } from "../ChallengeLabel";
 
 import { styles } from "./styles";
 
-interface BannerCardProps extends PropsWithChildren {
-  cover: ChallengeCoverName;
-  title: string;
-  subtitle: string;
+interface BannerCardProps extends PropsWithChildren<ChallengeLabelProps> {
   onPress: () => void;
 }
 
 /** `children` is a button, in place of the chevron. */
 export function BannerCard({
-  cover,
-  title,
-  subtitle,
   onPress,
   children,
+  ...labelProps
 }: BannerCardProps): ReactNode {
-  const palette = usePalette();
+  const backgroundColor = usePalette()[COVER_TINTS[labelProps.cover]];
 
   return (
-    <View
-      style={[styles.card, { backgroundColor: palette[COVER_TINTS[cover]] }]}
-    >
+    <View style={[styles.card, { backgroundColor }]}>
       <AppPressable onPress={onPress} style={styles.link}>
-        <ChallengeCover cover={cover} size={60} />
-        <View style={styles.texts}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {title}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
-          </AppText>
-        </View>
+        <ChallengeLabel {...labelProps} />
         {!children && (
           <Icon name="chevron-forward" size={18} color="textSecondary" />
         )}

@@ -2,17 +2,18 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/ui";
+import { Button, Skeleton } from "@/components/ui";
 import { formatChallengeSummary } from "@/helpers/achievements/formatAchievements";
-import { useOpenChallenges } from "@/hooks/achievements/useOpenChallenges";
+import { useUncompletedChallenges } from "@/hooks/achievements/useOpenChallenges";
 import { useParticipation } from "@/hooks/achievements/useParticipation";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useAppSelector } from "@/hooks/useAppStore";
-import { useGetOwnChallengeEntriesQuery } from "@/store/achievements/challengesApi";
 import { selectNow } from "@/store/device/deviceSlice";
 import { type Challenge, getLocalizedField } from "@gharsa/domain";
 
 import { BannerCard } from "./BannerCard";
+
+const SKELETON_HEIGHT = 76;
 
 function FeaturedChallenge({ challenge }: { challenge: Challenge }): ReactNode {
   const { t } = useTranslation();
@@ -47,12 +48,11 @@ function FeaturedChallenge({ challenge }: { challenge: Challenge }): ReactNode {
 export function ChallengeBanner(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { challenges } = useOpenChallenges("active");
-  const { data: entries = [] } = useGetOwnChallengeEntriesQuery();
-  const challenge = challenges?.find(
-    ({ id }) =>
-      !entries.some((entry) => entry.challengeId === id && entry.postId)
-  );
+  const { query, challenges } = useUncompletedChallenges();
+  // The feed below shows a failure, and its Retry reloads the challenges too.
+  if (!challenges) return !query.error && <Skeleton height={SKELETON_HEIGHT} />;
+
+  const [challenge] = challenges;
   if (challenge) return <FeaturedChallenge challenge={challenge} />;
 
   return (

@@ -15,6 +15,6 @@ export const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACING.xs,
     padding: SPACING.sm,
+    paddingEnd: SPACING.xs,
   },
-  texts: { flex: 1 },
 });

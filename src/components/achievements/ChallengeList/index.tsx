@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -15,36 +15,39 @@ import {
   type ChallengePhase,
 } from "@gharsa/domain";
 
-import { ChallengeCard } from "./ChallengeCard";
-
 interface ChallengeListProps {
-  onSelect: (challenge: Challenge) => void;
+  renderChallenge: (challenge: Challenge) => ReactElement;
+  /** The height of one item. */
+  skeletonHeight: number;
   emptyMessage: string;
   emptyAction?: ReactNode;
 }
 
 /** Active, upcoming and finished challenges, for gardeners and moderators. */
 export function ChallengeList({
-  onSelect,
+  renderChallenge,
+  skeletonHeight,
   emptyMessage,
   emptyAction,
 }: ChallengeListProps): ReactNode {
   const { t } = useTranslation();
   const [phase, setPhase] = useState<ChallengePhase>("active");
   const isFinished = phase === "finished";
-  const open = useOpenChallenges(phase);
+  const openChallenges = useOpenChallenges(phase);
   const finishedQuery = useGetFinishedChallengesInfiniteQuery(undefined, {
     skip: !isFinished,
   });
 
   return (
     <QueryList
-      query={isFinished ? finishedQuery : open.query}
-      items={isFinished ? finishedQuery.data?.pages.flat() : open.challenges}
+      query={isFinished ? finishedQuery : openChallenges.query}
+      items={
+        isFinished
+          ? finishedQuery.data?.pages.flat()
+          : openChallenges.challenges
+      }
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <ChallengeCard challenge={item} onPress={() => onSelect(item)} />
-      )}
+      renderItem={({ item }) => renderChallenge(item)}
       header={
         <SegmentedControl
           role="tab"
@@ -56,7 +59,7 @@ export function ChallengeList({
           onChange={setPhase}
         />
       }
-      skeleton={<SkeletonList heights={[136, 136, 136]} />}
+      skeleton={<SkeletonList heights={[skeletonHeight, skeletonHeight]} />}
       emptyState={
         <StatusView
           pose="thinking"

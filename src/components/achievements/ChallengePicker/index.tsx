@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Field, Notice, RadioList } from "@/components/ui";
+import { AppPressable, Field, Icon, Notice } from "@/components/ui";
 import { formatChallengeSummary } from "@/helpers/achievements/formatAchievements";
 import { useOpenChallenges } from "@/hooks/achievements/useOpenChallenges";
 import { useLanguage } from "@/hooks/ui/useLanguage";
@@ -9,7 +9,10 @@ import { useAppSelector } from "@/hooks/useAppStore";
 import { selectNow } from "@/store/device/deviceSlice";
 import { getLocalizedField } from "@gharsa/domain";
 
+import { ChallengeLabel } from "../ChallengeLabel";
 import { QueryErrorNotice } from "../QueryErrorNotice";
+
+import { useStyles } from "./styles";
 
 interface ChallengePickerProps {
   /** A challenge's id, or null for none. */
@@ -17,12 +20,13 @@ interface ChallengePickerProps {
   onChange: (challengeId: string | null) => void;
 }
 
-/** A labelled field. Renders nothing while there is nothing to choose. */
+/** Selects at most one active challenge. Renders nothing if there is none. */
 export function ChallengePicker({
   value,
   onChange,
 }: ChallengePickerProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const language = useLanguage();
   const now = useAppSelector(selectNow);
   const { query, challenges } = useOpenChallenges("active");
@@ -38,11 +42,6 @@ export function ChallengePicker({
   }
 
   const isClosed = value !== null && !challenges.some(({ id }) => id === value);
-  const options = challenges.map((challenge) => ({
-    value: challenge.id,
-    label: getLocalizedField(challenge, "title", language),
-    hint: formatChallengeSummary(t, challenge, now),
-  }));
 
   return (
     <>
@@ -56,17 +55,31 @@ export function ChallengePicker({
           }}
         />
       )}
-      {options.length > 0 && (
+      {challenges.length > 0 && (
         <Field label={label} annotation={t("common.optional")}>
-          <RadioList
-            label={label}
-            options={[
-              { value: null, label: t("achievements.challenges.picker.none") },
-              ...options,
-            ]}
-            value={value}
-            onChange={onChange}
-          />
+          {challenges.map((challenge) => {
+            const isSelected = challenge.id === value;
+            return (
+              <AppPressable
+                key={challenge.id}
+                role="checkbox"
+                aria-checked={isSelected}
+                onPress={() => onChange(isSelected ? null : challenge.id)}
+                style={[styles.option, isSelected && styles.selected]}
+              >
+                <ChallengeLabel
+                  cover={challenge.cover}
+                  title={getLocalizedField(challenge, "title", language)}
+                  subtitle={formatChallengeSummary(t, challenge, now)}
+                />
+                <Icon
+                  name={isSelected ? "checkmark-circle" : "ellipse-outline"}
+                  size={26}
+                  color={isSelected ? "primary" : "outline"}
+                />
+              </AppPressable>
+            );
+          })}
         </Field>
       )}
     </>

@@ -1,20 +1,13 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui";
+import { useOpenGarden } from "@/hooks/achievements/useOpenGarden";
 
 /** The action of an empty state that caring for a plant fills. */
 export function OpenGardenButton(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  function openGarden(): void {
-    navigation.navigate("Tabs", {
-      screen: "GardenTab",
-      params: { screen: "Garden", pop: true },
-    });
-  }
+  const openGarden = useOpenGarden();
 
   return (
     <Button

@@ -89,10 +89,7 @@ export function StreakCard({ points, badgeCount }: StreakCardProps): ReactNode {
           label={t("achievements.streak.totalPoints")}
           value={points}
         />
-        <Statistic
-          label={t("achievements.streak.badgeCount")}
-          value={badgeCount}
-        />
+        <Statistic label={t("achievements.badges.title")} value={badgeCount} />
       </View>
     </View>
   );

@@ -44,7 +44,7 @@ export function AchievementsScreen({
     <Screen>
       <TopBar title={t("achievements.title")}>
         <IconButton
-          icon="flag-outline"
+          icon="ribbon-outline"
           label={t("achievements.challenges.title")}
           onPress={() => navigation.navigate("Challenges")}
         />

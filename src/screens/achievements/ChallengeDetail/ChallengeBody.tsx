@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { SectionHeading } from "@/components/catalog/SectionHeading";
 import { PostFeed } from "@/components/community/PostFeed";
-import { Button, StatusView } from "@/components/ui";
+import { Button, ScreenFooter, StatusView } from "@/components/ui";
 import { useParticipation } from "@/hooks/achievements/useParticipation";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { refreshChallenges } from "@/store/achievements/challengesApi";
@@ -14,7 +13,6 @@ import { type Challenge, getChallengePhase } from "@gharsa/domain";
 
 import { ChallengeOverview } from "./ChallengeOverview";
 import { ChallengeProgress } from "./ChallengeProgress";
-import { useStyles } from "./styles";
 
 export function ChallengeBody({
   challenge,
@@ -22,7 +20,6 @@ export function ChallengeBody({
   challenge: Challenge;
 }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const challengeId = challenge.id;
@@ -58,16 +55,16 @@ export function ChallengeBody({
         }
       />
       {!entry && phase !== "finished" && (
-        <View style={styles.footer}>
+        <ScreenFooter>
           <Button
             label={t("achievements.challenges.joinAction")}
             isLoading={isSaving}
             onPress={toggleEntry}
           />
-        </View>
+        </ScreenFooter>
       )}
       {entry && phase === "active" && (
-        <View style={styles.footer}>
+        <ScreenFooter>
           <Button
             icon="camera-outline"
             variant={entry.postId ? "secondary" : "primary"}
@@ -76,7 +73,7 @@ export function ChallengeBody({
             )}
             onPress={() => navigation.navigate("NewPost", { challengeId })}
           />
-        </View>
+        </ScreenFooter>
       )}
     </>
   );

@@ -84,7 +84,7 @@ export function ChallengeProgress({
           <ProgressBar fraction={postId ? 1 : uncompletedFraction} />
         </View>
         <ProgressStep
-          icon="flag-outline"
+          icon="ribbon-outline"
           label={t("achievements.challenges.steps.join")}
           isDone={Boolean(entry)}
         />
@@ -109,7 +109,7 @@ export function ChallengeProgress({
       )}
       {postId === null && !isFinished && (
         <Button
-          variant="neutral"
+          variant="text"
           size="compact"
           label={t("achievements.challenges.leave")}
           isLoading={isSaving}

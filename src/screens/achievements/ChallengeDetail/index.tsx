@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ChallengesButton } from "@/components/achievements/ChallengesButton";
 import { TopBar } from "@/components/navigation/TopBar";
 import type { TabStackScreenProps } from "@/components/navigation/types";
 import {
-  Button,
   QueryFallback,
   Screen,
   ScreenContent,
@@ -26,9 +26,7 @@ export function ChallengeDetailScreen({
   return (
     <Screen>
       <TopBar title={t("achievements.challenges.detailTitle")}>
-        <Button
-          variant="text"
-          size="compact"
+        <ChallengesButton
           label={t("achievements.challenges.all")}
           onPress={() => navigation.popTo("Challenges")}
         />

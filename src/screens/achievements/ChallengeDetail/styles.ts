@@ -1,19 +1,8 @@
-import { createStylesHook, RADII, SCREEN_MARGIN, SPACING } from "@/theme";
+import { createStylesHook, RADII, SPACING } from "@/theme";
 
 const STEP_ICON_SIZE = 36;
 
 export const useStyles = createStylesHook((palette) => ({
-  hero: {
-    flexDirection: "row",
-    alignItems: "center",
-    marginTop: -SPACING.lg,
-    marginHorizontal: -SPACING.lg,
-    padding: SPACING.sm,
-    paddingStart: SPACING.lg,
-    borderTopLeftRadius: RADII.md,
-    borderTopRightRadius: RADII.md,
-  },
-  heroTexts: { flex: 1, gap: SPACING.xs },
   steps: { flexDirection: "row" },
   stepTrack: {
     position: "absolute",
@@ -32,5 +21,4 @@ export const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.surfaceVariant,
   },
   doneStepIcon: { backgroundColor: palette.primary },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.md },
 }));

@@ -11,7 +11,11 @@ import {
   createAchievementsServices,
   openAchievements,
 } from "@/test-utils/achievementsFixtures";
-import { buildPost, renderCommunity } from "@/test-utils/communityFixtures";
+import {
+  buildPost,
+  rejectAsUnreachable,
+  renderCommunity,
+} from "@/test-utils/communityFixtures";
 import { UTC_DAY_MS } from "@gharsa/domain";
 
 const ACTIVE = buildChallenge();
@@ -174,7 +178,7 @@ describe("the challenge banner", () => {
     await openTaggedPostForm();
 
     expect(
-      await screen.findByRole("radio", { name: /First bloom/ })
+      await screen.findByRole("checkbox", { name: /First bloom/ })
     ).toBeChecked();
   });
 
@@ -187,6 +191,23 @@ describe("the challenge banner", () => {
     expect(
       screen.getByText("The challenge you chose is not running.")
     ).toBeOnTheScreen();
+  });
+
+  it("returns with the feed's Retry after an outage", async () => {
+    const services = createChallengeServices();
+    const { achievementsRemote, communityRemote } = services.backend;
+    jest
+      .spyOn(achievementsRemote, "fetchOpenChallenges")
+      .mockImplementationOnce(rejectAsUnreachable);
+    jest
+      .spyOn(communityRemote, "fetchPosts")
+      .mockImplementationOnce(rejectAsUnreachable);
+    await renderCommunity(services);
+    expect(screen.queryByText("Challenges")).not.toBeOnTheScreen();
+
+    await pressControl("Retry");
+
+    expect(await screen.findByText("First bloom")).toBeOnTheScreen();
   });
 
   it("opens the list once every active challenge is completed", async () => {

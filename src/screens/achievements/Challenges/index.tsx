@@ -4,21 +4,19 @@ import { useTranslation } from "react-i18next";
 import { ChallengeList } from "@/components/achievements/ChallengeList";
 import { OpenGardenButton } from "@/components/achievements/OpenGardenButton";
 import { TopBar } from "@/components/navigation/TopBar";
-import type { TabStackScreenProps } from "@/components/navigation/types";
 import { Screen } from "@/components/ui";
 
-export function ChallengesScreen({
-  navigation,
-}: TabStackScreenProps<"Challenges">): ReactNode {
+import { ChallengeCard } from "./ChallengeCard";
+
+export function ChallengesScreen(): ReactNode {
   const { t } = useTranslation();
 
   return (
     <Screen>
       <TopBar title={t("achievements.challenges.title")} />
       <ChallengeList
-        onSelect={({ id }) =>
-          navigation.navigate("ChallengeDetail", { challengeId: id })
-        }
+        renderChallenge={(challenge) => <ChallengeCard challenge={challenge} />}
+        skeletonHeight={230}
         emptyMessage={t("achievements.challenges.empty.message")}
         emptyAction={<OpenGardenButton />}
       />

@@ -5,10 +5,11 @@ import { View } from "react-native";
 
 import { AppPressable, AppText, Icon } from "@/components/ui";
 import type { Standing } from "@/helpers/achievements/fetchLeaderboard";
+import { useOpenGarden } from "@/hooks/achievements/useOpenGarden";
 
 import { useStyles } from "./styles";
 
-/** Pinned under the list. It opens the user's achievements. */
+/** Pinned under the list. It opens Achievements, or Garden without a rank. */
 export function OwnRank({
   standing: { rank, points },
 }: {
@@ -17,9 +18,14 @@ export function OwnRank({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const openGarden = useOpenGarden();
   const name = t("achievements.leaderboard.you");
   const pointsText = t("achievements.points", { count: points });
   const unrankedText = t("achievements.leaderboard.unranked");
+
+  function openAchievements(): void {
+    navigation.navigate("Achievements", undefined, { pop: true });
+  }
 
   return (
     <AppPressable
@@ -32,9 +38,7 @@ export function OwnRank({
             })
           : unrankedText
       }
-      onPress={() =>
-        navigation.navigate("Achievements", undefined, { pop: true })
-      }
+      onPress={rank ? openAchievements : openGarden}
       style={[styles.row, styles.pinnedRow]}
     >
       <View style={styles.pinnedRank}>

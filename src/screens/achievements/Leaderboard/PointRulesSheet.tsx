@@ -48,7 +48,7 @@ export function PointRulesSheet({
           trailing={<PointsTag count={POINTS_PER_POST} />}
         />
         <ListRow
-          icon="flag"
+          icon="ribbon"
           tone="warning"
           title={t("achievements.leaderboard.rules.challenge")}
           subtitle={t("achievements.leaderboard.rules.challengeHint")}

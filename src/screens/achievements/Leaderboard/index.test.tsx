@@ -47,11 +47,13 @@ describe("the leaderboard", () => {
     ).toBeOnTheScreen();
   });
 
-  it("tells a user without points how to get a rank", async () => {
+  it("leads a user without points to the garden", async () => {
     await openLeaderboard({ weeklyScores: OTHER_SCORES });
 
+    await pressControl("Water a plant to get a rank");
+
     expect(
-      await screen.findByText("Water a plant to get a rank")
+      screen.getByRole("heading", { name: "My garden" })
     ).toBeOnTheScreen();
   });
 

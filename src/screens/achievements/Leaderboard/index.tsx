@@ -44,7 +44,7 @@ export function LeaderboardScreen({
     <Screen>
       <TopBar title={t("achievements.leaderboard.title")}>
         <IconButton
-          icon="flag-outline"
+          icon="ribbon-outline"
           label={t("achievements.challenges.title")}
           onPress={() => navigation.navigate("Challenges")}
         />

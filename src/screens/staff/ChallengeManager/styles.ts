@@ -5,6 +5,6 @@ import { RADII, SPACING } from "@/theme";
 export const styles = StyleSheet.create({
   card: { padding: SPACING.md },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-  cover: { padding: SPACING.xs, borderRadius: RADII.sm },
+  cover: { borderRadius: RADII.sm },
   texts: { flex: 1, gap: 2 },
 });
