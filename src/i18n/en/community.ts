@@ -52,9 +52,14 @@ export const community = {
     title: "New post",
     photos: "Photos",
     addPhotos: "Add photos",
-    addPhotosHint: "From the camera or your gallery",
+    addPhotosHint: "Camera or gallery",
     fromGrowth: "From growth history",
-    fromGrowthHint: "A photo of one of your plants",
+    fromGrowthHint: "Your plants’ photos",
+    addPhotosShort: "Add",
+    fromGrowthShort: "Growth",
+    cover: "Cover",
+    makeCover: "Make it the cover",
+    reward: "This post earns {{points}}",
     removePhoto: "Remove photo {{position}}",
     caption: "Caption",
     captionPlaceholder: "What is growing? What did you learn?",
@@ -66,7 +71,7 @@ export const community = {
     suspendedTitle: "Posting is paused",
     noGrowthPhotosTitle: "No growth photos yet",
     noGrowthPhotosMessage:
-      "Photos that you add on a plant's Growth tab will show here.",
+      "Photos that you add on a plant’s Growth tab will show here.",
     otherPlants: "Choose another plant",
   },
   rules: {
@@ -85,7 +90,7 @@ export const community = {
     },
     privacy: {
       title: "Share what is yours",
-      message: "Your own photos, without anyone's private details.",
+      message: "Your own photos, without anyone’s private details.",
     },
     safety: {
       title: "Give safe advice",
@@ -151,7 +156,6 @@ export const community = {
   },
   moderation: {
     title: "Moderation",
-    challenges: "Challenges",
     denied: {
       title: "For moderators only",
       message: "Your account does not have the moderator role.",
@@ -166,6 +170,7 @@ export const community = {
     reportCount_one: "{{count}} report",
     reportCount_other: "{{count}} reports",
     autoHidden: "Hidden automatically until you decide.",
+    ownContent: "You wrote this, so another moderator decides.",
     hiddenBy: "Hidden by {{name}}",
     formerModerator: "a former moderator",
     hide: "Hide",
@@ -180,6 +185,7 @@ export const community = {
     },
     suspend: "Suspend",
     suspendName: "Suspend {{name}}",
+    suspendConfirm: "Suspend account",
     suspendMessage:
       "They will not be able to post or comment until a moderator lifts the suspension.",
     suspended: "{{name}} is suspended",

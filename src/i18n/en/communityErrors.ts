@@ -10,6 +10,6 @@ export const communityErrors = {
   postChallengeClosed:
     "That challenge is not running. Post without it, or choose another.",
   contentUnavailable: "This has been deleted or hidden.",
-  commentRefused: "You cannot comment on this gardener's posts.",
+  commentRefused: "You cannot comment on this gardener’s posts.",
   reportOwnContent: "You cannot report what you wrote. You can delete it.",
 } as const;

@@ -18,7 +18,7 @@ import { useAppSelector } from "@/hooks/useAppStore";
 import { selectToday } from "@/store/device/deviceSlice";
 import { useGetGrowthEntriesQuery } from "@/store/garden/historyApi";
 
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 const SKELETON_HEIGHTS = [140];
 
@@ -32,6 +32,7 @@ export function GrowthPhotoGrid({
   onPick,
 }: GrowthPhotoGridProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const services = useServices();
   const today = useAppSelector(selectToday);
   const query = useGetGrowthEntriesQuery(plantId);
@@ -57,7 +58,7 @@ export function GrowthPhotoGrid({
               key={id}
               aria-label={t("growth.photoOfDate", { date })}
               onPress={() => onPick(photo)}
-              style={[styles.cell, styles.thirdCell]}
+              style={styles.gridCell}
             >
               <PhotoThumbnail
                 uri={resolvePhotoUri(services, photo, "thumbnail")}

@@ -68,6 +68,7 @@ export function GrowthPhotoSheet({
       <BottomSheet
         title={getPlantName(selectedPlant, language)}
         onClose={onClose}
+        onBack={() => setSelectedPlant(null)}
         footer={
           <Button
             variant="neutral"

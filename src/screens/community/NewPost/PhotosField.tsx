@@ -1,11 +1,9 @@
 import { type ReactNode, useState } from "react";
 import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { PhotoCaptureSheet } from "@/components/photos/PhotoCaptureSheet";
-import { PhotoThumbnail } from "@/components/photos/PhotoThumbnail";
-import { Card, Field, IconButton, ListRow } from "@/components/ui";
+import { Field } from "@/components/ui";
 import { useServices } from "@/context/ServicesContext";
 import { getFieldErrorMessage } from "@/helpers/errors/getFieldErrorMessage";
 import {
@@ -15,13 +13,12 @@ import {
 } from "@gharsa/domain";
 
 import { GrowthPhotoSheet } from "./GrowthPhotoSheet";
-import { styles } from "./styles";
-
-const PHOTO_ASPECT_RATIO = 4 / 3;
-
-function getPhotoKey(photo: DraftPhoto): string {
-  return photo.source === "device" ? photo.uri : photo.url;
-}
+import { PhotoEditor } from "./PhotoEditor";
+import {
+  CompactPhotoSources,
+  LargePhotoSources,
+  type PhotoSource,
+} from "./PhotoSources";
 
 export function PhotosField({
   control,
@@ -30,16 +27,30 @@ export function PhotosField({
 }): ReactNode {
   const { t } = useTranslation();
   const { media } = useServices();
-  const [openSheet, setOpenSheet] = useState<"capture" | "growth" | null>(null);
+  const [openSheet, setOpenSheet] = useState<PhotoSource | null>(null);
   const {
     field: { value: photos, onChange },
     fieldState,
   } = useController({ control, name: "photos" });
   const freeSlotCount = MAX_POST_PHOTO_COUNT - photos.length;
 
+  function getPhotoUri(photo: DraftPhoto): string {
+    return photo.source === "device"
+      ? photo.uri
+      : media.resolveUri(photo.url, "full");
+  }
+
+  function omitPhoto(omittedIndex: number): DraftPhoto[] {
+    return photos.filter((_photo, index) => index !== omittedIndex);
+  }
+
+  function movePhotoToStart(index: number): void {
+    onChange([photos[index], ...omitPhoto(index)]);
+  }
+
   function addPhotos(addedPhotos: DraftPhoto[]): void {
     const photosByKey = new Map(
-      [...photos, ...addedPhotos].map((photo) => [getPhotoKey(photo), photo])
+      [...photos, ...addedPhotos].map((photo) => [getPhotoUri(photo), photo])
     );
     onChange([...photosByKey.values()]);
   }
@@ -50,55 +61,18 @@ export function PhotosField({
       annotation={`${photos.length}/${MAX_POST_PHOTO_COUNT}`}
       errorMessage={getFieldErrorMessage(t, fieldState.error)}
     >
-      {photos.length > 0 && (
-        <View style={styles.grid}>
-          {photos.map((photo, index) => (
-            <View
-              key={getPhotoKey(photo)}
-              style={[styles.cell, photos.length > 1 && styles.halfCell]}
-            >
-              <PhotoThumbnail
-                uri={
-                  photo.source === "device"
-                    ? photo.uri
-                    : media.resolveUri(photo.url, "full")
-                }
-                width="100%"
-                aspectRatio={PHOTO_ASPECT_RATIO}
-              >
-                <View style={styles.removeButton}>
-                  <IconButton
-                    icon="close"
-                    label={t("community.newPost.removePhoto", {
-                      position: index + 1,
-                    })}
-                    onPress={() =>
-                      onChange(photos.filter((other) => other !== photo))
-                    }
-                  />
-                </View>
-              </PhotoThumbnail>
-            </View>
-          ))}
-        </View>
+      {photos.length === 0 ? (
+        <LargePhotoSources onSelect={setOpenSheet} />
+      ) : (
+        <PhotoEditor
+          uris={photos.map(getPhotoUri)}
+          onMakeCover={movePhotoToStart}
+          onRemove={(index) => onChange(omitPhoto(index))}
+        >
+          {freeSlotCount > 0 && <CompactPhotoSources onSelect={setOpenSheet} />}
+        </PhotoEditor>
       )}
-      {freeSlotCount > 0 && (
-        <Card isList>
-          <ListRow
-            icon="camera-outline"
-            title={t("community.newPost.addPhotos")}
-            subtitle={t("community.newPost.addPhotosHint")}
-            onPress={() => setOpenSheet("capture")}
-          />
-          <ListRow
-            icon="leaf-outline"
-            title={t("community.newPost.fromGrowth")}
-            subtitle={t("community.newPost.fromGrowthHint")}
-            onPress={() => setOpenSheet("growth")}
-          />
-        </Card>
-      )}
-      {openSheet === "capture" && (
+      {openSheet === "addPhotos" && (
         <PhotoCaptureSheet
           title={t("community.newPost.addPhotos")}
           maxCount={freeSlotCount}
@@ -108,7 +82,7 @@ export function PhotosField({
           onClose={() => setOpenSheet(null)}
         />
       )}
-      {openSheet === "growth" && (
+      {openSheet === "fromGrowth" && (
         <GrowthPhotoSheet
           onPick={(photo) => addPhotos([photo])}
           onClose={() => setOpenSheet(null)}

@@ -19,7 +19,8 @@ import {
 } from "@gharsa/domain";
 
 import { PhotosField } from "./PhotosField";
-import { styles } from "./styles";
+import { RewardTag } from "./RewardTag";
+import { useStyles } from "./styles";
 import { UploadProgress, type UploadProgressProps } from "./UploadProgress";
 
 export function PostForm({
@@ -28,6 +29,7 @@ export function PostForm({
   initialChallengeId: string | null;
 }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const services = useServices();
@@ -58,6 +60,7 @@ export function PostForm({
       form={form}
       submitLabel={t("community.newPost.submit")}
       onSave={sharePost}
+      headerAction={<RewardTag control={form.control} />}
       summary={
         progress ? (
           <UploadProgress {...progress} />

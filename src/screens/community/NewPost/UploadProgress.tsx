@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { AppText, ProgressBar } from "@/components/ui";
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
-import { styles } from "./styles";
+import { useStyles } from "./styles";
 
 export interface UploadProgressProps {
   uploadedCount: number;
@@ -17,6 +17,7 @@ export function UploadProgress({
   photoCount,
 }: UploadProgressProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   // Publishing is the last step, and the running step counts as half done.
   const fraction = (uploadedCount + 0.5) / (photoCount + 1);
   const message =

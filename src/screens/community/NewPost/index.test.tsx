@@ -5,6 +5,7 @@ import {
   buildSpaceWithPlants,
   fillField,
   openTab,
+  pressBackInSheet,
   pressControl,
   runExternalEvent,
 } from "@/test-utils";
@@ -24,9 +25,17 @@ import {
 
 import { FAKE_PHOTO_URI } from "../../../../dev/fakes/createFakePhotoCapture";
 
-async function openNewPost({ data = {}, garden = [], challenges = [] } = {}) {
+async function openNewPost({
+  data = {},
+  garden = [],
+  challenges = [],
+  entries = [],
+} = {}) {
   const services = createCommunityServices(data);
-  services.backend.achievementsRemote.data.challenges = challenges;
+  Object.assign(services.backend.achievementsRemote.data, {
+    challenges,
+    entries,
+  });
   await renderCommunity(services, { garden });
   const { callables, communityRemote } = services.backend;
   callables.createPost = jest.fn(({ postId, caption }) => {
@@ -78,16 +87,52 @@ it("requires a photo", async () => {
   expect(screen.getByText("Add at least one photo.")).toBeOnTheScreen();
 });
 
-it("offers more photos only while there are fewer than four", async () => {
-  const { photoCapture } = await openNewPost();
-  photoCapture.pickPhotos = async () =>
-    ["A", "B", "C", "D"].map((suffix) => FAKE_PHOTO_URI + suffix);
-  await addGalleryPhotos();
-  expect(screen.queryByText("Add photos")).not.toBeOnTheScreen();
+describe("with four photos", () => {
+  async function openWithFourPhotos() {
+    const services = await openNewPost();
+    services.photoCapture.pickPhotos = async () =>
+      ["A", "B", "C", "D"].map((suffix) => FAKE_PHOTO_URI + suffix);
+    await addGalleryPhotos();
+    return jest.spyOn(services.media, "upload");
+  }
 
-  await pressControl("Remove photo 2");
+  function getUploadedSuffixes(upload) {
+    return upload.mock.calls.map(([{ base64 }]) => base64.at(-1));
+  }
 
-  expect(screen.getByText("Add photos")).toBeOnTheScreen();
+  it("offers no further photo", async () => {
+    await openWithFourPhotos();
+
+    expect(screen.queryByLabelText("Add photos")).not.toBeOnTheScreen();
+  });
+
+  it("offers another photo once one is removed", async () => {
+    await openWithFourPhotos();
+
+    await pressControl("Remove photo 1");
+
+    expect(screen.getByLabelText("Add photos")).toBeOnTheScreen();
+  });
+
+  it("removes the selected photo", async () => {
+    const upload = await openWithFourPhotos();
+    await pressControl("Photo 2 of 4", "radio");
+
+    await pressControl("Remove photo 2");
+    await pressControl("Share");
+
+    expect(getUploadedSuffixes(upload)).toEqual(["A", "C", "D"]);
+  });
+
+  it("publishes the chosen cover first", async () => {
+    const upload = await openWithFourPhotos();
+    await pressControl("Photo 3 of 4", "radio");
+
+    await pressControl("Make it the cover");
+    await pressControl("Share");
+
+    expect(getUploadedSuffixes(upload)).toEqual(["C", "A", "B", "D"]);
+  });
 });
 
 it("shows the shared post in the feed", async () => {
@@ -100,15 +145,51 @@ it("shows the shared post in the feed", async () => {
   expect(await screen.findByText("First tomato")).toBeOnTheScreen();
 });
 
-it("tags the post with the chosen challenge", async () => {
-  const challenge = buildChallenge({ titleEn: "First bloom" });
-  const { callables } = await openNewPost({ challenges: [challenge] });
-  await addGalleryPhotos();
-  await pressControl(/^First bloom/, "radio");
+describe("a chosen challenge", () => {
+  const CHALLENGE = buildChallenge({ titleEn: "First bloom", points: 50 });
 
-  await pressControl("Share");
+  async function chooseChallenge(entries = []) {
+    const { callables } = await openNewPost({
+      challenges: [CHALLENGE],
+      entries,
+    });
+    await addGalleryPhotos();
+    await pressControl(/^First bloom/, "checkbox");
+    return callables;
+  }
 
-  expect(callables.createPost.mock.lastCall[0].challengeId).toBe(challenge.id);
+  it("tags the post", async () => {
+    const { createPost } = await chooseChallenge();
+
+    await pressControl("Share");
+
+    expect(createPost.mock.lastCall[0].challengeId).toBe(CHALLENGE.id);
+  });
+
+  it("is cleared by a second tap", async () => {
+    const { createPost } = await chooseChallenge();
+
+    await pressControl(/^First bloom/, "checkbox");
+    await pressControl("Share");
+
+    expect(createPost.mock.lastCall[0].challengeId).toBeNull();
+  });
+
+  it("adds its points to the post's reward", async () => {
+    await chooseChallenge();
+
+    expect(
+      screen.getByLabelText("This post earns 55 points")
+    ).toBeOnTheScreen();
+  });
+
+  it("adds no points once it is completed", async () => {
+    await chooseChallenge([
+      { challengeId: CHALLENGE.id, userId: "salma", postId: "post" },
+    ]);
+
+    expect(screen.getByLabelText("This post earns 5 points")).toBeOnTheScreen();
+  });
 });
 
 it("shows which photo is uploading", async () => {
@@ -139,12 +220,26 @@ it("does not publish a draft that is discarded during its upload", async () => {
 });
 
 describe("a growth photo", () => {
-  it("is copied by the server once it has synced", async () => {
+  function openWithSyncedPhoto() {
     const garden = buildSpaceWithPlants([{}]);
     const entry = buildGrowthEntryCreation(garden[1].id, {
       photoUrl: TEST_PHOTO_URL,
     });
-    const { callables } = await openNewPost({ garden: [...garden, entry] });
+    return openNewPost({ garden: [...garden, entry] });
+  }
+
+  it("can come from another plant after Android's back button", async () => {
+    await openWithSyncedPhoto();
+    await pressControl(/^From growth history/);
+    await pressControl(/^Basil/);
+
+    await pressBackInSheet();
+
+    expect(screen.getByRole("button", { name: /^Basil/ })).toBeOnTheScreen();
+  });
+
+  it("is copied by the server once it has synced", async () => {
+    const { callables } = await openWithSyncedPhoto();
     await addGrowthPhoto();
 
     await pressControl("Share");

@@ -1,15 +1,37 @@
-import { StyleSheet } from "react-native";
+import { createStylesHook, RADII, SPACING } from "@/theme";
 
-import { SPACING } from "@/theme";
-
-export const styles = StyleSheet.create({
+export const useStyles = createStylesHook((palette) => ({
   fields: { gap: 20 },
   // An edit made during the upload would not be published.
   lockedFields: { opacity: 0.6, pointerEvents: "none" },
+  sources: { flexDirection: "row", gap: SPACING.md },
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -SPACING.xs },
-  cell: { width: "100%", gap: SPACING.xs, padding: SPACING.xs },
-  halfCell: { width: "50%" },
-  thirdCell: { width: "33.3%" },
-  removeButton: { position: "absolute", top: SPACING.xs, end: SPACING.xs },
+  gridCell: { width: "33.3%", gap: SPACING.xs, padding: SPACING.xs },
+  strip: { flexDirection: "row", margin: -SPACING.xs },
+  // A full strip has three photos and the two sources.
+  stripCell: { width: "20%", padding: SPACING.xs },
+  selectionRing: {
+    position: "absolute",
+    inset: 0,
+    borderWidth: 2.5,
+    borderColor: palette.primary,
+    borderRadius: RADII.sm,
+  },
+  sourceTile: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1.5,
+    borderStyle: "dashed",
+    borderColor: palette.outline,
+    borderRadius: RADII.sm,
+  },
+  removeButton: { position: "absolute", top: SPACING.sm, end: SPACING.sm },
+  coverControl: {
+    position: "absolute",
+    bottom: SPACING.sm,
+    start: SPACING.sm,
+    maxWidth: "90%",
+  },
   progress: { gap: SPACING.xs, paddingBottom: SPACING.xs },
-});
+}));
