@@ -8,8 +8,23 @@ import { createItemRemover } from "./communityApi";
 import { adjustProfileCount } from "./gardenerApi";
 import { postApi } from "./postApi";
 
-const { invalidateTags, selectCachedArgsForQuery, updateQueryData } =
-  postApi.util;
+const {
+  invalidateTags,
+  selectCachedArgsForQuery,
+  updateQueryData,
+  upsertQueryEntries,
+} = postApi.util;
+
+/** Lets the post's own screen show it before, or without, a response. */
+export function cachePost(post: FeedPost): AppThunk<void> {
+  return (dispatch) => {
+    dispatch(
+      upsertQueryEntries([
+        { endpointName: "getPost", arg: post.id, value: post },
+      ])
+    );
+  };
+}
 
 /** Changes the post in every cached feed, and on its own screen. */
 function updateCachedPost(

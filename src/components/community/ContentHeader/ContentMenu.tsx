@@ -68,7 +68,11 @@ export function ContentMenu({
   }
 
   return (
-    <BottomSheet title={titles[step]} onClose={onClose}>
+    <BottomSheet
+      title={titles[step]}
+      onClose={onClose}
+      onBack={step === "options" ? onClose : () => setStep("options")}
+    >
       {step === "options" && (
         <Card isList>
           {isOwn && renderOption("delete", "trash-outline", "error")}

@@ -5,6 +5,8 @@ import type { ReactElement, ReactNode } from "react";
 import { QueryList } from "@/components/ui";
 import type { FeedPost } from "@/helpers/community/types";
 import { type FeedSource, usePostFeed } from "@/hooks/community/usePostFeed";
+import { useAppDispatch } from "@/hooks/useAppStore";
+import { cachePost } from "@/store/community/postThunks";
 
 import { PostCard } from "../PostCard";
 import { PostSkeleton } from "../PostSkeleton";
@@ -18,17 +20,15 @@ interface PostFeedProps {
 }
 
 function FeedItem({ post }: { post: FeedPost }): ReactNode {
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
 
-  return (
-    <PostCard
-      isPreview
-      post={post}
-      onOpenComments={() =>
-        navigation.navigate("PostDetail", { postId: post.id })
-      }
-    />
-  );
+  function openPost(): void {
+    dispatch(cachePost(post));
+    navigation.navigate("PostDetail", { postId: post.id });
+  }
+
+  return <PostCard isPreview post={post} onOpenComments={openPost} />;
 }
 
 function renderPost({ item }: ListRenderItemInfo<FeedPost>): ReactElement {

@@ -6,6 +6,7 @@ import {
 } from "react-native-gesture-handler/jest-utils";
 
 import {
+  pressBackInSheet,
   pressControl,
   pullToRefresh,
   runExternalEvent,
@@ -130,7 +131,7 @@ describe("the feeds", () => {
     expect(screen.getByText("Three lemons")).toBeOnTheScreen();
   });
 
-  it("read on past a page of a blocked gardener's posts", async () => {
+  it("skip a page of a blocked gardener's posts", async () => {
     await renderAllPosts({
       posts: [...FULL_PAGE, TOMATO_POST],
       blockedIds: ["nour"],
@@ -212,6 +213,18 @@ describe("a post card", () => {
       target: { type: "post", postId: LEMON_POST.id },
       reason: "spam",
     });
+  });
+
+  it("returns from the report form to the menu on Android's back button", async () => {
+    await renderAllPosts({ posts: [LEMON_POST] });
+    await pressControl("Options for the post by Nour");
+    await pressControl("Report post");
+
+    await pressBackInSheet();
+
+    expect(
+      screen.getByRole("button", { name: "Block Nour" })
+    ).toBeOnTheScreen();
   });
 
   it("disappears when it is deleted, although the refetch fails", async () => {

@@ -58,6 +58,7 @@ export function GardenerProfileScreen({
     }
     return (
       <StatusView
+        pose="thinking"
         title={t("community.block.blocked", {
           name: getGardenerName(t, profile),
         })}

@@ -85,7 +85,7 @@ describe("a new comment", () => {
     expect(screen.getByText("Use at most 300 characters.")).toBeOnTheScreen();
   });
 
-  it("is not discarded without a question", async () => {
+  it("is not discarded without a confirmation", async () => {
     await openPost();
     await fillField("Add a comment", "Well");
 
@@ -95,7 +95,17 @@ describe("a new comment", () => {
   });
 });
 
-it("reads on past a page of a blocked gardener's comments", async () => {
+it("shows the feed's post although it cannot be fetched again", async () => {
+  const { backend } = await renderAllPosts({ posts: [POST] });
+  backend.communityRemote.fetchPost = rejectAsUnreachable;
+
+  await pressControl("Three lemons");
+
+  expect(screen.getByRole("heading", { name: "Comments" })).toBeOnTheScreen();
+  expect(screen.getByText("Three lemons")).toBeOnTheScreen();
+});
+
+it("skips a page of a blocked gardener's comments", async () => {
   await openPost({
     blockedIds: ["omar"],
     comments: [
@@ -151,7 +161,7 @@ it("returns to the feed after the viewer deletes their post", async () => {
   expect(await screen.findByText("No posts yet")).toBeOnTheScreen();
 });
 
-it("says that a post is gone", async () => {
+it("says that a deleted post is unavailable", async () => {
   const { data } = await openPost();
   data.posts = [];
 
