@@ -6,6 +6,8 @@ import { GardenerLabel } from "@/components/community/GardenerLink";
 import { Card, DirectionalText, Notice } from "@/components/ui";
 import { getGardenerName } from "@/helpers/community/getGardenerName";
 import type { QueueCase } from "@/helpers/community/types";
+import { useAppSelector } from "@/hooks/useAppStore";
+import { selectAccount } from "@/store/profile/profileSlice";
 
 import { CaseActions } from "./CaseActions";
 import { CasePhotos } from "./CasePhotos";
@@ -17,8 +19,17 @@ import { SuspendButton } from "./SuspendButton";
 export function CaseCard({ queueCase }: { queueCase: QueueCase }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { target, author, moderator, photos, text, createdAt } = queueCase;
+  const {
+    target,
+    author,
+    moderator,
+    photos,
+    text,
+    createdAt,
+    isAuthorSuspended,
+  } = queueCase;
   const isAnswer = target.type === "assistantAnswer";
+  const isOwn = useAppSelector(selectAccount).uid === author.id && !isAnswer;
   const moderatorName = moderator
     ? getGardenerName(t, moderator)
     : t("community.moderation.formerModerator");
@@ -31,8 +42,13 @@ export function CaseCard({ queueCase }: { queueCase: QueueCase }): ReactNode {
           <ReportedAnswer queueCase={queueCase} />
         ) : (
           <>
-            <View style={styles.row}>
-              <GardenerLabel gardener={author} instant={createdAt} />
+            <View style={styles.wrappingRow}>
+              <View style={styles.author}>
+                <GardenerLabel gardener={author} instant={createdAt} />
+              </View>
+              {!isAuthorSuspended && !isOwn && (
+                <SuspendButton author={author} />
+              )}
             </View>
             {text !== "" && <DirectionalText>{text}</DirectionalText>}
           </>
@@ -48,12 +64,13 @@ export function CaseCard({ queueCase }: { queueCase: QueueCase }): ReactNode {
             }
           />
         )}
-        <CaseActions queueCase={queueCase} />
-        {!isAnswer && (
-          <SuspendButton
-            author={author}
-            isSuspended={queueCase.isAuthorSuspended}
-          />
+        {!isAnswer && isAuthorSuspended && (
+          <Notice icon="ban" message={t("community.moderation.suspendedTag")} />
+        )}
+        {isOwn ? (
+          <Notice message={t("community.moderation.ownContent")} />
+        ) : (
+          <CaseActions queueCase={queueCase} />
         )}
       </View>
     </Card>

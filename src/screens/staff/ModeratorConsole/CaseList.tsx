@@ -2,13 +2,12 @@ import type { ListRenderItemInfo } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { QueryList, SkeletonList, StatusView } from "@/components/ui";
+import { PostSkeleton } from "@/components/community/PostSkeleton";
+import { QueryList, StatusView } from "@/components/ui";
 import type { QueueCase } from "@/helpers/community/types";
 import { useGetModerationCasesInfiniteQuery } from "@/store/community/moderationApi";
 
 import { CaseCard } from "./CaseCard";
-
-const SKELETON_HEIGHTS = [480, 220];
 
 /** The key stops a recycled row from keeping another case's sheet or error. */
 function renderCase({ item }: ListRenderItemInfo<QueueCase>): ReactElement {
@@ -29,7 +28,7 @@ export function CaseList({
       items={query.data?.pages.flat()}
       keyExtractor={({ id }) => id}
       renderItem={renderCase}
-      skeleton={<SkeletonList heights={SKELETON_HEIGHTS} />}
+      skeleton={<PostSkeleton />}
       emptyState={
         <StatusView
           pose="happy"

@@ -121,6 +121,13 @@ it.each([
   }
 );
 
+it("offers no resolution for the moderator's own post", async () => {
+  await openConsole({ userId: "salma" });
+
+  expect(screen.getByText(/another moderator decides/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Dismiss")).not.toBeOnTheScreen();
+});
+
 it("names the moderator who hid a post", async () => {
   await openConsole();
   await pressControl("Hide");
@@ -142,14 +149,25 @@ it("retries a failed action with the same id", async () => {
   expect(secondCall).toEqual(firstCall);
 });
 
-it("suspends an author, and lifts the suspension", async () => {
-  await openConsole();
-  await pressControl("Suspend Nour");
-  await pressControl("Suspend");
-  expect(await screen.findByText("Author suspended")).toBeOnTheScreen();
+describe("a suspension", () => {
+  async function suspendAuthor() {
+    await openConsole();
+    await pressControl("Suspend Nour");
+    await pressControl("Suspend account");
+  }
 
-  await pressControl("Suspended", "tab");
-  await pressControl("Lift the suspension of Nour");
+  it("is marked on the author's case", async () => {
+    await suspendAuthor();
 
-  expect(await screen.findByText("Nobody is suspended")).toBeOnTheScreen();
+    expect(await screen.findByText("Author suspended")).toBeOnTheScreen();
+  });
+
+  it("can be lifted", async () => {
+    await suspendAuthor();
+    await pressControl("Suspended", "tab");
+
+    await pressControl("Lift the suspension of Nour");
+
+    expect(await screen.findByText("Nobody is suspended")).toBeOnTheScreen();
+  });
 });

@@ -1,49 +1,43 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { TopBar } from "@/components/navigation/TopBar";
+import { ChallengesButton } from "@/components/achievements/ChallengesButton";
 import type { MainScreenProps } from "@/components/navigation/types";
-import { IconButton, Screen, SegmentedControl } from "@/components/ui";
+import { ConsoleScreen } from "@/components/staff/ConsoleScreen";
 
 import { CaseList } from "./CaseList";
-import { useStyles } from "./styles";
 import { SuspensionList } from "./SuspensionList";
 
-const TABS = ["open", "actioned", "suspended"] as const;
+const SECTIONS = ["open", "actioned", "suspended"] as const;
 
 export function ModeratorConsoleScreen({
   navigation,
 }: MainScreenProps<"ModeratorConsole">): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const [tab, setTab] = useState<(typeof TABS)[number]>("open");
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>("open");
 
   return (
-    <Screen>
-      <TopBar title={t("community.moderation.title")}>
-        <IconButton
-          icon="trophy-outline"
-          label={t("community.moderation.challenges")}
+    <ConsoleScreen
+      title={t("community.moderation.title")}
+      headerAction={
+        <ChallengesButton
+          label={t("achievements.challenges.title")}
           onPress={() => navigation.navigate("ChallengeManager")}
         />
-      </TopBar>
-      <View style={styles.tabs}>
-        <SegmentedControl
-          role="tab"
-          value={tab}
-          onChange={setTab}
-          options={TABS.map((value) => ({
-            value,
-            label: t(`community.moderation.tabs.${value}`),
-          }))}
-        />
-      </View>
-      {tab === "suspended" ? (
+      }
+      sections={SECTIONS.map((value) => ({
+        value,
+        label: t(`community.moderation.tabs.${value}`),
+      }))}
+      section={section}
+      onSectionChange={setSection}
+      addAction={null}
+    >
+      {section === "suspended" ? (
         <SuspensionList />
       ) : (
-        <CaseList key={tab} status={tab} />
+        <CaseList key={section} status={section} />
       )}
-    </Screen>
+    </ConsoleScreen>
   );
 }

@@ -1,9 +1,15 @@
-import { createStylesHook, RADII, SCREEN_MARGIN, SPACING } from "@/theme";
+import { createStylesHook, RADII, SPACING } from "@/theme";
 
 export const useStyles = createStylesHook((palette) => ({
-  tabs: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xs },
   card: { gap: 0, padding: 0 },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  wrappingRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: SPACING.sm,
+  },
+  author: { flexGrow: 1, flexBasis: 160, flexDirection: "row" },
   fill: { flex: 1 },
   reasons: {
     flexDirection: "row",
