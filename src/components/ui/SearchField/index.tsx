@@ -5,9 +5,12 @@ import { TextInput, View } from "react-native";
 import { useLayoutDirection } from "@/hooks/ui/useLayoutDirection";
 import { usePalette } from "@/theme";
 
+import { AppText } from "../AppText";
 import { Icon } from "../Icon";
 import { IconButton } from "../IconButton";
 import { useInputBoxStyles } from "../inputBoxStyles";
+
+import { styles } from "./styles";
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -34,7 +37,7 @@ export function SearchField({
   trailing,
 }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useInputBoxStyles();
+  const boxStyles = useInputBoxStyles();
   const palette = usePalette();
   const { direction, inputStartAlign } = useLayoutDirection();
   const [isFocused, setIsFocused] = useState(false);
@@ -45,31 +48,39 @@ export function SearchField({
   }
 
   return (
-    <View style={[styles.box, isFocused && styles.focused]}>
+    <View style={[boxStyles.box, isFocused && boxStyles.focused]}>
       <Icon name="search" color="textSecondary" />
-      <TextInput
-        role="searchbox"
-        aria-label={label}
-        placeholder={label}
-        value={value}
-        onChangeText={onChangeText}
-        onFocus={() => changeFocus(true)}
-        onBlur={() => changeFocus(false)}
-        autoFocus={autoFocus}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        maxLength={MAX_QUERY_LENGTH}
-        placeholderTextColor={palette.textSecondary}
-        cursorColor={palette.primary}
-        style={[
-          styles.input,
-          { textAlign: inputStartAlign, writingDirection: direction },
-          isLeftToRight && { writingDirection: "ltr" },
-        ]}
-      />
+      <View style={styles.inputArea}>
+        {/* A native placeholder ignores the line height, and clips Arabic. */}
+        {value === "" && (
+          <View aria-hidden style={styles.placeholder}>
+            <AppText color="textSecondary" numberOfLines={1}>
+              {label}
+            </AppText>
+          </View>
+        )}
+        <TextInput
+          role="searchbox"
+          aria-label={label}
+          value={value}
+          onChangeText={onChangeText}
+          onFocus={() => changeFocus(true)}
+          onBlur={() => changeFocus(false)}
+          autoFocus={autoFocus}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          maxLength={MAX_QUERY_LENGTH}
+          cursorColor={palette.primary}
+          style={[
+            boxStyles.input,
+            { textAlign: inputStartAlign, writingDirection: direction },
+            isLeftToRight && { writingDirection: "ltr" },
+          ]}
+        />
+      </View>
       {value !== "" && (
-        <View style={styles.trailingButton}>
+        <View style={boxStyles.trailingButton}>
           <IconButton
             icon="close-circle"
             variant="plain"
@@ -78,7 +89,7 @@ export function SearchField({
           />
         </View>
       )}
-      {trailing && <View style={styles.trailingButton}>{trailing}</View>}
+      {trailing && <View style={boxStyles.trailingButton}>{trailing}</View>}
     </View>
   );
 }
