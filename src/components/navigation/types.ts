@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { NewPlantPhoto } from "@/helpers/assistant/types";
-import type { CareLog } from "@gharsa/domain";
+import type { CareLog, CareType } from "@gharsa/domain";
 
 import type { AccountMainRoutes } from "./routes/accountRoutes";
 import type {
@@ -53,7 +53,8 @@ export type MainRoutes = ShopMainRoutes &
     SpaceEditor: { spaceId?: string };
     AddPlant: NavigatorScreenParams<AddPlantRoutes>;
     PlantEditor: { plantId: string };
-    CareLogEditor: { plantId: string; careLog?: CareLog };
+    /** `type` is preselected for a new log. */
+    CareLogEditor: { plantId: string; careLog?: CareLog; type?: CareType };
     GrowthEntryEditor: { plantId: string; entryId?: string };
     GrowthPhotoViewer: { plantId: string; entryId: string };
     GoingAway: undefined;

@@ -2,7 +2,7 @@ export const care = {
   log: "Log care",
   editTitle: "Edit care log",
   type: "What did you do?",
-  types: { water: "Watering", fertilize: "Feeding", harvest: "Harvest" },
+  types: { water: "Watering", fertilize: "Fertilizing", harvest: "Harvest" },
   entries: {
     water: "Watered",
     fertilize: "Fertilized",
@@ -28,10 +28,24 @@ export const care = {
     harvest: "How did it look and taste?",
   },
   lastWatered: "Last watered {{when}}",
+  logActions: {
+    water: "Log a watering. Last: {{when}}",
+    fertilize: "Log fertilizing. Last: {{when}}",
+    harvest: "Log a harvest. Last: {{when}}",
+  },
+  never: "Not logged",
+  daysAgo_one: "Yesterday",
+  daysAgo_other: "{{count}} days ago",
+  calendar: {
+    title: "The last two weeks",
+    summary:
+      "Days of watering: {{water}}, of rain: {{rain}}, of fertilizing: {{fertilize}}, of harvest: {{harvest}}",
+  },
+  history: "History",
   all: "All",
   showOlder: "Show older",
   emptyTitle: "Nothing logged yet",
-  emptyMessage: "Every watering, feed and harvest that you log appears here.",
+  emptyMessage: "Whenever you water, fertilize or harvest, it appears here.",
   noMatchTitle: "Nothing of this kind yet",
   showAll: "Show everything",
   delete: {

@@ -4,29 +4,18 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import {
-  AppText,
-  Card,
-  type IconName,
-  ListRow,
-  type Tone,
-} from "@/components/ui";
+import { AppText, Card, ListRow } from "@/components/ui";
 import { formatDayHeading, formatTime } from "@/helpers/calendar/formatDate";
 import { formatHarvestAmount } from "@/helpers/garden/formatHarvest";
 import type { CareLogDay } from "@/helpers/garden/groupCareLogs";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectTimeZone, selectToday } from "@/store/device/deviceSlice";
-import type { CareLog, CareType } from "@gharsa/domain";
+import type { CareLog } from "@gharsa/domain";
 
 import { SyncMarker } from "../SyncMarker";
 
-import { styles } from "./styles";
-
-const CARE_TYPE_ICONS: Record<CareType, { icon: IconName; tone: Tone }> = {
-  water: { icon: "water", tone: "water" },
-  fertilize: { icon: "leaf", tone: "primary" },
-  harvest: { icon: "basket", tone: "warning" },
-};
+import { CARE_ICONS } from "./careIcons";
+import { useStyles } from "./styles";
 
 function formatLogTitle(
   t: TFunction,
@@ -38,6 +27,7 @@ function formatLogTitle(
 
 export function CareLogDayCard({ day }: { day: CareLogDay }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const timeZone = useAppSelector(selectTimeZone);
@@ -51,29 +41,23 @@ export function CareLogDayCard({ day }: { day: CareLogDay }): ReactNode {
         {day.logs.map((log) => (
           <ListRow
             key={log.id}
-            {...CARE_TYPE_ICONS[log.type]}
+            {...CARE_ICONS[log.type]}
             title={formatLogTitle(t, log)}
-            subtitle={log.note ?? undefined}
+            subtitle={[formatTime(t, log.at, timeZone), log.note]
+              .filter(Boolean)
+              .join("\n")}
             onPress={() =>
               navigation.navigate("CareLogEditor", {
                 plantId: log.userPlantId,
                 careLog: log,
               })
             }
-            trailing={
-              <View style={styles.time}>
-                <AppText variant="caption" color="textSecondary">
-                  {formatTime(t, log.at, timeZone)}
-                </AppText>
-                <SyncMarker syncState={log.syncState} showsSynced />
-              </View>
-            }
+            trailing={<SyncMarker syncState={log.syncState} showsSynced />}
           />
         ))}
         {day.rain && (
           <ListRow
-            icon="rainy"
-            tone="neutral"
+            {...CARE_ICONS.rain}
             title={t("care.entries.rain", { mm: Math.round(day.rain.mm) })}
             subtitle={t("care.rainHint")}
           />

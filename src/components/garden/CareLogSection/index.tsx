@@ -1,11 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import {
+  AppText,
   Button,
   Chip,
   ChipRow,
+  IconButton,
   LoadErrorView,
   SkeletonList,
   StatusView,
@@ -17,9 +20,12 @@ import { CARE_TYPES, type CareType } from "@gharsa/domain";
 import { HarvestRow } from "../HarvestRow";
 
 import { CareLogDayCard } from "./CareLogDayCard";
+import { CareOverview } from "./CareOverview";
+import { useStyles } from "./styles";
 
 export function CareLogSection({ plant }: { plant: GardenPlant }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const [type, setType] = useState<CareType>();
   const { days, isError, hasOlderLogs, loadOlderLogs, reloadLogs } =
@@ -59,16 +65,22 @@ export function CareLogSection({ plant }: { plant: GardenPlant }): ReactNode {
 
   return (
     <>
-      <Button
-        variant="secondary"
-        size="compact"
-        icon="add"
-        label={t("care.log")}
-        onPress={() =>
-          navigation.navigate("CareLogEditor", { plantId: plant.id })
-        }
-      />
+      <CareOverview plant={plant} />
       <HarvestRow plantId={plant.id} />
+      <View style={styles.historyHeader}>
+        <AppText role="heading" variant="heading" style={styles.fill}>
+          {t("care.history")}
+        </AppText>
+        <IconButton
+          icon="add-circle-outline"
+          iconSize={28}
+          variant="accent"
+          label={t("care.log")}
+          onPress={() =>
+            navigation.navigate("CareLogEditor", { plantId: plant.id })
+          }
+        />
+      </View>
       {!isEmpty && (
         <ChipRow>
           {[undefined, ...CARE_TYPES].map((option) => (

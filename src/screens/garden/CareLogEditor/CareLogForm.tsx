@@ -22,6 +22,7 @@ import { deleteCareLogs, saveCareLog } from "@/store/garden/careLogThunks";
 import {
   CARE_TYPES,
   type CareLog,
+  type CareType,
   createCareLogFormSchema,
   HARVEST_UNITS,
   MAX_NOTE_LENGTH,
@@ -34,12 +35,14 @@ interface CareLogFormProps {
   plant: GardenPlant;
   /** Undefined for a new log. */
   careLog: CareLog | undefined;
+  initialType: CareType;
   onDeleted: () => void;
 }
 
 export function CareLogForm({
   plant,
   careLog,
+  initialType,
   onDeleted,
 }: CareLogFormProps): ReactNode {
   const { t } = useTranslation();
@@ -50,7 +53,7 @@ export function CareLogForm({
   const form = useForm({
     resolver: zodResolver(createCareLogFormSchema(clock.getNow)),
     defaultValues: {
-      type: careLog?.type ?? "water",
+      type: initialType,
       at: careLog?.at ?? clock.getNow(),
       quantity: String(careLog?.quantity ?? ""),
       unit: careLog?.unit ?? "g",

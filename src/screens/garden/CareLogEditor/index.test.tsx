@@ -88,6 +88,67 @@ describe("Log care", () => {
   });
 });
 
+describe("the care overview", () => {
+  const getTimeDaysAgo = (dayCount) => TEST_NOW - dayCount * 24 * HOUR_MS;
+
+  it("opens the form with the pressed type of care", async () => {
+    await openBasil();
+
+    await pressControl("Log a harvest. Last: Not logged");
+
+    expect(screen.getByRole("radio", { name: "Harvest" })).toBeChecked();
+  });
+
+  it("finds the last fertilizing behind a full page of waterings", async () => {
+    await openBasil({
+      logs: [
+        ...Array(31).fill({}),
+        { type: "fertilize", at: getTimeDaysAgo(20) },
+      ],
+    });
+
+    expect(
+      screen.getByLabelText("Log fertilizing. Last: 20 days ago")
+    ).toBeOnTheScreen();
+  });
+
+  it("shows a new watering at once", async () => {
+    await openBasil();
+
+    await pressControl("Water now");
+
+    expect(
+      screen.getByLabelText("Log a watering. Last: Today")
+    ).toBeOnTheScreen();
+  });
+
+  it("marks only the last 14 days in the calendar", async () => {
+    await openBasil({
+      logs: [{ at: getTimeDaysAgo(13) }, { at: getTimeDaysAgo(14) }],
+    });
+
+    expect(screen.getByLabelText(/^Days of watering: 1,/)).toBeOnTheScreen();
+  });
+
+  it("marks a day that is beyond the first page of logs", async () => {
+    await openBasil({
+      logs: [...Array(30).fill({}), { at: getTimeDaysAgo(5) }],
+    });
+
+    expect(
+      await screen.findByLabelText(/^Days of watering: 2,/)
+    ).toBeOnTheScreen();
+  });
+
+  it("marks rain apart from watering", async () => {
+    await openBasil({ weather: { rainLast24mm: 6 } });
+
+    expect(
+      screen.getByLabelText(/^Days of watering: 0, of rain: 1,/)
+    ).toBeOnTheScreen();
+  });
+});
+
 describe("the care log", () => {
   it("replaces a log whose time is corrected to an earlier one", async () => {
     await openBasil({ logs: [{}] });
@@ -113,7 +174,7 @@ describe("the care log", () => {
   it("is filtered by type", async () => {
     await openBasil({ logs: [{}, { type: "fertilize" }] });
 
-    await pressControl("Feeding", "radio");
+    await pressControl("Fertilizing", "radio");
 
     expect(screen.getByText("Fertilized")).toBeOnTheScreen();
     expect(screen.queryByText("Watered")).not.toBeOnTheScreen();

@@ -10,7 +10,7 @@ import { CareLogForm } from "./CareLogForm";
 export function CareLogEditorScreen({
   route,
 }: MainScreenProps<"CareLogEditor">): ReactNode {
-  const { plantId, careLog } = route.params;
+  const { plantId, careLog, type = "water" } = route.params;
   const plant = useRoutePlant(plantId);
   const [isDeleted, setIsDeleted] = useState(false);
   useGoBackWhen(isDeleted);
@@ -19,6 +19,7 @@ export function CareLogEditorScreen({
     <CareLogForm
       plant={plant}
       careLog={careLog}
+      initialType={careLog?.type ?? type}
       onDeleted={() => setIsDeleted(true)}
     />
   ) : (

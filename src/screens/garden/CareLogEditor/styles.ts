@@ -4,5 +4,5 @@ import { SPACING } from "@/theme";
 
 export const styles = StyleSheet.create({
   harvest: { gap: SPACING.sm },
-  dateAndTime: { flexDirection: "row", gap: SPACING.sm },
+  dateAndTime: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
 });
