@@ -11,7 +11,16 @@ export const profile: ArabicResource<typeof english> = {
     moderator: "مشرف المجتمع",
     editor: "محرر المحتوى",
   },
-  name: { title: "الاسم", label: "اسمك" },
+  statistics: {
+    plants: "النباتات",
+    careDays: "أيام العناية",
+    streak: "السلسلة",
+  },
+  name: {
+    title: "تعديل الاسم",
+    label: "اسمك",
+    hint: "يراه الآخرون في منشوراتك وفي قائمة المتصدرين.",
+  },
   language: {
     title: "اللغة",
     restartNotice: "يُعاد تشغيل غرسة عند تغيير اللغة، ولن يضيع شيء.",
@@ -41,7 +50,7 @@ export const profile: ArabicResource<typeof english> = {
   },
   climate: {
     title: "المناخ",
-    message: "بحسبه يقترح الدليل أشهر الزراعة.",
+    message: "يقترح الدليل أشهر الزراعة بحسب مناخك.",
     automatic: "تلقائي",
     automaticValue: "{{climate}} (تلقائي)",
     automaticHint: "يتبع مدينتك، وهو الآن {{climate}}",
@@ -91,7 +100,7 @@ export const profile: ArabicResource<typeof english> = {
       careLogs: "سجل عناية",
       growthEntries: "سجل نمو",
     },
-    photoTargets: { avatar: "صورة الحساب", growthEntry: "صورة نبتة" },
+    photoTargets: { avatar: "الصورة الشخصية", growthEntry: "صورة نبتة" },
     kinds: {
       create: "إضافة",
       update: "تعديل",

@@ -5,7 +5,12 @@ export const profile = {
     moderator: "Community moderator",
     editor: "Content editor",
   },
-  name: { title: "Name", label: "Your name" },
+  statistics: { plants: "Plants", careDays: "Care days", streak: "Streak" },
+  name: {
+    title: "Edit name",
+    label: "Your name",
+    hint: "Other gardeners see it on your posts and on the leaderboard.",
+  },
   language: {
     title: "Language",
     restartNotice: "Gharsa restarts to change its language. Nothing is lost.",

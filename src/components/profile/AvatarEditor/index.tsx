@@ -3,11 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { PhotoCaptureSheet } from "@/components/photos/PhotoCaptureSheet";
-import { RejectedPhotoNotice } from "@/components/photos/RejectedPhotoNotice";
-import { UploadStatus } from "@/components/photos/UploadStatus";
 import { AppPressable, Icon } from "@/components/ui";
-import { useServices } from "@/context/ServicesContext";
-import { resolvePhotoUri } from "@/helpers/photos/resolvePhotoUri";
+import { useAvatarUri } from "@/hooks/profile/useAvatarUri";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { type PhotoChange, savePhotoChange } from "@/store/garden/photoThunks";
 import { selectProfile } from "@/store/profile/profileSlice";
@@ -16,13 +13,13 @@ import { Avatar } from "../Avatar";
 
 import { useStyles } from "./styles";
 
-const AVATAR_SIZE = 96;
+const AVATAR_SIZE = 80;
 
-/** The signed-in user's avatar, centred, with its upload status under it. */
+/** The signed-in user's avatar. Pressing it changes the photo. */
 export function AvatarEditor(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const services = useServices();
+  const avatarUri = useAvatarUri();
   const dispatch = useAppDispatch();
   const { displayName = "", avatar } = useAppSelector(selectProfile);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -37,27 +34,17 @@ export function AvatarEditor(): ReactNode {
   };
 
   return (
-    <View style={styles.container}>
+    <>
       <AppPressable
         aria-label={t(avatar ? "photos.avatar.change" : "photos.avatar.add")}
         onPress={() => setIsSheetOpen(true)}
-        style={styles.centered}
+        style={styles.ring}
       >
-        <Avatar
-          name={displayName}
-          uri={avatar && resolvePhotoUri(services, avatar, "thumbnail")}
-          size={AVATAR_SIZE}
-        />
+        <Avatar name={displayName} uri={avatarUri} size={AVATAR_SIZE} />
         <View style={styles.badge}>
           <Icon name="camera" size={16} color="onPrimary" />
         </View>
       </AppPressable>
-      {avatar?.source === "local" && (
-        <View style={styles.centered}>
-          <UploadStatus photo={avatar} />
-        </View>
-      )}
-      <RejectedPhotoNotice photo={avatar} />
       {isSheetOpen && (
         <PhotoCaptureSheet
           title={t("photos.avatar.title")}
@@ -69,6 +56,6 @@ export function AvatarEditor(): ReactNode {
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </View>
+    </>
   );
 }

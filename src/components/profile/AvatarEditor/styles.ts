@@ -1,10 +1,13 @@
 import { createStylesHook, RADII, SPACING } from "@/theme";
 
-const BADGE_SIZE = 34;
+const BADGE_SIZE = 32;
 
 export const useStyles = createStylesHook((palette) => ({
-  container: { alignSelf: "stretch", gap: SPACING.sm },
-  centered: { alignSelf: "center" },
+  ring: {
+    padding: SPACING.xs,
+    borderRadius: RADII.pill,
+    backgroundColor: palette.surface,
+  },
   badge: {
     position: "absolute",
     bottom: -2,
@@ -14,7 +17,7 @@ export const useStyles = createStylesHook((palette) => ({
     alignItems: "center",
     justifyContent: "center",
     borderWidth: 3,
-    borderColor: palette.background,
+    borderColor: palette.surface,
     borderRadius: RADII.pill,
     backgroundColor: palette.primary,
   },

@@ -2,13 +2,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { TopBar } from "@/components/navigation/TopBar";
+import { ProfileCard } from "@/components/profile/ProfileCard";
 import { Screen, ScreenContent } from "@/components/ui";
 
 import { AccountSection } from "./AccountSection";
 import { CommunitySection } from "./CommunitySection";
 import { DataSection } from "./DataSection";
 import { GardenSection } from "./GardenSection";
-import { ProfileHeader } from "./ProfileHeader";
 import { SignOutSection } from "./SignOutSection";
 import { StaffSection } from "./StaffSection";
 
@@ -19,11 +19,11 @@ export function ProfileScreen(): ReactNode {
     <Screen>
       <TopBar title={t("garden.profile")} />
       <ScreenContent>
-        <ProfileHeader />
+        <ProfileCard />
         <StaffSection />
         <GardenSection />
-        <CommunitySection />
         <AccountSection />
+        <CommunitySection />
         <DataSection />
         <SignOutSection />
       </ScreenContent>

@@ -36,7 +36,7 @@ async function setRemindersSwitch(isOn) {
 }
 
 async function saveName(name) {
-  await pressControl(/^Name/);
+  await pressControl("Edit name");
   await fillField("Your name", name);
   await pressControl("Save");
 }
@@ -52,6 +52,25 @@ describe("account", () => {
 
     expect(screen.getByRole("heading", { name: "Salma" })).toBeOnTheScreen();
     expect(screen.getByText(/salma@example\.com/)).toBeOnTheScreen();
+  });
+
+  it("counts the plants that are not archived", async () => {
+    await openProfile({
+      garden: buildSpaceWithPlants([{}, {}, { archived: true }]),
+    });
+
+    expect(screen.getByLabelText("Plants: 2")).toBeOnTheScreen();
+  });
+
+  it("counts two waterings on one day as one day of care", async () => {
+    await renderApp({
+      garden: buildSpaceWithPlants(Array(2).fill({ wateredDaysAgo: 3 })),
+    });
+    await pressControl("Water all");
+
+    await pressControl("Profile");
+
+    expect(screen.getByLabelText("Care days: 1")).toBeOnTheScreen();
   });
 
   it("shows a staff role", async () => {
@@ -80,6 +99,34 @@ describe("account", () => {
 
     expect(screen.getByText("Use at most 30 characters.")).toBeOnTheScreen();
   });
+});
+
+describe("links", () => {
+  it.each(["Achievements", "Blocked gardeners"])("opens %s", async (name) => {
+    await openProfile();
+
+    await pressControl(new RegExp(name));
+
+    expect(screen.getByRole("heading", { name })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["store", ["Store console"]],
+    ["moderator", ["Moderation"]],
+    ["editor", ["Editor console"]],
+    [null, []],
+  ])(
+    "offers the role %s only its own console",
+    async (role, expectedTitles) => {
+      const services = createTestServices();
+      services.backend.auth.refreshRole.mockResolvedValue(role);
+
+      await openProfile({ services });
+
+      const titles = screen.queryAllByText(/console$|^Moderation$/);
+      expect(titles.map(({ props }) => props.children)).toEqual(expectedTitles);
+    }
+  );
 });
 
 describe("language", () => {
