@@ -2,6 +2,8 @@ import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { PlantPicture } from "@/components/catalog/PlantPicture";
+import { SyncMarker } from "@/components/garden/SyncMarker";
 import { Button, type IconName, ListRow } from "@/components/ui";
 import type { OutboxItem, PhotoTarget } from "@/helpers/database";
 import { getPlantName } from "@/helpers/garden/gardenPlant";
@@ -77,10 +79,19 @@ export function OutboxItemRow({ item }: { item: OutboxItem }): ReactNode {
 
   return (
     <ListRow
-      icon={icon}
-      tone={item.state === "rejected" ? "error" : "warning"}
+      leading={
+        plant && (
+          <PlantPicture
+            catalogPlant={plant.catalogPlant}
+            photo={plant.latestPhoto}
+            size={38}
+          />
+        )
+      }
+      icon={plant ? undefined : icon}
       title={title}
       subtitle={t(`profile.sync.kinds.${item.kind}`)}
+      trailing={<SyncMarker syncState={item.state} />}
     />
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { ListSection } from "@/components/profile/ListSection";
-import { ListRow } from "@/components/ui";
+import { Card, ListRow, StatusView } from "@/components/ui";
 import type { OutboxItem } from "@/helpers/database";
 import { useAppSelector } from "@/hooks/useAppStore";
 import {
@@ -28,20 +28,25 @@ export function OutboxSection({ state, items }: OutboxSectionProps): ReactNode {
   if (count === 0) return null;
 
   return (
-    <ListSection
-      title={t(`profile.sync.${state}Count`, { count })}
-      hint={t(`profile.sync.hints.${state}`)}
-    >
-      {listedItems.map((item) => (
-        <OutboxItemRow key={item.key} item={item} />
-      ))}
-      {unlistedCount > 0 && (
-        <ListRow
-          icon="ellipsis-horizontal"
-          tone="neutral"
-          title={t("profile.sync.unlistedCount", { count: unlistedCount })}
-        />
-      )}
-    </ListSection>
+    <View>
+      <StatusView
+        size="compact"
+        pose={state === "pending" ? "thinking" : "concerned"}
+        title={t(`profile.sync.${state}Count`, { count })}
+        message={t(`profile.sync.hints.${state}`)}
+      />
+      <Card isList>
+        {listedItems.map((item) => (
+          <OutboxItemRow key={item.key} item={item} />
+        ))}
+        {unlistedCount > 0 && (
+          <ListRow
+            icon="ellipsis-horizontal"
+            tone="neutral"
+            title={t("profile.sync.unlistedCount", { count: unlistedCount })}
+          />
+        )}
+      </Card>
+    </View>
   );
 }
