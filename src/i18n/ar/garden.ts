@@ -71,6 +71,8 @@ export const garden: ArabicResource<typeof english> = {
   },
   archive: {
     title: "النباتات المؤرشفة",
+    hint: "سجلات هذه النباتات محفوظة، وتذكيراتها متوقفة.",
+    origin: "{{space}}\nزُرعت في {{date}}",
     emptyTitle: "الأرشيف فارغ",
     emptyMessage: "حين ينتهي موسم نبتة، أرشِفها ليبقى سجلها وتتوقف تذكيراتها.",
     emptyAction: "عُد إلى حديقتي",

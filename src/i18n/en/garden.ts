@@ -55,6 +55,8 @@ export const garden = {
   },
   archive: {
     title: "Archived plants",
+    hint: "These plants keep their history, and get no reminders.",
+    origin: "{{space}}\nPlanted {{date}}",
     emptyTitle: "Nothing is archived",
     emptyMessage:
       "When a plant’s season ends, archive it to keep its history without reminders.",

@@ -19,8 +19,11 @@ function formatFactor(
   t: TFunction,
   factor: WateringFactor
 ): { value: string; label: string } {
-  const sign = factor.changePercent < 0 ? "−" : "+";
-  const value = isolateLeftToRight(`${sign}${Math.abs(factor.changePercent)}%`);
+  const { changePercent } = factor;
+  const sign = changePercent < 0 ? "−" : "+";
+  const value = isolateLeftToRight(
+    changePercent === 0 ? "0%" : `${sign}${Math.abs(changePercent)}%`
+  );
   if (factor.code !== "container")
     return { value, label: t(`watering.factors.${factor.code}`) };
   return {

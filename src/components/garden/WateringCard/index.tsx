@@ -56,7 +56,6 @@ export function WateringCard({ plant }: { plant: GardenPlant }): ReactNode {
           {formatWateringReason(t, schedule, today)}
         </AppText>
       </View>
-      <FactorChain reason={schedule.reason} />
       <View style={styles.actions}>
         {isDue && (
           <Button
@@ -77,6 +76,7 @@ export function WateringCard({ plant }: { plant: GardenPlant }): ReactNode {
           style={styles.action}
         />
       </View>
+      <FactorChain reason={schedule.reason} />
       {isStillWetOpen && (
         <StillWetSheet plant={plant} onClose={() => setIsStillWetOpen(false)} />
       )}

@@ -3,11 +3,7 @@ import { StyleSheet } from "react-native";
 import { SPACING } from "@/theme";
 
 export const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    marginBottom: SPACING.md,
-    paddingEnd: SPACING.md,
-  },
-  link: { flex: 1 },
+  card: { marginTop: SPACING.md, padding: SPACING.md },
+  link: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  details: { flex: 1, gap: SPACING.xs },
 });

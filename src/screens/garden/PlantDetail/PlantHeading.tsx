@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { AppText, ChipGroup, Tag } from "@/components/ui";
+import { AppText, ChipRow, Tag } from "@/components/ui";
 import { formatDate } from "@/helpers/calendar/formatDate";
 import { type GardenPlant, getPlantName } from "@/helpers/garden/gardenPlant";
 import { useLanguage } from "@/hooks/ui/useLanguage";
@@ -43,7 +43,7 @@ export function PlantHeading({ plant }: { plant: GardenPlant }): ReactNode {
           color="textSecondary"
         >{`${catalogPlant.scientificName} · ${formatAge(t, plant.plantedAt, today)}`}</AppText>
       </View>
-      <ChipGroup>
+      <ChipRow>
         <Tag size="large" icon="home-outline" label={plant.space.name} />
         <Tag
           size="large"
@@ -55,7 +55,7 @@ export function PlantHeading({ plant }: { plant: GardenPlant }): ReactNode {
           icon="cube-outline"
           label={t(`plant.containers.${plant.container}`)}
         />
-      </ChipGroup>
+      </ChipRow>
     </>
   );
 }

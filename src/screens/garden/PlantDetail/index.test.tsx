@@ -37,6 +37,14 @@ describe("Plant detail", () => {
     expect(screen.getByText(/−25%/)).toBeOnTheScreen();
   });
 
+  it("shows a factor of 0% without a sign", async () => {
+    await renderApp({ garden: buildSpaceWithPlants([{ container: "large" }]) });
+
+    await pressControl("Basil");
+
+    expect(screen.getByText(/0%/)).not.toHaveTextContent(/[+−]/);
+  });
+
   it("applies an override of the base interval", async () => {
     await openBasilMenu(buildSpaceWithPlants([{ container: "large" }]));
     await pressControl("Edit plant");
@@ -107,6 +115,20 @@ describe("Plant detail", () => {
 
     expect(screen.getByText("Harvested 40 g")).toBeOnTheScreen();
     expect(screen.queryByText(/Overdue/)).not.toBeOnTheScreen();
+  });
+
+  it("shows a plant's total harvest in the archive", async () => {
+    const [space, plant] = buildSpaceWithPlants([{ archived: true }]);
+    const harvests = [40, 60].map((quantity) =>
+      buildCareLogCreation(plant.id, { type: "harvest", quantity, unit: "g" })
+    );
+    await renderApp({ garden: [space, plant, ...harvests] });
+
+    await pressControl("Archived plants");
+
+    expect(screen.getByRole("button", { name: /^Basil/ })).toHaveTextContent(
+      /100 g/
+    );
   });
 
   it("restores a plant from the archive", async () => {
