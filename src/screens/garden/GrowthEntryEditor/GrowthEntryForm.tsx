@@ -1,10 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { PlantSummaryRow } from "@/components/garden/PlantSummaryRow";
 import { FormScreen } from "@/components/navigation/FormScreen";
-import { DateField, DeleteButton, TextField } from "@/components/ui";
+import { Card, DateField, DeleteButton, TextField } from "@/components/ui";
 import type { StoredGrowthEntry } from "@/helpers/database";
 import { formatMeasurement } from "@/helpers/garden/formatGrowth";
+import type { GardenPlant } from "@/helpers/garden/gardenPlant";
 import type { HeightMeasurement } from "@/helpers/garden/growthHistory";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { selectToday } from "@/store/device/deviceSlice";
@@ -15,14 +17,14 @@ import { PhotoField } from "./PhotoField";
 import { useGrowthEntryForm } from "./useGrowthEntryForm";
 
 interface GrowthEntryFormProps {
-  plantId: string;
+  plant: GardenPlant;
   /** Undefined for a new entry. */
   entry: StoredGrowthEntry | undefined;
   latestMeasurement: HeightMeasurement | undefined;
 }
 
 export function GrowthEntryForm({
-  plantId,
+  plant,
   entry,
   latestMeasurement,
 }: GrowthEntryFormProps): ReactNode {
@@ -30,15 +32,14 @@ export function GrowthEntryForm({
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const { form, photoUri, setPhotoUri, saveEntry } = useGrowthEntryForm(
-    plantId,
+    plant.id,
     entry
   );
-  const heightHint =
-    latestMeasurement && !entry
-      ? t("growth.lastHeight", {
-          measurement: formatMeasurement(t, latestMeasurement, today),
-        })
-      : t("growth.heightHint");
+  const lastHeightText =
+    latestMeasurement &&
+    t("growth.lastHeight", {
+      measurement: formatMeasurement(t, latestMeasurement, today),
+    });
 
   return (
     <FormScreen
@@ -46,12 +47,15 @@ export function GrowthEntryForm({
       form={form}
       onSave={saveEntry}
     >
+      <Card isList>
+        <PlantSummaryRow plant={plant} subtitle={lastHeightText} />
+      </Card>
       <PhotoField uri={photoUri} onChange={setPhotoUri} />
       <TextField
         control={form.control}
         name="heightCm"
         label={t("growth.height")}
-        hint={heightHint}
+        hint={t("growth.heightHint")}
         suffix={t("growth.centimeters")}
         inputMode="decimal"
         returnKeyType="done"
@@ -67,6 +71,7 @@ export function GrowthEntryForm({
         control={form.control}
         name="note"
         label={t("growth.note")}
+        placeholder={t("growth.notePrompt")}
         isOptional
         multiline
         lengthLimit={MAX_NOTE_LENGTH}

@@ -19,6 +19,17 @@ async function openSavedEntry() {
 }
 
 describe("a new growth entry", () => {
+  it("names the plant and its last height", async () => {
+    await renderGrowthTab([{ at: "2027-05-10", heightCm: 49 }]);
+
+    await pressControl("Add a growth entry");
+
+    expect(screen.getByText("Basil")).toBeOnTheScreen();
+    expect(
+      screen.getByText("Last measured: 49 cm on 10 May")
+    ).toBeOnTheScreen();
+  });
+
   it("saves the date, a height in Arabic digits and the note", async () => {
     const services = await renderGrowthTab();
     await pressControl("Add a growth entry");

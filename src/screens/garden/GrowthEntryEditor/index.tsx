@@ -22,7 +22,7 @@ export function GrowthEntryEditorScreen({
 
   return plant && !isEntryMissing ? (
     <GrowthEntryForm
-      plantId={plantId}
+      plant={plant}
       entry={entry}
       latestMeasurement={getDailyHeights(entries).at(-1)}
     />
