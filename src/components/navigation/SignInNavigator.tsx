@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
+import { PrivacyNoticeScreen } from "@/screens/account/PrivacyNotice";
 import { CodeScreen } from "@/screens/auth/Code";
 import { EmailScreen } from "@/screens/auth/Email";
 import type { SignInRoutes } from "@/screens/auth/types";
@@ -16,6 +17,7 @@ export function SignInNavigator(): ReactNode {
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="Email" component={EmailScreen} />
       <Stack.Screen name="Code" component={CodeScreen} />
+      <Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
     </Stack.Navigator>
   );
 }

@@ -102,6 +102,15 @@ describe("name step", () => {
 });
 
 describe("language step", () => {
+  it("warns of the restart only once the other language is selected", async () => {
+    await openStep("language");
+    expect(screen.queryByText(/^Gharsa restarts/)).not.toBeOnTheScreen();
+
+    await pressControl("العربية", "radio");
+
+    expect(screen.getByText(/^Gharsa restarts/)).toBeOnTheScreen();
+  });
+
   it("resumes at the location step, in Arabic, after the reload", async () => {
     const services = await openStep("language");
     // A reload ends the process, so `setDirection` never resolves.

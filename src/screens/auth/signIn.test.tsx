@@ -53,6 +53,14 @@ describe("Welcome", () => {
 });
 
 describe("E-mail", () => {
+  it("opens the privacy notice before an account exists", async () => {
+    await openEmailScreen();
+
+    await pressControl("Privacy notice");
+
+    expect(screen.getByText(/no ads, no analytics/)).toBeOnTheScreen();
+  });
+
   it("requests a code for the normalized address", async () => {
     const { requestCode } = await openEmailScreen();
 

@@ -5,6 +5,7 @@ import type { CodeRequestResult } from "@/helpers/auth/requestSignInCode";
 export type SignInRoutes = {
   Welcome: undefined;
   Email: undefined;
+  PrivacyNotice: undefined;
   Code: CodeRequestResult & { email: string; isResend?: boolean };
 };
 

@@ -15,6 +15,9 @@ const CONTENT_HEIGHT = 490;
 const CONTENT_HEIGHT_WITH_KEYBOARD = 730;
 const MIN_DISC_SIZE = 72;
 const MAX_DISC_SIZE = 220;
+const MAX_MESSAGE_WIDTH = 320;
+/** Keeps the title larger than the message, and the field in view. */
+const TITLE_MAX_FONT_SCALE = 1.4;
 
 interface StepIntroProps {
   title: string;
@@ -33,9 +36,10 @@ export function StepIntro({
   artwork,
   hasKeyboard = false,
 }: StepIntroProps): ReactNode {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const spareHeight =
-    height - (hasKeyboard ? CONTENT_HEIGHT_WITH_KEYBOARD : CONTENT_HEIGHT);
+    height / fontScale -
+    (hasKeyboard ? CONTENT_HEIGHT_WITH_KEYBOARD : CONTENT_HEIGHT);
   const discSize = Math.min(spareHeight, MAX_DISC_SIZE);
 
   return (
@@ -45,10 +49,19 @@ export function StepIntro({
           <IllustrationDisc size={discSize} pose={pose} artwork={artwork} />
         </View>
       )}
-      <AppText role="heading" variant="title" isCentered>
+      <AppText
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+        isCentered
+      >
         {title}
       </AppText>
-      <AppText color="textSecondary" isCentered style={styles.message}>
+      <AppText
+        color="textSecondary"
+        isCentered
+        style={[styles.message, { maxWidth: MAX_MESSAGE_WIDTH * fontScale }]}
+      >
         {message}
       </AppText>
     </View>

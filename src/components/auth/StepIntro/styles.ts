@@ -5,6 +5,6 @@ import { SPACING } from "@/theme";
 export const styles = StyleSheet.create({
   intro: { gap: SPACING.sm },
   centered: { flexGrow: 1, justifyContent: "center" },
-  message: { maxWidth: 320, alignSelf: "center" },
+  message: { alignSelf: "center" },
   picture: { marginBottom: SPACING.sm },
 });

@@ -13,7 +13,7 @@ const MIN_HEIGHT_FOR_SKY = 780;
 export function WelcomeScene(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const figureSize = Math.min(width * 0.4, height * 0.2);
   // The negative margin trims an illustration's transparent edges.
   const plantStyle = {
@@ -24,7 +24,7 @@ export function WelcomeScene(): ReactNode {
 
   return (
     <View aria-hidden style={styles.scene}>
-      {height >= MIN_HEIGHT_FOR_SKY && (
+      {height / fontScale >= MIN_HEIGHT_FOR_SKY && (
         <View style={styles.sky}>
           <View style={styles.cloud}>
             <Icon name="rainy" size={64} color="water" />

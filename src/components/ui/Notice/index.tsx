@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 import { usePalette } from "@/theme";
@@ -10,6 +10,9 @@ import { Icon, type IconName } from "../Icon";
 import { type Tone, TONE_COLORS } from "../tones";
 
 import { styles } from "./styles";
+
+/** An action that would leave less than this wraps under the message. */
+const MIN_CONTENT_WIDTH = 170;
 
 interface NoticeProps {
   message: string;
@@ -25,12 +28,15 @@ export function Notice({
   action,
 }: NoticeProps): ReactNode {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const { background, content } = TONE_COLORS[tone];
   useAnnouncement(tone === "error" ? message : undefined);
 
   return (
     <View style={[styles.notice, { backgroundColor: palette[background] }]}>
-      <View style={styles.content}>
+      <View
+        style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}
+      >
         <Icon name={icon} size={18} color={content} />
         <AppText variant="bodySmall" color={content} style={styles.message}>
           {message}

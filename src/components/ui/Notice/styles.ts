@@ -2,9 +2,6 @@ import { StyleSheet } from "react-native";
 
 import { MIN_TOUCH_TARGET, RADII, SPACING } from "@/theme";
 
-/** An action that would leave less than this wraps under the message. */
-const MIN_CONTENT_WIDTH = 170;
-
 export const styles = StyleSheet.create({
   notice: {
     flexDirection: "row",
@@ -19,7 +16,6 @@ export const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET,
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: MIN_CONTENT_WIDTH,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.sm,

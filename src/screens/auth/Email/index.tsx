@@ -34,7 +34,14 @@ export function EmailScreen({
 
   return (
     <Screen>
-      <TopBar />
+      <TopBar>
+        <Button
+          variant="text"
+          size="compact"
+          label={t("account.privacy.title")}
+          onPress={() => navigation.navigate("PrivacyNotice")}
+        />
+      </TopBar>
       <ScreenContent
         footer={
           <>

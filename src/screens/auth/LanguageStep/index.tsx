@@ -28,7 +28,6 @@ export function LanguageStepScreen(): ReactNode {
       step="language"
       footer={
         <>
-          <Notice message={t("profile.language.restartNotice")} />
           {errorMessage && <Notice tone="error" message={errorMessage} />}
           <Button
             label={t("auth.onboarding.continue")}
@@ -48,6 +47,9 @@ export function LanguageStepScreen(): ReactNode {
         value={language}
         onChange={setSelectedLanguage}
       />
+      {language !== currentLanguage && (
+        <Notice message={t("profile.language.restartNotice")} />
+      )}
     </OnboardingScreen>
   );
 }

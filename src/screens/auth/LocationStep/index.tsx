@@ -18,6 +18,7 @@ export function LocationStepScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const location = useAppSelector(selectLocation);
   const deviceLocation = useDeviceLocation();
+  const isDenied = deviceLocation.status === "denied";
 
   function goToNextStep(): void {
     void dispatch(goToStep("reminders"));
@@ -40,13 +41,14 @@ export function LocationStepScreen(): ReactNode {
     <>
       <DeviceLocationNotice deviceLocation={deviceLocation} />
       <Button
+        variant={isDenied ? "secondary" : "primary"}
         icon="locate"
         label={t("profile.location.useDevice")}
         isLoading={deviceLocation.isLocating}
         onPress={deviceLocation.requestLocation}
       />
       <Button
-        variant="secondary"
+        variant={isDenied ? "primary" : "secondary"}
         icon="search"
         label={t("auth.onboarding.location.search")}
         onPress={openCitySearch}
