@@ -38,7 +38,7 @@ export const account = {
         message: "They are cancelled, and your cart is emptied",
       },
       orderRecords: {
-        title: "The shop’s record of your orders",
+        title: "The store’s record of your orders",
         message:
           "Items, totals and city, without your name, phone, address or notes",
       },
@@ -52,7 +52,8 @@ export const account = {
       },
     },
     otherPhones:
-      "Your data is erased from this phone. Any other phone is signed out; uninstall Gharsa there to be sure its copy is gone.",
+      "Your data is erased from this phone now, and from other signed-in phones when Gharsa next connects there. On a phone where you signed out, uninstall Gharsa.",
+    offline: "You are offline. Connect to delete your account.",
     action: "Delete my account",
     confirmTitle: "Delete your account for good?",
     confirmMessage:
@@ -73,6 +74,9 @@ export const account = {
     title: "Privacy notice",
     hint: "What is kept, and who sees it",
     summary: "Gharsa has no ads, no analytics and no tracking.",
+    operator: "Gharsa is run by {{name}}",
+    contact: "For questions about your data, write to {{email}}",
+    noMailApp: "No mail app opened. Write to this address from your mailbox.",
     topics: {
       account: {
         title: "Your account",

@@ -37,6 +37,7 @@ export function ToastBar({
 
   return (
     <Animated.View
+      testID="toast"
       entering={FadeInDown.duration(200)}
       style={[styles.bar, { marginBottom: bottomOffset + SPACING.md }]}
     >

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { PlantPicture } from "@/components/catalog/PlantPicture";
 import { AppText, Card } from "@/components/ui";
 import { isolateLeftToRight } from "@/helpers/text/isolateLeftToRight";
 import { useLanguage } from "@/hooks/ui/useLanguage";
@@ -13,20 +14,26 @@ export function PlantCredits({ plant }: { plant: CatalogPlant }): ReactNode {
 
   return (
     <Card style={styles.plant}>
-      <AppText role="heading" variant="subheading" color="primary">
-        {getLocalizedField(plant, "name", language)}
-      </AppText>
-      {plant.photos.map(({ fileName, author, license }, index) => (
-        // An index key lets the list recycle these views.
-        <View key={index}>
-          <AppText variant="label">
-            {isolateLeftToRight(`${author} · ${license}`)}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {isolateLeftToRight(fileName)}
-          </AppText>
-        </View>
-      ))}
+      <PlantPicture catalogPlant={plant} size={48} />
+      <View style={styles.credits}>
+        <AppText role="heading" variant="subheading">
+          {getLocalizedField(plant, "name", language)}
+        </AppText>
+        {plant.photos.map(({ fileName, url, author, license }, index) => (
+          // An index key lets the list recycle these views.
+          <View key={index}>
+            <AppText variant="label">
+              {isolateLeftToRight(`${author} · ${license}`)}
+            </AppText>
+            {/* An editor's upload has its `url` as its `fileName`. */}
+            {fileName !== url && (
+              <AppText variant="caption" color="textSecondary">
+                {isolateLeftToRight(fileName)}
+              </AppText>
+            )}
+          </View>
+        ))}
+      </View>
     </Card>
   );
 }

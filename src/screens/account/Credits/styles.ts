@@ -4,5 +4,10 @@ import { SPACING } from "@/theme";
 
 export const styles = StyleSheet.create({
   header: { gap: SPACING.xl, marginBottom: SPACING.md },
-  plant: { gap: SPACING.sm, marginBottom: SPACING.md },
+  plant: {
+    flexDirection: "row",
+    marginBottom: SPACING.md,
+    padding: SPACING.md,
+  },
+  credits: { flex: 1, gap: SPACING.xs },
 });

@@ -8,11 +8,13 @@ import {
   Button,
   ListRow,
   Notice,
+  OfflineNotice,
   Screen,
   ScreenContent,
 } from "@/components/ui";
 import { isolateLeftToRight } from "@/helpers/text/isolateLeftToRight";
 import { useAppSelector } from "@/hooks/useAppStore";
+import { selectIsOnline } from "@/store/device/deviceSlice";
 import { selectAccount } from "@/store/profile/profileSlice";
 
 import { DeletionSheet } from "./DeletionSheet";
@@ -42,6 +44,7 @@ const SECTIONS = [
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const { email } = useAppSelector(selectAccount);
+  const isOnline = useAppSelector(selectIsOnline);
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -49,11 +52,15 @@ export function DeleteAccountScreen(): ReactNode {
       <TopBar title={t("account.deletion.title")} />
       <ScreenContent
         footer={
-          <Button
-            variant="destructive"
-            label={t("account.deletion.action")}
-            onPress={() => setIsConfirming(true)}
-          />
+          <>
+            <OfflineNotice message={t("account.deletion.offline")} />
+            <Button
+              variant="destructive"
+              label={t("account.deletion.action")}
+              isDisabled={!isOnline}
+              onPress={() => setIsConfirming(true)}
+            />
+          </>
         }
       >
         <Notice

@@ -12,6 +12,7 @@ import {
   ScreenContent,
 } from "@/components/ui";
 
+import { OperatorCard } from "./OperatorCard";
 import { styles } from "./styles";
 
 const TOPICS = [
@@ -37,6 +38,7 @@ export function PrivacyNoticeScreen(): ReactNode {
           icon="shield-checkmark"
           message={t("account.privacy.summary")}
         />
+        <OperatorCard />
         {TOPICS.map(({ key, icon }) => (
           <Card key={key} style={styles.topic}>
             <View style={styles.heading}>
