@@ -1,4 +1,5 @@
 import { createAccountFunctions } from "./account/createAccountFunctions";
+import { defineDeletionPage } from "./account/deletionPage/defineDeletionPage";
 import { createAchievementsFunctions } from "./achievements/createAchievementsFunctions";
 import { createAssistantFunctions } from "./assistant/createAssistantFunctions";
 import { createAuthFunctions } from "./auth/createAuthFunctions";
@@ -27,5 +28,6 @@ export function createFunctions(
     ...createEditorFunctions(dependencies),
     ...createShopFunctions(dependencies),
     ...createWeatherFunctions(dependencies),
+    accountDeletionPage: defineDeletionPage(dependencies),
   };
 }

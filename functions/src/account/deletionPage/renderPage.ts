@@ -1,0 +1,87 @@
+import escapeHtml from "validator/lib/escape";
+
+import type { Language } from "@gharsa/domain";
+
+import { PAGE_TEXT, type PageErrorCode, type PageText } from "./pageText";
+
+const STYLE_SHEET = `
+* { box-sizing: border-box; margin: 0 }
+body { max-width: 472px; margin: auto; padding: 16px; background: #F8F5EC; color: #17281F; font: 1rem/1.6 "Readex Pro", system-ui, sans-serif }
+header { display: flex; align-items: center; justify-content: space-between; padding-bottom: 16px }
+header b { color: #1B5E3F; font-size: 1.25rem }
+main, form, aside { display: grid; gap: 12px }
+main { padding: 24px; border-radius: 24px; background: #FFFFFF; overflow-wrap: anywhere }
+aside { padding: 24px; font-size: 0.875rem }
+h1 { font-size: 1.5rem; line-height: 1.35 }
+h2 { font-size: 1rem }
+p { color: #59685E }
+a { padding: 10px; color: #1B5E3F; font-weight: 600; text-align: center }
+input, button { width: 100%; min-height: 52px; padding: 0 16px; font: inherit }
+input { margin-top: 4px; border: 1.5px solid #8A968D; border-radius: 16px }
+button { border: 0; border-radius: 26px; background: #1B5E3F; color: #FFFFFF; font-weight: 600 }
+.destructive { background: #B23E2A }
+[role=alert] { padding: 10px 12px; border-radius: 12px; background: #FBE3D6; color: #B23E2A }
+`;
+
+export interface PageState {
+  step: keyof PageText["headings"];
+  /** As it was typed, so it must be escaped. */
+  email: string;
+  errorCode?: PageErrorCode;
+}
+
+function renderActions(text: PageText, { step, email }: PageState): string {
+  const emailValue = escapeHtml(email);
+  // An empty `href`, like a form without `action`, keeps the `language` query.
+  const startOverLink = `<a href="">${text.startOver}</a>`;
+
+  switch (step) {
+    case "email":
+      return `<form method="post">
+<label>${text.emailLabel}<input name="email" value="${emailValue}" inputmode="email" autocomplete="email" autocapitalize="none" dir="ltr" required></label>
+<button>${text.sendCode}</button>
+</form>`;
+    case "code":
+      return `<form method="post">
+<input type="hidden" name="email" value="${emailValue}">
+<label>${text.codeLabel}<input name="code" inputmode="numeric" autocomplete="one-time-code" dir="ltr" required autofocus></label>
+<button class="destructive">${text.deleteAccount}</button>
+</form>
+${startOverLink}`;
+    case "noAccount":
+      return startOverLink;
+    case "deleted":
+      return "";
+  }
+}
+
+export function renderPage(language: Language, state: PageState): string {
+  const { step, email, errorCode } = state;
+  const text = PAGE_TEXT[language];
+  const otherLanguage = language === "ar" ? "en" : "ar";
+  const recipient = step === "code" ? ` <bdi>${escapeHtml(email)}</bdi>` : "";
+
+  return `<!doctype html>
+<html lang="${language}" dir="${text.direction}">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width,initial-scale=1">
+<title>${text.headings[step]}</title>
+<style>${STYLE_SHEET}</style>
+</head>
+<body>
+<header><b>${text.appName}</b><a href="?language=${otherLanguage}" lang="${otherLanguage}">${PAGE_TEXT[otherLanguage].languageName}</a></header>
+<main>
+<h1>${text.headings[step]}</h1>
+<p>${text.messages[step]}${recipient}</p>
+${errorCode ? `<p role="alert">${text.errors[errorCode]}</p>` : ""}
+${renderActions(text, state)}
+</main>
+<aside>
+<section><h2>${text.removedTitle}</h2><p>${text.removedMessage}</p></section>
+<section><h2>${text.keptTitle}</h2><p>${text.keptMessage}</p></section>
+</aside>
+</body>
+</html>
+`;
+}
