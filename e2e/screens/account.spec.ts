@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 
+import { getEmulatorFunctionsOrigin, LOOPBACK_HOST } from "../../dev/emulators";
 import { expect, test } from "../support/test";
 
 test("export, About and account deletion", async ({ app, page, t }) => {
@@ -29,6 +30,9 @@ test("export, About and account deletion", async ({ app, page, t }) => {
 
   await app.pressControl(t("account.deletion.title"));
   await app.saveScreenshot("delete-account.default");
+  await app.toggleDevSwitch("Offline");
+  await app.saveScreenshot("delete-account.offline");
+  await app.toggleDevSwitch("Offline");
   await app.pressControl(t("account.deletion.action"));
   await app.saveScreenshot("delete-account.confirmation");
 
@@ -52,4 +56,29 @@ test("export, About and account deletion", async ({ app, page, t }) => {
     timeout: 90_000,
   });
   await app.saveScreenshot("delete-account.done");
+});
+
+test("account deletion on the web", async ({ app, page, t }) => {
+  const { email } = await app.createAccount();
+
+  async function submitText(text) {
+    await page.getByRole("textbox").fill(text);
+    await page.getByRole("button").click({ timeout: 90_000 });
+  }
+
+  await page.goto(
+    `${getEmulatorFunctionsOrigin(LOOPBACK_HOST)}/accountDeletionPage`
+  );
+  await app.saveScreenshot("deletion-page.default");
+
+  await submitText(email);
+  await expect(app.getText(email)).toBeVisible();
+  await submitText("123");
+  await expect(page.getByRole("alert")).toBeVisible();
+  await app.saveScreenshot("deletion-page.invalid");
+
+  const { code } = await app.callDevFunction("devGetLastCode", { email });
+  await submitText(code);
+  await expect(app.getText(t("account.deletion.done"))).toBeVisible();
+  await app.saveScreenshot("deletion-page.done");
 });

@@ -24,6 +24,11 @@ test("signing in", async ({ app, page, t }) => {
   await app.saveScreenshot("email.offline");
   await app.toggleDevSwitch("Offline");
 
+  await page.route(
+    "**/requestCode",
+    (route) => app.saveScreenshot("email.saving").then(() => route.continue()),
+    { times: 1 }
+  );
   await app.pressControl(t("auth.email.action"));
   await app.fillField(t("auth.code.label"), "١٢٣");
   await app.saveScreenshot("code.default");

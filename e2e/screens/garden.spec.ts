@@ -1,4 +1,5 @@
 import { WEATHER_PRESETS } from "../../dev/fakes/weatherPresets";
+import { scrollToCenter } from "../support/growthSteps";
 import { expect, test } from "../support/test";
 
 test("an empty garden, its first space and its first plant", async ({
@@ -70,6 +71,9 @@ test("a lived-in garden", async ({ app, t, language }) => {
   await app.saveScreenshot("garden.footer");
   await app.pressControl(t("garden.archive.title"));
   await app.saveScreenshot("archived-plants.default");
+  await app.pressControl(language === "ar" ? "عباد الشمس" : "Sunflower");
+  await app.saveScreenshot("plant-detail.archived");
+  await app.pressControl(t("common.back"));
   await app.pressControl(t("plant.restore.action"));
   await app.saveScreenshot("archived-plants.empty");
   await app.pressControl(t("common.dismiss"));
@@ -116,8 +120,16 @@ test("a plant and its care log", async ({ app, t, language }) => {
   await expect(app.getText("34°")).toBeVisible();
   await app.pressControl(language === "ar" ? "طماطم كرزية" : "Cherry tomato");
   await app.saveScreenshot("plant-detail.default");
+  await scrollToCenter(app.getText(t("care.calendar.title")));
+  await app.saveScreenshot("plant-detail.care-overview");
   await app.getControl(t("care.entries.water")).nth(1).scrollIntoViewIfNeeded();
   await app.saveScreenshot("plant-detail.care-log");
+  await app.pressControl(t("care.entries.water"));
+  await app.saveScreenshot("care-log-editor.edit");
+  await app.pressControl(t("care.delete.action"));
+  await app.saveScreenshot("care-log-editor.destructive");
+  await app.pressControl(t("common.cancel"));
+  await app.pressControl(t("common.close"));
 
   await app.pressControl(t("plant.options"));
   await app.saveScreenshot("plant-detail.menu");
@@ -141,4 +153,26 @@ test("a plant and its care log", async ({ app, t, language }) => {
   await app.pressControl(t("plant.options"));
   await app.pressControl(t("plant.editTitle"));
   await app.saveScreenshot("plant-editor.default");
+});
+
+test("the plant's top bar stays opaque after a form opened during a scroll", async ({
+  app,
+  page,
+  t,
+  language,
+}) => {
+  const tomato = language === "ar" ? "طماطم كرزية" : "Cherry tomato";
+  await app.openSignedIn({ hasGarden: true });
+  await app.fillField(t("garden.search"), tomato);
+  await app.pressControl(tomato);
+  await expect(app.getText(t("care.calendar.title"))).toBeVisible();
+
+  await app.getControl(t("care.log")).evaluate((button) => {
+    button.scrollIntoView({ block: "center" });
+    requestAnimationFrame(() => button.click());
+  });
+  await app.pressControl(t("common.close"));
+
+  const barTitle = page.locator("[aria-hidden=true]", { hasText: tomato });
+  await expect(barTitle.filter({ visible: true })).toHaveCSS("opacity", "1");
 });

@@ -7,7 +7,11 @@ import sharp from "sharp";
 import { addDays, getUtcDate } from "@gharsa/domain";
 
 import { connectAdmin } from "../../dev/seed/connectAdmin";
-import { openGrowthTab, pickFromGallery } from "../support/growthSteps";
+import {
+  openGrowthTab,
+  pickFromGallery,
+  scrollToCenter,
+} from "../support/growthSteps";
 import { expect, test } from "../support/test";
 
 const BASIL = { en: "Basil", ar: "ريحان" };
@@ -20,12 +24,6 @@ function createBasilPhoto() {
     .flatten({ background: "#D5EAF4" })
     .jpeg()
     .toBuffer();
-}
-
-function scrollToCenter(locator) {
-  return locator.evaluate((element) =>
-    element.scrollIntoView({ block: "center" })
-  );
 }
 
 async function pinchOut(page) {

@@ -13,3 +13,9 @@ export async function pickFromGallery({ app, page, t }, buffer) {
     await fileChooser
   ).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
 }
+
+export function scrollToCenter(locator) {
+  return locator.evaluate((element) =>
+    element.scrollIntoView({ block: "center" })
+  );
+}
