@@ -12,6 +12,9 @@ import {
 
 import { formatDate } from "../calendar/formatDate";
 
+/** Keeps a day and its month on one line. */
+const NO_BREAK_SPACE = "\u00A0";
+
 export interface DateRange {
   firstDate: CalendarDate;
   lastDate: CalendarDate;
@@ -49,8 +52,8 @@ export function formatChallengeDates(
   today: CalendarDate
 ): string {
   return t("achievements.challenges.dates", {
-    first: formatDate(t, firstDate, today),
-    last: formatDate(t, lastDate, today),
+    first: formatDate(t, firstDate, today).replace(" ", NO_BREAK_SPACE),
+    last: formatDate(t, lastDate, today).replace(" ", NO_BREAK_SPACE),
   });
 }
 

@@ -18,7 +18,7 @@ export const assistant: ArabicResource<typeof english> = {
   send: "إرسال",
   inputLabel: "رسالتك إلى ريحان",
   yourPhoto: "صورتك",
-  aboutPlant: "عن «{{name}}»",
+  aboutPlant: "عن نبتة «{{name}}»",
   clearPlant: "اسأل عن أي نبتة",
   sendWithoutPhoto: "أرسل دون الصورة",
   modelAnswer: "كتبها نموذج ذكاء اصطناعي، وقد يخطئ",

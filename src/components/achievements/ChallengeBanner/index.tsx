@@ -6,6 +6,7 @@ import { Button, Skeleton } from "@/components/ui";
 import { formatChallengeSummary } from "@/helpers/achievements/formatAchievements";
 import { useUncompletedChallenges } from "@/hooks/achievements/useOpenChallenges";
 import { useParticipation } from "@/hooks/achievements/useParticipation";
+import { useIsNarrowWindow } from "@/hooks/ui/useIsNarrowWindow";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectNow } from "@/store/device/deviceSlice";
@@ -21,6 +22,8 @@ function FeaturedChallenge({ challenge }: { challenge: Challenge }): ReactNode {
   const now = useAppSelector(selectNow);
   const title = getLocalizedField(challenge, "title", useLanguage());
   const { entry, toggleEntry, isSaving } = useParticipation(challenge.id);
+  // In a narrow window, the button would wrap the text onto four lines.
+  const hasButton = !useIsNarrowWindow();
   const params = { challengeId: challenge.id };
   const action = entry ? "post" : "join";
 
@@ -31,15 +34,19 @@ function FeaturedChallenge({ challenge }: { challenge: Challenge }): ReactNode {
       subtitle={formatChallengeSummary(t, challenge, now)}
       onPress={() => navigation.navigate("ChallengeDetail", params)}
     >
-      <Button
-        size="compact"
-        label={t(`achievements.challenges.${action}`)}
-        accessibleName={t(`achievements.challenges.${action}Named`, { title })}
-        isLoading={isSaving}
-        onPress={() =>
-          entry ? navigation.navigate("NewPost", params) : toggleEntry()
-        }
-      />
+      {hasButton && (
+        <Button
+          size="compact"
+          label={t(`achievements.challenges.${action}`)}
+          accessibleName={t(`achievements.challenges.${action}Named`, {
+            title,
+          })}
+          isLoading={isSaving}
+          onPress={() =>
+            entry ? navigation.navigate("NewPost", params) : toggleEntry()
+          }
+        />
+      )}
     </BannerCard>
   );
 }

@@ -78,7 +78,12 @@ export function SymptomPicker({
       )}
       {step === "details" ? (
         <>
-          <Button variant="neutral" label={t("common.back")} onPress={goBack} />
+          <Button
+            variant="neutral"
+            label={t("common.back")}
+            onPress={goBack}
+            style={styles.button}
+          />
           <Button
             label={t("assistant.picker.submit")}
             onPress={submitSymptoms}

@@ -20,7 +20,7 @@ import {
 
 import { ComposerNotice } from "./ComposerNotice";
 import { SymptomPickerHint, UnavailableHint } from "./hints";
-import { ModeChips } from "./ModeChips";
+import { ModeSelector } from "./ModeSelector";
 import { SelectedPlantRow } from "./SelectedPlantRow";
 import { useStyles } from "./styles";
 import type { Chat } from "./useChat";
@@ -116,7 +116,7 @@ export function Composer({
         </ScrollView>
       )}
       {plant && <SelectedPlantRow plant={plant} onClear={onClearPlant} />}
-      <ModeChips value={mode} onChange={onModeChange} />
+      <ModeSelector value={mode} onChange={onModeChange} />
       <MessageInput
         control={form.control}
         label={t("assistant.inputLabel")}

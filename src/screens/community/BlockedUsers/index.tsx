@@ -17,9 +17,8 @@ function renderBlockedGardener({
   item,
 }: ListRenderItemInfo<Gardener>): ReactElement {
   return (
-    <GardenerRow>
+    <GardenerRow action={<UnblockButton gardener={item} />}>
       <GardenerLabel gardener={item} />
-      <UnblockButton gardener={item} />
     </GardenerRow>
   );
 }

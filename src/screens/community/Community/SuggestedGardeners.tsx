@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { FollowButton } from "@/components/community/FollowButton";
 import { GardenerAvatar } from "@/components/community/GardenerAvatar";
@@ -15,6 +15,8 @@ import { selectAccount } from "@/store/profile/profileSlice";
 import { styles } from "./styles";
 
 const AVATAR_SIZE = 56;
+/** At the default text size. */
+const CARD_WIDTH = 148;
 
 export function SuggestedGardeners({
   followedIds,
@@ -23,6 +25,7 @@ export function SuggestedGardeners({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const width = CARD_WIDTH * useWindowDimensions().fontScale;
   const { uid } = useAppSelector(selectAccount);
   const { data: profiles = [] } = useGetActiveGardenersQuery();
   const { data: blockedIds } = useBlockedIds();
@@ -39,7 +42,7 @@ export function SuggestedGardeners({
       </AppText>
       <ChipRow>
         {suggestions.map((profile) => (
-          <Card key={profile.id} style={styles.suggestion}>
+          <Card key={profile.id} style={[styles.suggestion, { width }]}>
             <AppPressable
               onPress={() =>
                 navigation.navigate("GardenerProfile", { uid: profile.id })

@@ -15,7 +15,6 @@ export const styles = StyleSheet.create({
   invitation: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   suggestions: { gap: SPACING.xs },
   suggestion: {
-    width: 148,
     justifyContent: "space-between",
     marginVertical: SPACING.xs,
     padding: SPACING.md,

@@ -20,9 +20,10 @@ function renderGardener({
   item,
 }: ListRenderItemInfo<FollowListItem>): ReactElement {
   return (
-    <GardenerRow>
+    <GardenerRow
+      action={<FollowButton key={item.userId} gardener={item.author} />}
+    >
       <GardenerLink gardener={item.author} />
-      <FollowButton key={item.userId} gardener={item.author} />
     </GardenerRow>
   );
 }

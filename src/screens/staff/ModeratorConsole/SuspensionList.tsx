@@ -26,18 +26,21 @@ function SuspensionRow({
   const { runAction, isRunning } = useToastAction(() => setSuspended(false));
 
   return (
-    <GardenerRow>
+    <GardenerRow
+      action={
+        <Button
+          size="compact"
+          variant="secondary"
+          label={t("community.moderation.lift")}
+          accessibleName={t("community.moderation.liftName", {
+            name: getGardenerName(t, author),
+          })}
+          isLoading={isRunning}
+          onPress={runAction}
+        />
+      }
+    >
       <GardenerLabel gardener={author} instant={createdAt} />
-      <Button
-        size="compact"
-        variant="secondary"
-        label={t("community.moderation.lift")}
-        accessibleName={t("community.moderation.liftName", {
-          name: getGardenerName(t, author),
-        })}
-        isLoading={isRunning}
-        onPress={runAction}
-      />
     </GardenerRow>
   );
 }
