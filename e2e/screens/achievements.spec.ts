@@ -1,4 +1,5 @@
 import { connectAdmin } from "../../dev/seed/connectAdmin";
+import { captureLoadStates } from "../support/captureLoadStates";
 import { openCommunity } from "../support/communitySteps";
 import { expect, test } from "../support/test";
 
@@ -10,8 +11,13 @@ function scrollToTop(locator) {
 
 test("achievements and the leaderboard", async ({ app, t, page, language }) => {
   await app.openSignedIn({ hasGarden: true });
-  await app.pressControl(t("garden.streak", { count: 12 }));
+  await captureLoadStates({ app, page, t }, "achievements", () =>
+    app.pressControl(t("garden.streak", { count: 12 }))
+  );
   await expect(app.getText(t("achievements.badges.earned"))).toBeVisible();
+  await app
+    .getText(t("achievements.streak.longest"))
+    .evaluate((element) => element.scrollIntoView({ block: "end" }));
   await app.saveScreenshot("achievements.default");
   await app.pressControl(language === "ar" ? "الشرارة الأولى" : "First spark");
   await app.saveScreenshot("achievements.badge");
@@ -28,17 +34,12 @@ test("achievements and the leaderboard", async ({ app, t, page, language }) => {
   await app.saveScreenshot("leaderboard.rules");
   await app.pressControl(t("common.close"));
 
-  const heldRoutes = [];
-  await page.route(/:runQuery/, (route) => heldRoutes.push(route));
-  await app.pressControl(t("achievements.leaderboard.periods.allTime"), "tab");
-  await app.saveScreenshot("leaderboard.loading");
-  await Promise.all(
-    heldRoutes.map((route) => route.fulfill({ status: 503, json: {} }))
+  await captureLoadStates({ app, page, t }, "leaderboard", () =>
+    app.pressControl(t("achievements.leaderboard.periods.allTime"), "tab")
   );
-  await expect(app.getControl(t("common.retry"))).toBeVisible();
-  await app.saveScreenshot("leaderboard.error");
+  await app.getText(t("achievements.leaderboard.unranked")).waitFor();
   await page.route(/:runQuery/, (route) => route.fulfill({ json: [] }));
-  await app.pressControl(t("common.retry"));
+  await app.pressControl(t("achievements.leaderboard.periods.week"), "tab");
   await expect(
     app.getText(t("achievements.leaderboard.emptyTitle"))
   ).toBeVisible();
@@ -54,12 +55,15 @@ test("achievements and the leaderboard", async ({ app, t, page, language }) => {
   await app.saveScreenshot("achievements.empty");
 });
 
-test("challenges and their editor", async ({ app, t, language }) => {
+test("challenges and their editor", async ({ app, page, t, language }) => {
   const title =
     language === "ar" ? "أول زهرة في الموسم" : "Season’s first bloom";
   await app.openSignedIn({ role: "moderator" });
   await openCommunity({ app, t });
-  await app.pressControl(title);
+  await app.getText(title).waitFor();
+  await captureLoadStates({ app, page, t }, "challenge-detail", () =>
+    app.pressControl(title)
+  );
   await expect(
     app.getControl(t("achievements.challenges.joinAction"))
   ).toBeVisible();
@@ -70,13 +74,28 @@ test("challenges and their editor", async ({ app, t, language }) => {
   ).toBeVisible();
   await scrollToTop(app.getText(t("achievements.challenges.progress")));
   await app.saveScreenshot("challenge-detail.joined");
+  await app.pressControl(t("achievements.challenges.postAction"));
+  await app.pressControl(t("community.rules.accept"));
+  await app.getControl(title, "checkbox").scrollIntoViewIfNeeded();
+  await app.saveScreenshot("new-post.challenge");
+  await app.pressControl(t("common.close"));
   await app.pressControl(t("achievements.challenges.all"));
   await app.saveScreenshot("challenges.default");
+  await app.pressControl(t("achievements.challenges.phases.upcoming"), "tab");
+  await app.pressControl(language === "ar" ? "نبتة من عُقلة" : "Grow one");
+  await app
+    .getText(t("achievements.challenges.noEntries.upcoming"))
+    .scrollIntoViewIfNeeded();
+  await app.saveScreenshot("challenge-detail.empty");
+  await app.pressControl(t("common.back"));
 
   await app.pressControl(t("common.back"));
   await app.pressControl(t("community.moderation.title"));
-  await app.pressControl(t("community.moderation.challenges"));
+  await app.pressControl(t("achievements.challenges.title"));
   await app.saveScreenshot("challenge-manager.default");
+  await app.pressControl(t("achievements.editor.newTitle"));
+  await app.saveScreenshot("challenge-editor.new");
+  await app.pressControl(t("common.close"));
   await app.pressControl(title);
   await app.saveScreenshot("challenge-editor.default");
   await app.pressControl(t("achievements.editor.delete"));

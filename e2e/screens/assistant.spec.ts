@@ -6,21 +6,32 @@ import {
   sendText,
   waitForRemainingCount,
 } from "../support/assistantSteps";
+import { captureLoadStates } from "../support/captureLoadStates";
 import { expect, test } from "../support/test";
 
 const COMPANION_QUESTION = {
   en: "Can mint share a pot with my basil?",
   ar: "ينفع أزرع النعناع مع الريحان؟",
 };
+const COMPANION_ANSWER = {
+  en: "Better not. Give mint a pot of its own.",
+  ar: "الأفضل أن تزرع النعناع في أصيص وحده.",
+};
 const UNCOVERED_QUESTION = {
   en: "Who discovered the tomato plant?",
   ar: "من اكتشف نبات الطماطم؟",
 };
 
-test("assistant ask", async ({ app, page, t, language }) => {
+test("questions, their failures and the daily limit", async ({
+  app,
+  page,
+  t,
+  language,
+}) => {
   const { uid } = await app.openSignedIn({ hasGarden: true });
   await openAssistantTab({ app, t });
   await waitForRemainingCount({ app, t }, 30);
+  await app.getText(t("assistant.suggestions.title")).waitFor();
   await app.saveScreenshot("assistant.empty");
   await app.pressControl(t("assistant.modes.identify"), "radio");
   await app.saveScreenshot("assistant.no-model");
@@ -29,6 +40,9 @@ test("assistant ask", async ({ app, page, t, language }) => {
   await sendText({ app, t }, COMPANION_QUESTION[language]);
   await waitForRemainingCount({ app, t }, 29);
   await app.saveScreenshot("assistant.answer");
+  await app.pressControl(t("community.assistantAnswer.report"));
+  await app.saveScreenshot("assistant.report");
+  await app.pressControl(t("common.close"));
 
   let heldRoute;
   await page.route("**/assistantAsk", (route) => (heldRoute = route), {
@@ -61,13 +75,12 @@ test("assistant ask", async ({ app, page, t, language }) => {
   await app.saveScreenshot("assistant.limit");
 });
 
-test("assistant diagnose", async ({ app, t }) => {
+test("a diagnosis from the symptom picker", async ({ app, t, language }) => {
   await app.openSignedIn({ hasGarden: true });
   await openAssistantTab({ app, t });
   await app.pressControl(t("assistant.modes.diagnose"), "radio");
+  await app.getText(t("assistant.picker.partTitle")).waitFor();
   await app.saveScreenshot("assistant.diagnose");
-  await app.pressControl(t("assistant.picker.open"));
-  await app.saveScreenshot("symptom-picker.part");
   await app.pressControl(t("assistant.parts.leaves"));
   await app.pressControl(t("assistant.symptoms.speckling"), "checkbox");
   await app.saveScreenshot("symptom-picker.symptom");
@@ -82,13 +95,27 @@ test("assistant diagnose", async ({ app, t }) => {
   ).toBeInViewport();
   await app.getText(t("assistant.diagnosis.note")).scrollIntoViewIfNeeded();
   await app.saveScreenshot("assistant.diagnosis-end");
+
+  await app.pressControl(t("common.tabs.garden"), "tab");
+  await app.pressControl(language === "ar" ? "ريحان" : "Basil");
+  await app.pressControl(t("plant.options"));
+  await app.pressControl(t("plant.diagnose"));
+  await expect(
+    app.getControl(t("assistant.modes.diagnose"), "radio")
+  ).toBeInViewport({ ratio: 1 });
+  await app.saveScreenshot("assistant.about-plant");
+  await app.pressControl(t("assistant.picker.open"));
+  await app.saveScreenshot("symptom-picker.part");
 });
 
-test("assistant identify", async ({ app, page, t }) => {
+test("an identification from a photo", async ({ app, page, t }) => {
   await app.openSignedIn({ hasGarden: true });
   await app.pressDevMenuItem("Confident matches");
   await openAssistantTab({ app, t });
-  await app.pressControl(t("photos.add"));
+  await waitForRemainingCount({ app, t }, 30);
+  await app.pressControl(t("assistant.modes.identify"), "radio");
+  await app.saveScreenshot("assistant.identify");
+  await app.pressControl(t("assistant.viewfinder.start"));
   await pickJasminePhoto({ app, page, t });
   await app.getControl(t("photos.remove")).waitFor();
   await app.saveScreenshot("assistant.photo-preview");
@@ -121,20 +148,23 @@ test("assistant identify", async ({ app, page, t }) => {
   await app.saveScreenshot("new-plant.photo");
 });
 
-test("assistant history", async ({ app, page, t, language }) => {
+test("a long chat history", async ({ app, page, t, language }) => {
   const { uid } = await app.openSignedIn();
   const { firestore } = connectAdmin();
   const batch = firestore.batch();
   for (let index = 1; index <= 40; index += 1) {
     const { id, ...fields } = buildAssistantMessage({
       questionText: `${COMPANION_QUESTION[language]} (${index})`,
+      text: COMPANION_ANSWER[language],
       createdAt: Date.now() - (40 - index) * 8 * 3_600_000,
     });
     batch.set(firestore.doc(`users/${uid}/assistantMessages/${id}`), fields);
   }
   await batch.commit();
 
-  await openAssistantTab({ app, t });
+  await captureLoadStates({ app, page, t }, "assistant", () =>
+    openAssistantTab({ app, t })
+  );
   await expect(app.getText("(40)")).toBeInViewport();
   await app.saveScreenshot("assistant.history");
   await app.getText("(40)").hover();

@@ -9,35 +9,38 @@ import {
 import { connectAdmin } from "../../dev/seed/connectAdmin";
 import { seedCommunity } from "../../dev/seed/seedCommunity";
 import { createReport } from "../../functions/src/community/createReport";
+import { captureLoadStates } from "../support/captureLoadStates";
 import { addScenePhoto, openCommunity } from "../support/communitySteps";
 import { expect, test } from "../support/test";
 
 const NOUR = { name: "Nour Adel" };
+const HIDDEN_COMMENT_TEXT = "Pour bleach on the soil to kill the gnats.";
 const QUERY_URL = /:runQuery/;
 
 const { firestore } = connectAdmin();
 
 test.beforeAll(() => seedCommunity(connectAdmin()));
 
-async function scrollDown(page, distance) {
-  await page.mouse.move(8, 300);
-  await page.mouse.wheel(0, distance);
+function createHiddenCase(moderatorId) {
+  return firestore.collection("moderationCases").add({
+    target: { type: "comment", postId: randomUUID(), commentId: randomUUID() },
+    userId: "demo-3",
+    text: HIDDEN_COMMENT_TEXT,
+    questionText: null,
+    photos: [],
+    hidden: true,
+    status: "actioned",
+    reasonCounts: { harmfulAdvice: 2 },
+    moderatorId,
+    createdAt: Date.now(),
+  });
 }
 
 test("a new gardener's feeds", async ({ app, page, t }) => {
   await app.openSignedIn();
-  const heldRoutes = [];
-  await page.route(QUERY_URL, (route) => heldRoutes.push(route));
-  await openCommunity({ app, t });
-  await app.saveScreenshot("community.loading");
-  await Promise.all(
-    heldRoutes.map((route) => route.fulfill({ status: 503, json: {} }))
+  await captureLoadStates({ app, page, t }, "community", () =>
+    openCommunity({ app, t })
   );
-  await app.getControl(t("common.retry")).first().waitFor();
-  await app.saveScreenshot("community.error");
-  await page.unroute(QUERY_URL);
-  await page.reload();
-  await openCommunity({ app, t });
   await app.getText(t("community.feed.suggestions")).waitFor();
   await app.getText(t("community.feed.emptyFollowingTitle")).waitFor();
   await app.saveScreenshot("community.suggestions");
@@ -45,6 +48,10 @@ test("a new gardener's feeds", async ({ app, page, t }) => {
   await app.pressControl(t("community.gardener.ownTitle"));
   await app.getText(t("community.feed.emptyTitle")).waitFor();
   await app.saveScreenshot("gardener-profile.empty");
+  await app.pressControl(new RegExp(t("community.gardener.followers")));
+  await app.getText(t("community.gardener.empty.followers.title")).waitFor();
+  await app.saveScreenshot("follow-list.empty");
+  await app.pressControl(t("common.back"));
   await app.pressControl(t("community.block.listTitle"));
   await app.getText(t("community.block.emptyTitle")).waitFor();
   await app.saveScreenshot("blocked-users.empty");
@@ -61,11 +68,21 @@ test("a feed, a post and its author", async ({ app, page, t }) => {
   await app.getText(NOUR.name).waitFor();
   await page.waitForLoadState("networkidle");
   await app.saveScreenshot("community.default");
-  await scrollDown(page, 520);
+  await app.toggleDevSwitch("Offline");
+  await app.saveScreenshot("community.offline");
+  await app.toggleDevSwitch("Offline");
+  await app
+    .getControl("Three lemons")
+    .evaluate((caption) => caption.scrollIntoView());
   await app.saveScreenshot("community.scrolled");
 
-  await app.pressControl("Three lemons");
-  await app.getText(t("community.comment.title")).waitFor();
+  await captureLoadStates({ app, page, t }, "post-detail", () =>
+    app.pressControl("Three lemons")
+  );
+  await expect(page.getByRole("progressbar")).toHaveCount(0);
+  await app
+    .getControl(t("community.post.options", NOUR))
+    .evaluate((element) => element.scrollIntoView({ block: "end" }));
   await app.saveScreenshot("post-detail.default");
   await app.pressControl(t("community.post.photo", { position: 1, total: 2 }));
   await app.saveScreenshot("post-photo-viewer.default");
@@ -89,7 +106,9 @@ test("a feed, a post and its author", async ({ app, page, t }) => {
   await app.saveScreenshot("post-detail.report");
   await app.pressControl(t("common.close"));
 
-  await app.pressControl(NOUR.name);
+  await captureLoadStates({ app, page, t }, "gardener-profile", () =>
+    app.pressControl(NOUR.name)
+  );
   await app.getControl("Three lemons").waitFor();
   await app.saveScreenshot("gardener-profile.default");
   await app.pressControl(new RegExp(t("community.gardener.followers")));
@@ -109,12 +128,14 @@ test("a feed, a post and its author", async ({ app, page, t }) => {
 });
 
 test("a new post", async ({ app, page, t, language }) => {
-  const { uid } = await app.openSignedIn({ hasGarden: true });
+  const { uid, displayName } = await app.openSignedIn({ hasGarden: true });
   await openCommunity({ app, t });
   await app.pressControl(t("community.newPost.title"));
   await app.getControl(t("community.rules.accept")).waitFor();
   await app.saveScreenshot("new-post.rules");
   await app.pressControl(t("community.rules.accept"));
+  await app.getControl(t("community.newPost.submit")).waitFor();
+  await app.saveScreenshot("new-post.empty");
   await app.pressControl(t("community.newPost.submit"));
   await app.saveScreenshot("new-post.invalid");
 
@@ -129,6 +150,13 @@ test("a new post", async ({ app, page, t, language }) => {
     language === "ar" ? "أول حبة طماطم" : "The first tomato"
   );
   await app.saveScreenshot("new-post.default");
+  await app.pressControl(
+    t("community.post.photo", { position: 2, total: 2 }),
+    "radio"
+  );
+  await app.toggleDevSwitch("Offline");
+  await app.saveScreenshot("new-post.offline");
+  await app.toggleDevSwitch("Offline");
 
   const heldRoutes = [];
   await page.route("**/uploadMedia", (route) => heldRoutes.push(route));
@@ -150,6 +178,10 @@ test("a new post", async ({ app, page, t, language }) => {
   await app.pressControl(t("community.gardener.ownTitle"));
   await app.getText(t("community.post.hidden")).scrollIntoViewIfNeeded();
   await app.saveScreenshot("gardener-profile.hidden-post");
+  await app.pressControl(t("community.post.options", { name: displayName }));
+  await app.pressControl(t("community.post.delete"));
+  await app.saveScreenshot("gardener-profile.delete-post");
+  await app.pressControl(t("common.cancel"));
 
   const suspensionRef = firestore.doc(getSuspensionPath(uid));
   await suspensionRef.set({ userId: uid, createdAt: Date.now() });
@@ -178,7 +210,9 @@ test("the moderator's console", async ({ app, page, t }) => {
   await openCommunity({ app, t });
   await app.getText(t("community.feed.suggestions")).waitFor();
   await app.saveScreenshot("community.moderator");
-  await app.pressControl(t("community.moderation.title"));
+  await captureLoadStates({ app, page, t }, "moderator-console", () =>
+    app.pressControl(t("community.moderation.title"))
+  );
   await app.getText(t("community.moderation.question")).waitFor();
   await app.saveScreenshot("moderator-console.answer");
   await app.pressControl(t("community.moderation.markReviewed"));
@@ -190,14 +224,22 @@ test("the moderator's console", async ({ app, page, t }) => {
 
   await app.pressControl(t("community.moderation.suspendName", seller));
   await app.saveScreenshot("moderator-console.suspend");
-  await app.pressControl(t("community.moderation.suspend"));
+  await app.pressControl(t("community.moderation.suspendConfirm"));
   await app.pressControl(t("community.moderation.tabs.suspended"), "tab");
   const liftButton = app.getControl(t("community.moderation.liftName", seller));
   await liftButton.waitFor();
   await app.saveScreenshot("moderator-console.suspended");
   await liftButton.click();
   await expect(liftButton).toBeHidden();
+
+  const hiddenCaseRef = await createHiddenCase(uid);
   await app.pressControl(t("community.moderation.tabs.actioned"), "tab");
-  await expect(page.getByRole("progressbar")).toHaveCount(0);
+  await app.getText(HIDDEN_COMMENT_TEXT).waitFor();
   await app.saveScreenshot("moderator-console.hidden");
+  await hiddenCaseRef.delete();
+
+  await page.route(QUERY_URL, (route) => route.fulfill({ json: [] }));
+  await app.pressControl(t("community.moderation.tabs.open"), "tab");
+  await app.getText(t("community.moderation.empty.open.title")).waitFor();
+  await app.saveScreenshot("moderator-console.empty");
 });
