@@ -81,6 +81,7 @@ export const editor: ArabicResource<typeof english> = {
     emptyMessage: "تظهر هنا النباتات المخفية عن المستخدمين.",
     publishedHint: "يمكن للجميع إيجادها وإضافتها.",
     unpublishedHint: "مخفية، وتبقى في الحدائق التي تضمها.",
+    topic: "الموضوع",
     preview: "معاينة",
     closePreview: "عُد إلى التحرير",
     synonymsHint: "افصل بينها بفواصل.",

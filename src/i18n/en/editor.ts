@@ -79,6 +79,7 @@ export const editor = {
     emptyMessage: "Plants that gardeners cannot find are listed here.",
     publishedHint: "Gardeners can find and add it.",
     unpublishedHint: "Hidden. Gardens that have it keep it.",
+    topic: "Topic",
     preview: "Preview",
     closePreview: "Back to editing",
     synonymsHint: "Separate them with commas.",
@@ -114,7 +115,7 @@ export const editor = {
   },
   growing: {
     waterHint:
-      "In a large pot and mild weather. It sets every gardener's schedule.",
+      "In a large pot and mild weather. It sets every gardener’s schedule.",
     harvestHint: "Leave it empty for ornamentals and trees.",
     climate: "Climate",
     size: "Size and harvest",
@@ -139,7 +140,7 @@ export const editor = {
     problems: "Problems",
   },
   photos: {
-    empty: "Without a photo, the plant's page shows its illustration.",
+    empty: "Without a photo, the plant’s page shows its illustration.",
     cover: "Cover photo",
     title: "Photo {{position}}",
     moveUp: "Move photo {{position}} up",
@@ -152,7 +153,7 @@ export const editor = {
   },
   pairs: {
     add: "Add a neighbour",
-    hint: "Saving updates the other plant's page too.",
+    hint: "Saving updates the other plant’s page too.",
     companion: "Good companion",
     antagonist: "Keep apart",
     reason: "Reason",

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 
 import {
-  Chip,
   ChipGroup,
   Field,
   MAX_SINGLE_ROW_TILES,
@@ -16,8 +15,7 @@ interface MultipleChoiceFieldProps<Value> {
   hint?: string;
   options: readonly Value[];
   formatOption: (option: Value) => string;
-  /** Shows each option as a tile with this picture, instead of as a chip. */
-  renderPicture?: (option: Value) => ReactNode;
+  renderPicture: (option: Value, isSelected: boolean) => ReactNode;
 }
 
 /** The selection keeps the order of `options`. */
@@ -42,29 +40,25 @@ export function MultipleChoiceField<Value extends string | number>({
     );
   }
 
-  function renderOption(option: Value): ReactNode {
-    const optionProps = {
-      label: formatOption(option),
-      isSelected: selection.includes(option),
-      onPress: () => toggleOption(option),
-    };
-    if (!renderPicture) return <Chip key={option} {...optionProps} />;
-
-    return (
-      <PictureTile
-        key={option}
-        {...optionProps}
-        role="checkbox"
-        isWrapped={options.length > MAX_SINGLE_ROW_TILES}
-      >
-        {renderPicture(option)}
-      </PictureTile>
-    );
-  }
-
   return (
     <Field label={label} hint={hint}>
-      <ChipGroup>{options.map(renderOption)}</ChipGroup>
+      <ChipGroup>
+        {options.map((option) => {
+          const isSelected = selection.includes(option);
+          return (
+            <PictureTile
+              key={option}
+              role="checkbox"
+              label={formatOption(option)}
+              isSelected={isSelected}
+              isWrapped={options.length > MAX_SINGLE_ROW_TILES}
+              onPress={() => toggleOption(option)}
+            >
+              {renderPicture(option, isSelected)}
+            </PictureTile>
+          );
+        })}
+      </ChipGroup>
     </Field>
   );
 }

@@ -1,9 +1,9 @@
-import { type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useFormContext, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { BilingualFields } from "@/components/staff/BilingualFields";
-import { Chip, ChipGroup, type IconName } from "@/components/ui";
+import { Icon, PictureChoice } from "@/components/ui";
 import { getBilingualLabels } from "@/helpers/editor/getBilingualLabels";
 import {
   type CatalogPlantFormInput,
@@ -27,28 +27,28 @@ export function GuideFields(): ReactNode {
   });
   const [selectedTopic, setSelectedTopic] = useState<Topic>("summary");
 
-  function getStatusIcon(topic: Topic): IconName {
+  function renderStatusIcon(topic: Topic): ReactElement {
     if (errors.guideAr?.[topic] || errors.guideEn?.[topic])
-      return "alert-circle-outline";
-    return guideAr[topic] && guideEn[topic]
-      ? "checkmark-circle"
-      : "ellipse-outline";
+      return <Icon name="alert-circle" color="error" />;
+    return guideAr[topic] && guideEn[topic] ? (
+      <Icon name="checkmark-circle" color="primary" />
+    ) : (
+      <Icon name="ellipse-outline" color="outline" />
+    );
   }
 
   return (
     <>
-      <ChipGroup>
-        {TOPICS.map((topic) => (
-          <Chip
-            key={topic}
-            role="radio"
-            icon={getStatusIcon(topic)}
-            label={t(`editor.topics.${topic}`)}
-            isSelected={topic === selectedTopic}
-            onPress={() => setSelectedTopic(topic)}
-          />
-        ))}
-      </ChipGroup>
+      <PictureChoice
+        label={t("editor.plants.topic")}
+        options={TOPICS.map((topic) => ({
+          value: topic,
+          label: t(`editor.topics.${topic}`),
+          artwork: renderStatusIcon(topic),
+        }))}
+        value={selectedTopic}
+        onChange={setSelectedTopic}
+      />
       <BilingualFields
         key={selectedTopic}
         names={{

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MultipleChoiceField } from "@/components/editor/MultipleChoiceField";
-import { Notice } from "@/components/ui";
+import { Icon, Notice } from "@/components/ui";
 import { formatMonth } from "@/helpers/calendar/formatDate";
 import { MONTH_NUMBERS } from "@/helpers/catalog/formatSowing";
 import { CLIMATES } from "@gharsa/domain";
@@ -21,6 +21,13 @@ export function SowingFields(): ReactNode {
           hint={t(`profile.climate.hints.${climate}`)}
           options={MONTH_NUMBERS}
           formatOption={(month) => formatMonth(t, month)}
+          renderPicture={(_month, isSelected) => (
+            <Icon
+              name={isSelected ? "leaf" : "remove"}
+              size={16}
+              color={isSelected ? "primary" : "outline"}
+            />
+          )}
         />
       ))}
     </>
