@@ -23,6 +23,11 @@ export const shop: ArabicResource<typeof english> = {
     title: "لا نتائج لـ«{{query}}»",
     message: "جرّب اسمًا آخر بالعربية أو الإنجليزية.",
   },
+  noCategoryResults: {
+    title: "لا نتائج لـ«{{query}}» في قسم «{{category}}»",
+    message: "قد تجده في قسم آخر.",
+    action: "ابحث في المتجر كله",
+  },
   showAll: "اعرض الكل",
   soldOut: "نفدت الكمية",
   lowStock_zero: "نفدت الكمية",

@@ -20,6 +20,11 @@ export const shop = {
     title: "Nothing for “{{query}}”",
     message: "Try another name, in English or Arabic.",
   },
+  noCategoryResults: {
+    title: "Nothing for “{{query}}” in {{category}}",
+    message: "It may be on another shelf.",
+    action: "Search the whole store",
+  },
   showAll: "Show all",
   soldOut: "Sold out",
   lowStock_one: "Only {{count}} left",

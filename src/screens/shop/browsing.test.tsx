@@ -68,6 +68,18 @@ describe("the product grid", () => {
     expect(screen.getByText("Tomato seeds")).toBeOnTheScreen();
   });
 
+  it("widens a search without results in its category", async () => {
+    await renderShop();
+    await pressControl("Pots", "radio");
+    await fillField("Search seeds, plants and pots", "tomato");
+    await screen.findByText("Nothing for “tomato” in Pots");
+
+    await pressControl("Search the whole store");
+
+    expect(screen.getByText("Tomato seeds")).toBeOnTheScreen();
+    expect(screen.queryByText("Clay pot")).not.toBeOnTheScreen();
+  });
+
   it("retries a failed load", async () => {
     const { services } = await renderShop();
     jest

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { splitIntoGridRows } from "@/components/catalog/CatalogGridRow";
 import { AppText } from "@/components/ui";
+import { useGridRows } from "@/hooks/catalog/useGridRows";
 import { useGetProductsInfiniteQuery } from "@/store/shop/shopApi";
 
 import { CartButton } from "../CartButton";
@@ -22,8 +22,8 @@ export function PlantProducts({
     active: true,
     catalogPlantId,
   });
-  const products = currentData?.pages.flat() ?? [];
-  if (products.length === 0) return null;
+  const rows = useGridRows(currentData?.pages.flat() ?? []);
+  if (rows.length === 0) return null;
 
   return (
     <>
@@ -33,7 +33,7 @@ export function PlantProducts({
         </AppText>
         <CartButton />
       </View>
-      {splitIntoGridRows(products).map((row, rowIndex) => (
+      {rows.map((row, rowIndex) => (
         <ProductGridRow key={rowIndex} products={row} />
       ))}
     </>

@@ -14,10 +14,7 @@ import {
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import {
-  CatalogGridRow,
-  splitIntoGridRows,
-} from "@/components/catalog/CatalogGridRow";
+import { CatalogGridRow } from "@/components/catalog/CatalogGridRow";
 import { TabHeader } from "@/components/navigation/TabHeader";
 import {
   IconButton,
@@ -28,6 +25,7 @@ import {
   SearchField,
 } from "@/components/ui";
 import { useCatalogSearch } from "@/hooks/catalog/useCatalogSearch";
+import { useGridRows } from "@/hooks/catalog/useGridRows";
 import { useScrollReset } from "@/hooks/ui/useScrollReset";
 import { useSearchQuery } from "@/hooks/ui/useSearchQuery";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
@@ -68,7 +66,7 @@ export function CatalogScreen(): ReactNode {
     () => filterCatalog(searchResults, filters, sowingContext),
     [searchResults, filters, sowingContext]
   );
-  const rows = useMemo(() => splitIntoGridRows(plants), [plants]);
+  const rows = useGridRows(plants);
   const hasFilters = Object.values(filters).some(Boolean);
   const hasSearchResults = searchResults.length > 0;
   const showsSummary = hasFilters || (query !== "" && hasSearchResults);

@@ -17,7 +17,7 @@ import { selectCatalogPlantsById } from "@/store/catalog/catalogSlice";
 import { getLocalizedField } from "@gharsa/domain";
 
 import { AddToCartBar } from "./AddToCartBar";
-import { PlantCareCard } from "./PlantCareCard";
+import { PlantCare } from "./PlantCare";
 import { ProductGallery } from "./ProductGallery";
 import { useStyles } from "./styles";
 
@@ -58,7 +58,7 @@ export function ProductScreen({
       {plant && product.category === "seeds" && (
         <SowingTag size="large" plant={plant} />
       )}
-      {plant && <PlantCareCard plant={plant} />}
+      {plant && <PlantCare plant={plant} />}
       <DeliveryCard currency={product.currency} />
     </HeroScreen>
   );

@@ -19,11 +19,6 @@ export const useStyles = createStylesHook((palette) => ({
     gap: SPACING.sm,
     marginTop: -SPACING.sm,
   },
-  careFacts: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingTop: SPACING.sm,
-  },
   addRow: { flexDirection: "row", gap: SPACING.md },
   addButton: { flex: 1, paddingHorizontal: SPACING.md },
 }));

@@ -2,23 +2,20 @@ import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { splitIntoGridRows } from "@/components/catalog/CatalogGridRow";
 import { TabHeader } from "@/components/navigation/TabHeader";
 import type { TabStackScreenProps } from "@/components/navigation/types";
 import { ActiveOrderCard } from "@/components/shop/ActiveOrderCard";
 import { CartButton } from "@/components/shop/CartButton";
 import { ProductGridRow } from "@/components/shop/ProductGridRow";
 import {
-  Button,
   IconButton,
-  NoResultsView,
   QueryList,
   RadioChips,
   Screen,
   SearchField,
-  StatusView,
 } from "@/components/ui";
 import { SERVER_SEARCH_DELAY_MS } from "@/helpers/shop/filters";
+import { useGridRows } from "@/hooks/catalog/useGridRows";
 import { useDeliveryCities } from "@/hooks/shop/useDeliveryCities";
 import { useRefetchOnReturn } from "@/hooks/shop/useRefetchOnReturn";
 import { useSearchQuery } from "@/hooks/ui/useSearchQuery";
@@ -28,6 +25,7 @@ import {
 } from "@/store/shop/shopApi";
 import { getProductQueryTerms, PRODUCT_CATEGORIES } from "@gharsa/domain";
 
+import { NoProducts } from "./NoProducts";
 import { ProductGridSkeleton } from "./ProductGridSkeleton";
 import { styles } from "./styles";
 
@@ -48,16 +46,12 @@ export function ShopScreen({
     searchTerms: getProductQueryTerms(query),
   });
   const pages = productsQuery.currentData?.pages;
-  const rows = useMemo(() => pages && splitIntoGridRows(pages.flat()), [pages]);
+  const products = useMemo(() => pages?.flat() ?? [], [pages]);
+  const rows = useGridRows(products);
   useRefetchOnReturn(ordersQuery.refetch);
 
   function refetchAll(): Promise<unknown> {
     return Promise.all([productsQuery.refetch(), ordersQuery.refetch()]);
-  }
-
-  function clearFilters(): void {
-    setText("");
-    setCategory("all");
   }
 
   return (
@@ -87,7 +81,7 @@ export function ShopScreen({
       <QueryList
         scrollResetKey={query}
         query={{ ...productsQuery, refetch: refetchAll }}
-        items={rows}
+        items={pages && rows}
         renderItem={({ item }) => <ProductGridRow products={item} />}
         skeleton={<ProductGridSkeleton />}
         header={
@@ -104,27 +98,12 @@ export function ShopScreen({
           </>
         }
         emptyState={
-          query === "" ? (
-            <StatusView
-              title={t("shop.empty.title")}
-              message={t("shop.empty.message")}
-            >
-              {category !== "all" && (
-                <Button
-                  variant="secondary"
-                  label={t("shop.showAll")}
-                  onPress={clearFilters}
-                />
-              )}
-            </StatusView>
-          ) : (
-            <NoResultsView
-              title={t("shop.noResults.title", { query })}
-              message={t("shop.noResults.message")}
-              clearLabel={t("shop.showAll")}
-              onClear={clearFilters}
-            />
-          )
+          <NoProducts
+            query={query}
+            category={category}
+            onClearQuery={() => setText("")}
+            onClearCategory={() => setCategory("all")}
+          />
         }
       />
     </Screen>

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { ProductPicture } from "@/components/shop/ProductPicture";
 import {
@@ -22,10 +22,14 @@ import {
 
 import { useStyles } from "./styles";
 
+/** With less room for the picture and the name, the stock wraps under them. */
+const MIN_LABEL_WIDTH = 190;
+
 export function ProductRow({ product }: { product: Product }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const name = getLocalizedField(product, "name", useLanguage());
   const { active, currency, stock } = product;
@@ -35,7 +39,12 @@ export function ProductRow({ product }: { product: Product }): ReactNode {
 
   return (
     <Card isList style={styles.productRow}>
-      <View style={styles.fill}>
+      <View
+        style={[
+          styles.productLabel,
+          { flexBasis: MIN_LABEL_WIDTH * fontScale },
+        ]}
+      >
         <ListRow
           leading={
             <ProductPicture product={product} photoUrl={product.photos[0]} />

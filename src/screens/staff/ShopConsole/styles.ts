@@ -17,11 +17,15 @@ export const useStyles = createStylesHook((palette) => ({
   fill: { flex: 1 },
   productRow: {
     flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
     alignItems: "center",
     paddingEnd: SPACING.md,
   },
+  productLabel: { flexGrow: 1, flexShrink: 1 },
   stockButton: {
-    minWidth: 64,
+    minWidth: 76,
+    marginVertical: SPACING.sm,
     minHeight: MIN_TOUCH_TARGET,
     padding: SPACING.sm,
     borderRadius: RADII.sm,

@@ -6,7 +6,6 @@ import { ProductPicture } from "@/components/shop/ProductPicture";
 import { AppText, Card, Icon } from "@/components/ui";
 import { isolateLeftToRight } from "@/helpers/text/isolateLeftToRight";
 import { useLanguage } from "@/hooks/ui/useLanguage";
-import { COMPACT_MAX_FONT_SCALE } from "@/theme";
 import { getLocalizedField, type Product } from "@gharsa/domain";
 
 import { useStyles } from "./styles";
@@ -27,12 +26,7 @@ export function StockPreview({
   function renderFigure(label: string, stock: number): ReactNode {
     return (
       <View accessible aria-label={`${label}: ${stock}`} style={styles.figure}>
-        <AppText
-          variant="heading"
-          color="onHero"
-          isCentered
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        >
+        <AppText variant="heading" color="onHero" isCentered>
           {isolateLeftToRight(String(stock))}
         </AppText>
         <AppText variant="caption" color="onHero" isCentered>

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { CareTiles } from "@/components/catalog/CareTiles";
 import { CatalogPlantRow } from "@/components/catalog/CatalogPlantRow";
@@ -9,27 +8,24 @@ import { SafetyRow } from "@/components/catalog/SafetyRow";
 import { Card } from "@/components/ui";
 import type { CatalogPlant } from "@gharsa/domain";
 
-import { useStyles } from "./styles";
-
 /** What a buyer needs to know about the product's plant. */
-export function PlantCareCard({ plant }: { plant: CatalogPlant }): ReactNode {
+export function PlantCare({ plant }: { plant: CatalogPlant }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
 
   return (
-    <Card isList>
-      <View style={styles.careFacts}>
-        <CareTiles plant={plant} />
-        <SafetyRow plant={plant} subject="pets" />
-      </View>
-      <CatalogPlantRow
-        plant={plant}
-        subtitle={t("shop.product.guide")}
-        onPress={() =>
-          navigation.navigate("CatalogPlant", { catalogPlantId: plant.id })
-        }
-      />
-    </Card>
+    <>
+      <CareTiles plant={plant} />
+      <SafetyRow plant={plant} subject="pets" />
+      <Card isList>
+        <CatalogPlantRow
+          plant={plant}
+          subtitle={t("shop.product.guide")}
+          onPress={() =>
+            navigation.navigate("CatalogPlant", { catalogPlantId: plant.id })
+          }
+        />
+      </Card>
+    </>
   );
 }
