@@ -1,36 +1,18 @@
+import { captureLoadStates } from "../support/captureLoadStates";
 import {
   addCreditedPhoto,
   openEditorConsole,
   toggleSection,
 } from "../support/editorSteps";
+import {
+  expectListAtTop,
+  scrollListPast,
+  scrollToTop,
+} from "../support/listSteps";
+import { refuseCallable } from "../support/refuseCallable";
 import { expect, test } from "../support/test";
 
-const FIRESTORE_QUERY = /:runQuery/;
-const CORS_HEADERS = { "access-control-allow-origin": "*" };
 const BASIL_ROW = /Ocimum basilicum/;
-
-function scrollToTop(locator) {
-  return locator.evaluate((element) =>
-    element.scrollIntoView({ block: "start" })
-  );
-}
-
-/** Answers in place of the server, so that the shared content stays unchanged. */
-function refuseCallable(page, name, getDetails) {
-  return page.route(`**/${name}`, (route) =>
-    route.fulfill({
-      status: 409,
-      headers: CORS_HEADERS,
-      json: {
-        error: {
-          status: "ABORTED",
-          message: "Refused",
-          details: getDetails(route.request().postDataJSON().data),
-        },
-      },
-    })
-  );
-}
 
 test.beforeEach(async ({ app, t }) => {
   await app.openSignedIn({ role: "editor" });
@@ -39,10 +21,15 @@ test.beforeEach(async ({ app, t }) => {
 
 test("plants", async ({ app, page, t }) => {
   await app.saveScreenshot("editor-console.plants");
-  await app.pressControl(
+  const unpublishedFilter = app.getControl(
     new RegExp(`^${t("editor.plants.filters.unpublished").split("(")[0]}`),
     "radio"
   );
+  await scrollListPast(page, unpublishedFilter);
+  await app.fillField(t("editor.plants.search"), "ca");
+  await expectListAtTop(page);
+  await app.fillField(t("editor.plants.search"), "");
+  await unpublishedFilter.click();
   await app.saveScreenshot("editor-console.unpublished");
   await app.fillField(t("editor.plants.search"), "qqqq");
   await app.saveScreenshot("editor-console.no-results");
@@ -97,27 +84,29 @@ test("tips and badges", async ({ app, page, t }) => {
   await app.pressControl(t("editor.tips.title"), "tab");
   await app.saveScreenshot("editor-console.tips");
   await app.pressControl(new RegExp(t("editor.tips.schedules.rotation")));
+  await app.saveScreenshot("tip-editor.filled");
+  await app.pressControl(t("editor.tips.seasons.summer"), "checkbox");
+  await scrollToTop(app.getText(t("editor.tips.schedule")));
   await app.saveScreenshot("tip-editor.rotation");
+  await app.pressControl(t("catalog.categories.flower"), "checkbox");
+  await scrollToTop(app.getText(t("editor.tips.audience")));
+  await app.saveScreenshot("tip-editor.audience");
   await app.pressControl(t("editor.tips.schedules.dated"), "radio");
   await refuseCallable(page, "saveDailyTip", () => ({ code: "tipDateTaken" }));
   await app.pressControl(t("common.save"));
   await expect(app.getText(t("errors.tipDateTaken"))).toBeVisible();
+  await scrollToTop(app.getText(t("editor.tips.schedule")));
   await app.saveScreenshot("tip-editor.date-taken");
   await app.pressControl(t("common.close"));
   await app.pressControl(t("common.discard.confirm"));
+  await app.pressControl(t("editor.tips.add"));
+  await app.pressControl(t("common.save"));
+  await app.saveScreenshot("tip-editor.invalid");
+  await app.pressControl(t("common.close"));
 
-  await page.route(FIRESTORE_QUERY, (route) =>
-    route.fulfill({
-      status: 503,
-      headers: CORS_HEADERS,
-      json: { error: { status: "UNAVAILABLE", message: "Unavailable" } },
-    })
+  await captureLoadStates({ app, page, t }, "editor-console", () =>
+    app.pressControl(t("editor.badges.title"), "tab")
   );
-  await app.pressControl(t("editor.badges.title"), "tab");
-  await expect(app.getControl(t("common.retry"))).toBeVisible();
-  await app.saveScreenshot("editor-console.badges-error");
-  await page.unroute(FIRESTORE_QUERY);
-  await app.pressControl(t("common.retry"));
 
   const badgeRow = app.getControl(
     new RegExp(t("achievements.badges.goals.streak", { count: 3 }))

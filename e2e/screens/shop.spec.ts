@@ -1,4 +1,10 @@
 import { CAIRO_LOCATION } from "../../dev/fakes/locations";
+import { captureLoadStates } from "../support/captureLoadStates";
+import {
+  expectListAtTop,
+  scrollListPast,
+  scrollToTop,
+} from "../support/listSteps";
 import { FIRESTORE_QUERY, test } from "../support/shopTest";
 
 test("browsing", async ({ app, page, shop, t }) => {
@@ -7,8 +13,19 @@ test("browsing", async ({ app, page, shop, t }) => {
   await shop.openTab();
   await shop.captureScreen("shop.grid", t("shop.headlines.out_for_delivery"));
 
+  await scrollListPast(
+    page,
+    app.getControl(t("shop.categories.pots"), "radio")
+  );
+  await app.fillField(t("shop.search"), "seeds");
+  await shop.captureScreen("shop.search", t("shop.title"));
+  await expectListAtTop(page);
+  await app.fillField(t("shop.search"), "");
+
   await app.pressControl(await shop.readProductName("tomato-seeds"));
   await shop.captureScreen("product.default", t("shop.product.add"));
+  await scrollToTop(app.getText(t("shop.product.guide")));
+  await app.saveScreenshot("product.care");
   await app.pressControl(t("shop.product.add"));
   await app.pressControl(new RegExp(t("shop.product.guide")));
   await shop.captureScreen(
@@ -30,18 +47,25 @@ test("browsing", async ({ app, page, shop, t }) => {
   await shop.captureScreen("product.sold-out", t("shop.product.soldOut"));
   await shop.goBack();
 
+  await app.toggleDevSwitch("Offline");
+  await shop.captureScreen("shop.offline", t("common.offline"));
+  await app.toggleDevSwitch("Offline");
+  await page.route(FIRESTORE_QUERY, (route) => route.fulfill({ json: [] }));
+  await app.pressControl(t("shop.categories.pots"), "radio");
+  await shop.captureScreen("shop.empty", t("shop.empty.title"));
+  await page.unroute(FIRESTORE_QUERY);
+
   await app.fillField(t("shop.search"), "tractor");
+  await shop.captureScreen(
+    "shop.no-category-results",
+    t("shop.noCategoryResults.action")
+  );
+  await app.pressControl(t("shop.noCategoryResults.action"));
   await shop.captureScreen("shop.no-results", t("shop.showAll"));
 
-  const heldRoutes = [];
-  await page.route(FIRESTORE_QUERY, (route) => heldRoutes.push(route));
-  await app.fillField(t("shop.search"), "mint");
-  await page.getByRole("progressbar").first().waitFor();
-  await app.saveScreenshot("shop.loading");
-  await Promise.all(
-    heldRoutes.map((route) => route.fulfill({ status: 503, json: {} }))
+  await captureLoadStates({ app, page, t }, "shop", () =>
+    app.fillField(t("shop.search"), "mint")
   );
-  await shop.captureScreen("shop.error", t("common.retry"));
 });
 
 test("checkout", async ({ app, page, shop, t }) => {
@@ -100,25 +124,46 @@ test("checkout", async ({ app, page, shop, t }) => {
   );
 
   await app.pressControl(t("shop.confirmation.track"));
-  await shop.captureScreen("order.placed", t("shop.statuses.placed"));
+  await shop.captureScreen("order.placed", t("shop.statusHints.placed"));
+  await app.toggleDevSwitch("Offline");
+  await shop.captureScreen("order.offline", t("shop.order.offline"));
+  await app.toggleDevSwitch("Offline");
   await app.pressControl(t("shop.order.cancel"));
   await app.saveScreenshot("order.cancelling");
   await app.pressControl(t("shop.order.confirmCancel"));
   await shop.captureScreen("order.cancelled", t("shop.headlines.cancelled"));
 });
 
-test("my orders", async ({ app, shop, t }) => {
+test("my orders", async ({ app, page, shop, t }) => {
   const account = await app.openSignedIn();
   await shop.openTab();
-  await app.pressControl(t("shop.orders.title"));
+  await captureLoadStates({ app, page, t }, "my-orders", () =>
+    app.pressControl(t("shop.orders.title"))
+  );
   await shop.captureScreen("my-orders.empty", t("shop.orders.emptyTitle"));
   await shop.goBack();
 
-  await shop.createOrder(account, "refused", 300);
-  await shop.createOrder(account, "placed");
+  const refusedOrder = await shop.createOrder(account, "refused", 300);
+  const openOrder = await shop.createOrder(account, "out_for_delivery", 5);
   const deliveredOrder = await shop.createOrder(account, "delivered", 30);
   await app.pressControl(t("shop.orders.title"));
-  await shop.captureScreen("my-orders.list", t("shop.statuses.placed"));
+  await shop.captureScreen(
+    "my-orders.list",
+    t("shop.statuses.out_for_delivery")
+  );
   await shop.openOrder(deliveredOrder);
-  await shop.captureScreen("order.delivered", t("plant.addToGarden"));
+  await shop.captureScreen("order.delivered", t("shop.statusHints.delivered"));
+  await scrollToTop(app.getControl(t("shop.receipt.title"), "heading"));
+  await app.saveScreenshot("order.items");
+  await scrollToTop(app.getText(t("shop.order.history")));
+  await app.saveScreenshot("order.history");
+  await shop.goBack();
+  await shop.openOrder(refusedOrder);
+  await shop.captureScreen("order.refused", t("shop.statusHints.refused"));
+  await shop.goBack();
+  await shop.openOrder(openOrder);
+  await shop.captureScreen(
+    "order.out-for-delivery",
+    t("shop.statusHints.out_for_delivery")
+  );
 });

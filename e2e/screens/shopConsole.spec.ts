@@ -1,6 +1,8 @@
+import { expectListAtTop, scrollListPast } from "../support/listSteps";
+import { refuseCallable } from "../support/refuseCallable";
 import { FIRESTORE_QUERY, test } from "../support/shopTest";
 
-test("console orders", async ({ app, shop, t }) => {
+test("console orders", async ({ app, page, shop, t }) => {
   const account = await app.openSignedIn({ role: "store" });
   const order = await shop.createOrder(account, "placed", 2);
   await app.pressControl(t("garden.profile"));
@@ -14,13 +16,23 @@ test("console orders", async ({ app, shop, t }) => {
   await shop.captureScreen("shop-console.no-results", t("shop.showAll"));
   await app.fillField(t("shop.console.orders.search"), order.number);
   await shop.openOrder(order);
-  await shop.captureScreen("staff-order.placed", t("shop.order.deliverTo"));
+  await shop.captureScreen("staff-order.placed", t("shop.console.cash.due"));
+  await refuseCallable(page, "updateOrderStatus", () => ({
+    code: "stockInsufficient",
+    shortages: [{ ...order.items[0], stock: 1 }],
+  }));
+  await app.pressControl(t("shop.console.order.actions.confirmed"));
+  await shop.captureScreen("staff-order.shortage", t("shop.console.order.map"));
+  await page.unroute("**/updateOrderStatus");
   await app.pressControl(t("shop.console.order.actions.confirmed"));
   await app.pressControl(t("shop.console.order.actions.out_for_delivery"));
   await app.pressControl(t("shop.console.order.actions.refused"));
   await app.saveScreenshot("staff-order.refusing");
   await app.pressControl(t("shop.order.keep"));
-  await shop.captureScreen("staff-order.history", t("shop.statuses.confirmed"));
+  await shop.captureScreen(
+    "staff-order.history",
+    t("shop.console.order.byBuyer")
+  );
   await app.pressControl(t("shop.console.order.actions.delivered"));
   await app.fillField(t("shop.console.cash.amount"), "95");
   await shop.captureScreen("cash-collection.short", t("shop.console.cash.due"));
@@ -34,15 +46,42 @@ test("console products and cities", async ({ app, page, shop, t }) => {
   const name = await shop.readProductName("tomato-seeds");
   await shop.captureScreen("shop-console.products", name);
 
+  await scrollListPast(
+    page,
+    app.getControl(t("shop.console.products.lowStock.label"), "radio")
+  );
+  await app.fillField(t("shop.console.products.search"), "seeds");
+  await shop.captureScreen(
+    "shop-console.search",
+    t("shop.console.products.add")
+  );
+  await expectListAtTop(page);
+  await app.fillField(t("shop.console.products.search"), "");
+
   await app.pressControl(name);
   await shop.captureScreen(
     "product-editor.top",
-    t("shop.console.product.photosHint")
+    t("shop.console.product.activeHint")
+  );
+  await shop.captureScreen(
+    "product-editor.middle",
+    t("shop.console.product.sections.pricing")
   );
   await shop.captureScreen(
     "product-editor.bottom",
-    t("shop.console.product.activeHint")
+    t("shop.console.fields.catalogPlantId")
   );
+  await app.fillField(t("shop.console.product.price"), "38");
+  await refuseCallable(page, "saveProduct", ({ expected }) => ({
+    code: "editConflict",
+    current: { ...expected, priceMinor: 4000 },
+  }));
+  await app.pressControl(t("common.save"));
+  await shop.captureScreen(
+    "product-editor.conflict",
+    t("editor.conflict.merge")
+  );
+  await app.pressControl(t("editor.conflict.discard"));
   await app.pressControl(t("common.close"));
   await app.pressControl(t("shop.console.products.add"));
   await app.pressControl(t("common.save"));
@@ -80,6 +119,13 @@ test("console products and cities", async ({ app, page, shop, t }) => {
   await shop.captureScreen(
     "delivery-city-editor.filled",
     t("shop.console.cities.editTitle")
+  );
+  await app.pressControl(t("common.close"));
+  await app.pressControl(t("shop.console.cities.add"));
+  await app.pressControl(t("common.save"));
+  await shop.captureScreen(
+    "delivery-city-editor.invalid",
+    t("validation.shopNameRequired")
   );
   await app.pressControl(t("common.close"));
 
