@@ -8,6 +8,7 @@ import {
 } from "@/test-utils/editorFixtures";
 import { CATEGORY_ILLUSTRATIONS } from "@assets/plants";
 import { catalogPlants } from "@gharsa/content/catalog";
+import { MAX_PLANT_PHOTOS } from "@gharsa/domain";
 
 const BASIL = catalogPlants.find(({ id }) => id === "basil");
 
@@ -193,6 +194,19 @@ describe("a save over a newer edit", () => {
       expected: current,
       content: { ...current, nameEn: "Garden basil" },
     });
+  });
+
+  it("says when the combined photos exceed the limit", async () => {
+    const photos = Array.from(
+      { length: MAX_PLANT_PHOTOS + 1 },
+      (_photo, index) => ({ ...BASIL.photos[0], fileName: `${index}.jpg` })
+    );
+    await saveOverNewerEdit({ photos });
+    await pressControl("Combine and review");
+
+    await pressControl(/^Photos/);
+
+    expect(screen.getByText(/^There are too many photos/)).toBeOnTheScreen();
   });
 
   it("asks before combined edits are left unsaved", async () => {
