@@ -25,7 +25,7 @@ export const garden: ArabicResource<typeof english> = {
   plantCount_many: "{{count}} نبتة",
   plantCount_other: "{{count}} نبتة",
   tipTitle: "نصيحة ريحان",
-  search: "ابحث في نباتاتي",
+  search: "ابحث عن نبتة",
   dueOnly: "العطشى",
   harvested: "الحصاد حتى الآن",
   empty: {

@@ -53,7 +53,7 @@ export function TextField<Values extends FieldValues, Output>({
   const { t } = useTranslation();
   const styles = useInputBoxStyles();
   const palette = usePalette();
-  const { inputStartAlign } = useLayoutDirection();
+  const { direction, inputStartAlign } = useLayoutDirection();
   const [isFocused, setIsFocused] = useState(false);
   const {
     field: { ref, value, onChange, onBlur },
@@ -98,6 +98,8 @@ export function TextField<Values extends FieldValues, Output>({
             styles.input,
             inputProps.multiline && styles.multiline,
             { textAlign: isLeftToRight ? "left" : inputStartAlign },
+            // An empty field has no text from which to infer a direction.
+            text === "" && !isLeftToRight && { writingDirection: direction },
             isRightToLeft && { textAlign: "right", writingDirection: "rtl" },
           ]}
           {...inputProps}
