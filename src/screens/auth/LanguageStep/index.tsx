@@ -41,15 +41,15 @@ export function LanguageStepScreen(): ReactNode {
         title={t("auth.onboarding.language.title")}
         message={t("auth.onboarding.language.message")}
       />
+      {language !== currentLanguage && (
+        <Notice message={t("profile.language.restartNotice")} />
+      )}
       <RadioList
         label={t("profile.language.title")}
         options={LANGUAGE_OPTIONS}
         value={language}
         onChange={setSelectedLanguage}
       />
-      {language !== currentLanguage && (
-        <Notice message={t("profile.language.restartNotice")} />
-      )}
     </OnboardingScreen>
   );
 }
