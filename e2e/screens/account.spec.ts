@@ -5,6 +5,11 @@ import { expect, test } from "../support/test";
 
 test("export, About and account deletion", async ({ app, page, t }) => {
   test.slow();
+  // A development bundle reads its build settings at run time.
+  await page.addInitScript((env) => (globalThis.process = { env }), {
+    EXPO_PUBLIC_OPERATOR_NAME: "Nile Nursery",
+    EXPO_PUBLIC_OPERATOR_EMAIL: "privacy@gharsa.test",
+  });
   await app.openSignedIn({ hasGarden: true, role: "store" });
   await app.pressControl(t("garden.profile"));
   await expect(app.getControl(t("shop.console.title"))).toBeVisible();
