@@ -79,7 +79,10 @@ export function PhotoEditor({
             })}
             aria-checked={index === selectedIndex}
             onPress={() => setPressedUri(uri)}
-            style={styles.stripCell}
+            style={[
+              styles.stripCell,
+              index !== selectedIndex && styles.unselectedCell,
+            ]}
           >
             <PhotoThumbnail uri={uri} width="100%">
               {index === selectedIndex && <View style={styles.selectionRing} />}

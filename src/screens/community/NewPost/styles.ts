@@ -10,6 +10,7 @@ export const useStyles = createStylesHook((palette) => ({
   strip: { flexDirection: "row", margin: -SPACING.xs },
   // A full strip has three photos and the two sources.
   stripCell: { width: "20%", padding: SPACING.xs },
+  unselectedCell: { opacity: 0.6 },
   selectionRing: {
     position: "absolute",
     inset: 0,
