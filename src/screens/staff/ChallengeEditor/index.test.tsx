@@ -80,6 +80,14 @@ describe("the challenge editor", () => {
     expect(saveChallenge).toHaveBeenCalledWith({ ...CHALLENGE, points: 75 });
   });
 
+  it("previews the title as it is typed", async () => {
+    await openEditor("New challenge");
+
+    await fillField("Title in English", "Cuttings");
+
+    expect(screen.getByRole("heading", { name: "Cuttings" })).toBeOnTheScreen();
+  });
+
   it("requires a title in each language", async () => {
     await openEditor(/First bloom/);
     await fillField("Title in Arabic", " ");
