@@ -29,9 +29,12 @@ export interface GardenFilter {
 
 /** Ids only: each row selects its own data, so one change renders one row. */
 export interface GardenListItem {
-  type: "space" | "emptySpace" | "plant";
+  type: "space" | "emptySpace" | "plant" | "footer";
   id: string;
 }
+
+/** An item, unlike a list's footer, is rendered only near the viewport. */
+const FOOTER_ITEM: GardenListItem = { type: "footer", id: "footer" };
 
 const getSearchableNickname = weakMapMemoize((plant: GardenPlant) =>
   normalizeSearchText(plant.nickname ?? "")
@@ -75,7 +78,7 @@ export const selectGardenListItems = createDeepEqualSelector(
       );
     }
 
-    return spaces.flatMap(({ id }): GardenListItem[] => {
+    const items = spaces.flatMap(({ id }): GardenListItem[] => {
       const plantItems = plants
         .filter((plant) => plant.spaceId === id)
         .sort(comparePlants)
@@ -89,6 +92,7 @@ export const selectGardenListItems = createDeepEqualSelector(
             { type: "emptySpace", id },
           ];
     });
+    return isFiltered ? items : [...items, FOOTER_ITEM];
   }
 );
 

@@ -1,15 +1,10 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from "react-native-reanimated";
 
 import { type ColorToken, usePalette } from "@/theme";
 
+import { AnimatedFill } from "./AnimatedFill";
 import { useStyles } from "./styles";
-
-const FILL_DURATION_MS = 500;
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -24,17 +19,27 @@ export function ProgressBar({
 }: ProgressBarProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const widthStyle = useAnimatedStyle(() => ({
-    width: withTiming(`${Math.round(fraction * 100)}%` as const, {
-      duration: FILL_DURATION_MS,
-    }),
-  }));
+  const fillStyle = [styles.fill, { backgroundColor: palette[color] }];
+
+  // An animated view is slow to mount, and most bars in a list never change.
+  const [initialFraction] = useState(fraction);
+  const [hasChanged, setHasChanged] = useState(false);
+  if (!hasChanged && fraction !== initialFraction) setHasChanged(true);
 
   return (
     <View aria-hidden style={styles.track}>
-      <Animated.View
-        style={[styles.fill, { backgroundColor: palette[color] }, widthStyle]}
-      />
+      {hasChanged ? (
+        <AnimatedFill
+          initialFraction={initialFraction}
+          fraction={fraction}
+          style={fillStyle}
+        />
+      ) : (
+        <View
+          testID="progress-fill"
+          style={[fillStyle, { width: `${fraction * 100}%` }]}
+        />
+      )}
     </View>
   );
 }

@@ -54,6 +54,7 @@ export function GardenList(): ReactNode {
       if (type === "space")
         return <SpaceHeader spaceId={id} onOpenMenu={setMenuSpace} />;
       if (type === "emptySpace") return <EmptySpaceRow spaceId={id} />;
+      if (type === "footer") return <GardenFooter />;
       return (
         <PlantRow plantId={id} onWater={waterPlants} onStillWet={setWetPlant} />
       );
@@ -97,7 +98,6 @@ export function GardenList(): ReactNode {
         ListEmptyComponent={
           <NoMatchingPlants query={query} onClear={clearFilter} />
         }
-        ListFooterComponent={query === "" && !isDueOnly ? GardenFooter : null}
       />
       {menuSpace && (
         <SpaceMenu
