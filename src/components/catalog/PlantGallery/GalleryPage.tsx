@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { PageDots } from "@/components/photos/PageDots";
 import { AppText, Icon } from "@/components/ui";
 import type { GalleryPhoto } from "@/helpers/catalog/listGalleryPhotos";
 import { isolateLeftToRight } from "@/helpers/text/isolateLeftToRight";
@@ -72,17 +73,7 @@ export function GalleryPage({
               </AppText>
             </View>
             {pageCount > 1 && (
-              <View style={styles.badge}>
-                {Array.from({ length: pageCount }, (_, index) => (
-                  <View
-                    key={index}
-                    style={[
-                      styles.dot,
-                      index === pageIndex && styles.currentDot,
-                    ]}
-                  />
-                ))}
-              </View>
+              <PageDots pageCount={pageCount} pageIndex={pageIndex} />
             )}
           </View>
         </>

@@ -1,7 +1,5 @@
 import { createStylesHook, RADII, SCREEN_MARGIN, SPACING } from "@/theme";
 
-const DOT_SIZE = 6;
-
 export const useStyles = createStylesHook((palette) => ({
   gallery: { flex: 1 },
   // The content's rounded corners cover the bottom RADII.lg points of the hero.
@@ -27,12 +25,4 @@ export const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.scrim,
   },
   credit: { flexShrink: 1 },
-  dot: {
-    width: DOT_SIZE,
-    height: DOT_SIZE,
-    borderRadius: RADII.pill,
-    backgroundColor: palette.onHero,
-    opacity: 0.6,
-  },
-  currentDot: { width: 16, opacity: 1 },
 }));

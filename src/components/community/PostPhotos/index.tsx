@@ -4,6 +4,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 
+import { PageDots } from "@/components/photos/PageDots";
 import { Pager } from "@/components/photos/Pager";
 import { Icon } from "@/components/ui";
 import { useServices } from "@/context/ServicesContext";
@@ -55,14 +56,11 @@ export function PostPhotos({ photos }: { photos: string[] }): ReactNode {
         getKey={(url) => url}
         renderItem={renderPhoto}
       />
-      <View aria-hidden style={styles.dots}>
-        {photos.map((url, dotIndex) => (
-          <View
-            key={url}
-            style={[styles.dot, dotIndex === index && styles.currentDot]}
-          />
-        ))}
-      </View>
+      <PageDots
+        pageCount={photos.length}
+        pageIndex={index}
+        style={styles.dots}
+      />
     </View>
   );
 }

@@ -1,6 +1,4 @@
-import { createStylesHook, RADII, SPACING } from "@/theme";
-
-const DOT_SIZE = 6;
+import { createStylesHook, SPACING } from "@/theme";
 
 export const useStyles = createStylesHook((palette) => ({
   frame: { width: "100%", aspectRatio: 4 / 3 },
@@ -14,19 +12,5 @@ export const useStyles = createStylesHook((palette) => ({
     position: "absolute",
     bottom: SPACING.sm,
     alignSelf: "center",
-    flexDirection: "row",
-    gap: 5,
-    padding: DOT_SIZE,
-    borderRadius: RADII.pill,
-    backgroundColor: palette.scrim,
-    pointerEvents: "none",
   },
-  dot: {
-    width: DOT_SIZE,
-    height: DOT_SIZE,
-    borderRadius: RADII.pill,
-    backgroundColor: palette.onHero,
-    opacity: 0.55,
-  },
-  currentDot: { width: 16, opacity: 1 },
 }));
