@@ -1,6 +1,6 @@
 import type { Firestore } from "firebase-admin/firestore";
 
-import { UTC_DAY_MS } from "@gharsa/domain";
+import { COLLECTION_PATHS, UTC_DAY_MS } from "@gharsa/domain";
 
 import { encodePhoto } from "../../functions/src/media/encodePhoto";
 import { saveMedia } from "../../functions/src/media/mediaStorage";
@@ -55,17 +55,21 @@ async function seedProduct(
   );
   await saveProduct(
     { firestore, getCurrentTime: () => createdAt },
-    { ...fields, photos, currency: "EGP", active: true },
+    { ...fields, photos, currency: "EGP", active: true, expected: null },
     SAMPLE_OPERATOR.uid
   );
 }
 
-/** Leaves the products and orders that exist as they are. */
+/** Leaves the cities, products and orders that exist as they are. */
 export async function seedShop({ firestore }: AdminClient): Promise<void> {
   for (const city of SAMPLE_CITIES) {
+    const cityRef = firestore
+      .collection(COLLECTION_PATHS.deliveryCities)
+      .doc(city.id);
+    if ((await cityRef.get()).exists) continue;
     await saveDeliveryCity(
       { firestore, getCurrentTime: Date.now },
-      { currency: "EGP", active: true, ...city }
+      { currency: "EGP", active: true, ...city, expected: null }
     );
   }
 

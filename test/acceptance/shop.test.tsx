@@ -33,6 +33,7 @@ afterAll(async () => {
   await operator.backend.callFunction("saveProduct", {
     ...product,
     active: false,
+    expected: product,
   });
   await operator.closeConnections();
 });

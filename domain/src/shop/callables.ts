@@ -69,8 +69,8 @@ export const shopRequestSchemas = {
   saveProduct: productFieldsSchema.extend({
     /** Ignored if the product exists. */
     initialStock: z.int().min(0).max(MAX_STOCK_DELTA),
-    /** As in `ContentSaveRequest`. App 0.1.0 omits it, which skips the check. */
-    expected: productFieldsSchema.nullish(),
+    /** As in `ContentSaveRequest`. */
+    expected: productFieldsSchema.nullable().default(null),
   }),
   adjustStock: z.object({
     /** Made by the client, and repeated by each retry. */
@@ -80,7 +80,7 @@ export const shopRequestSchemas = {
   }),
   saveDeliveryCity: deliveryCitySchema.extend({
     /** As in `saveProduct`. */
-    expected: deliveryCitySchema.nullish(),
+    expected: deliveryCitySchema.nullable().default(null),
   }),
 };
 

@@ -22,9 +22,7 @@ export async function saveDeliveryCity(
       deliveryCitySchema.parse(snapshot.data())
     );
     const storedCity = storedCities.find(({ id }) => id === city.id);
-    if (storedCity && expected !== undefined) {
-      enforceNoEditConflict(storedCity, { content: city, expected });
-    }
+    enforceNoEditConflict(storedCity ?? null, { content: city, expected });
     // Otherwise the buyer could choose between two fees for one city.
     const duplicate = storedCities.find(
       (other) => other.id !== city.id && hasSameCityName(other, city)

@@ -44,7 +44,7 @@ export async function saveProduct(
       await transaction.get(productRef),
       productSchema
     );
-    if (storedProduct && expected !== undefined) {
+    if (storedProduct) {
       // The schema strips `stock`, so a sale is not a conflict.
       enforceNoEditConflict(productFieldsSchema.parse(storedProduct), {
         content: fields,

@@ -81,12 +81,11 @@ describe.each([
     expect(await saveRecord(firstEdit, original)).toBeNull();
   });
 
-  it("is applied without expected, as app 0.1.0 sends it", async () => {
-    await saveRecord(firstEdit, undefined);
-
-    expect(
-      await shop.readDocument(`${collection}/${original.id}`)
-    ).toMatchObject(firstEdit);
+  it("is refused over a stored record without expected", async () => {
+    expect(await getErrorDetails(saveRecord(firstEdit, undefined))).toEqual({
+      code: "editConflict",
+      current: original,
+    });
   });
 });
 

@@ -129,7 +129,11 @@ describe("saveDeliveryCity", () => {
   it("changes a city's fee", async () => {
     await shop.callAsOperator("saveDeliveryCity", giza);
 
-    await shop.callAsOperator("saveDeliveryCity", { ...giza, feeMinor: 0 });
+    await shop.callAsOperator("saveDeliveryCity", {
+      ...giza,
+      feeMinor: 0,
+      expected: giza,
+    });
 
     expect((await shop.readDocument("deliveryCities/giza")).feeMinor).toBe(0);
   });

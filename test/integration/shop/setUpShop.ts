@@ -49,7 +49,8 @@ export function setUpShop() {
 
   async function saveProduct(overrides: Partial<Product> = {}) {
     const product = buildProduct({ id: randomUUID(), ...overrides });
-    const request = { ...product, initialStock: product.stock };
+    const expected = await readDocument(`products/${product.id}`);
+    const request = { ...product, initialStock: product.stock, expected };
     await callAsOperator("saveProduct", request);
     return product;
   }
