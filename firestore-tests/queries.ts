@@ -236,6 +236,7 @@ export const QUERIES_BY_FILE: Record<string, SourceQueries> = {
       },
       { collection: "orders", equals: ["status"] },
       { collection: "orders", equals: ["status"], ascending: "createdAt" },
+      { collection: "orders", equals: ["status"], descending: "createdAt" },
       {
         collection: "orders",
         equals: ["status"],

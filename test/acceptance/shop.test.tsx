@@ -9,6 +9,7 @@ import {
   queryButton,
 } from "@/test-utils/shopFixtures";
 
+import { DELIVERY_DETAILS } from "../../domain/src/test-utils/shop";
 import { createEmulatorOperator } from "../support/createEmulatorOperator";
 import { launchOnEmulators } from "../support/launchOnEmulators";
 
@@ -118,4 +119,25 @@ it("offers no Cancel once the order is confirmed", async () => {
     await screen.findByText("We are packing your order")
   ).toBeOnTheScreen();
   expect(queryButton("Cancel order")).not.toBeOnTheScreen();
+});
+
+it("lists finished orders newest first for the operator", async () => {
+  const orderIds = [randomUUID(), randomUUID()];
+  const { callFunction, shopRemote } = operator.backend;
+  for (const orderId of orderIds) {
+    await callFunction("placeOrder", {
+      ...DELIVERY_DETAILS,
+      orderId,
+      items: [{ productId: product.id, qty: 1 }],
+      expectedTotalMinor: product.priceMinor + CAIRO_DELIVERY.feeMinor,
+      expectedCurrency: product.currency,
+    });
+    await callFunction("cancelOrder", { orderId });
+  }
+
+  const orders = await shopRemote.fetchOrderPage({ status: "cancelled" }, null);
+
+  expect(
+    orders.map(({ id }) => id).filter((id) => orderIds.includes(id))
+  ).toEqual([orderIds[1], orderIds[0]]);
 });

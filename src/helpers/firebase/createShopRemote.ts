@@ -13,6 +13,7 @@ import {
   type DeliveryCity,
   deliveryCitySchema,
   type InstantRange,
+  isOrderOpen,
   LOW_STOCK_THRESHOLD,
   OPEN_ORDER_STATUSES,
   type Order,
@@ -90,9 +91,11 @@ function buildOrderConstraints(
 ): QueryConstraint[] {
   const page = { cursor, pageSize: SHOP_PAGE_SIZE };
   if ("status" in filter) {
+    // Open orders are a queue, and finished ones a history.
+    const direction = isOrderOpen(filter.status) ? "asc" : "desc";
     return [
       where("status", "==", filter.status),
-      ...buildPageConstraints(["createdAt"], "asc", page),
+      ...buildPageConstraints(["createdAt"], direction, page),
     ];
   }
   return [
