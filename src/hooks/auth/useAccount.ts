@@ -6,6 +6,7 @@ import {
   readSavedAccount,
   writeSavedAccount,
 } from "@/helpers/settings/savedAccount";
+import { eraseDeletedAccounts } from "@/store/session/eraseLocalData";
 import { lifecycleMutex } from "@/store/session/lifecycleMutex";
 
 /**
@@ -13,7 +14,8 @@ import { lifecycleMutex } from "@/store/session/lifecycleMutex";
  * Offline, Auth can take a minute to answer, so the saved account is used first.
  */
 export function useAccount(): Account | null | undefined {
-  const { backend, push } = useServices();
+  const services = useServices();
+  const { backend, push } = services;
   const [savedAccount, setSavedAccount] = useState<Account | null>();
   const [confirmedAccount, setConfirmedAccount] = useState<Account | null>();
 
@@ -30,6 +32,11 @@ export function useAccount(): Account | null | undefined {
     if (confirmedAccount === null)
       void lifecycleMutex.runExclusive(() => push.cancel());
   }, [confirmedAccount, push]);
+
+  useEffect(() => {
+    // Auth signs a deleted user out without giving the reason.
+    if (confirmedAccount !== undefined) void eraseDeletedAccounts(services);
+  }, [confirmedAccount, services]);
 
   return confirmedAccount === undefined ? savedAccount : confirmedAccount;
 }

@@ -1,5 +1,10 @@
 import { listStoredUids } from "@/helpers/settings/userSettings";
-import { renderApp, runExternalEvent, TEST_ACCOUNT } from "@/test-utils";
+import {
+  renderApp,
+  restartApp,
+  runExternalEvent,
+  TEST_ACCOUNT,
+} from "@/test-utils";
 
 const DATABASE_FILE_NAME = `garden-${TEST_ACCOUNT.uid}.db`;
 
@@ -44,4 +49,14 @@ it("erases an account deleted after its sign-out when another signs in", async (
   await runExternalEvent(() => backend.auth.signIn("omar"));
 
   expect(openSqlConnection.listFileNames()).toEqual(["garden-omar.db"]);
+});
+
+it("erases an account deleted after its sign-out at the next launch", async () => {
+  const services = await renderApp();
+  await runExternalEvent(services.backend.auth.signOut);
+  services.backend.callables.getDeletionStatus = reportTestAccountDeleted;
+
+  await restartApp(services);
+
+  expect(services.openSqlConnection.listFileNames()).toEqual([]);
 });

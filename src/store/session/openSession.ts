@@ -31,7 +31,7 @@ import { selectIsAuthenticated, setSyncStatus } from "../sync/syncSlice";
 import type { AppThunk } from "../types";
 import { setWeather } from "../weather/weatherSlice";
 
-import { eraseDeletedAccounts, eraseLocalData } from "./eraseLocalData";
+import { eraseLocalData } from "./eraseLocalData";
 import { subscribeToDevice } from "./subscribeToDevice";
 import { subscribeToState } from "./subscribeToState";
 
@@ -114,7 +114,6 @@ export async function openSession(
     ...subscribeToState(store, syncWorker),
     ...subscribeToDevice(store, services, account),
   ];
-  void eraseDeletedAccounts(services);
 
   async function closeSession(): Promise<void> {
     subscriptions.forEach((unsubscribe) => unsubscribe());
@@ -123,8 +122,6 @@ export async function openSession(
     await reloadMutex.waitForUnlock();
     await database.close();
     sessionMutex.release();
-    // Auth signs a deleted user out without giving the reason.
-    void eraseDeletedAccounts(services);
   }
 
   async function signOutAndErase(): Promise<void> {
