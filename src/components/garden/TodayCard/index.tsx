@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { AppText, Button } from "@/components/ui";
 import type { GardenPlant } from "@/helpers/garden/gardenPlant";
+import { useIsShortWindow } from "@/hooks/ui/useIsShortWindow";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectDuePlants } from "@/store/garden/gardenSelectors";
 
@@ -18,6 +19,7 @@ interface TodayCardProps {
 export function TodayCard({ onWater }: TodayCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   const duePlants = useAppSelector(selectDuePlants);
   const hasDuePlants = duePlants.length > 0;
 
@@ -36,7 +38,8 @@ export function TodayCard({ onWater }: TodayCardProps): ReactNode {
           <Button
             variant="onHero"
             size="compact"
-            icon="water"
+            // On a small phone, the icon would make the Arabic heading wrap.
+            icon={isShortWindow ? undefined : "water"}
             label={t("garden.waterAll")}
             onPress={() => onWater(duePlants)}
           />
