@@ -104,14 +104,19 @@ module.exports = defineConfig([
       "no-restricted-globals": ["error", "__DEV__"],
       "no-restricted-imports": [
         "error",
-        {
-          name: "@expo/vector-icons",
-          message: "Import @expo/vector-icons/Ionicons; this ships every font.",
-        },
-        {
-          name: "@expo-google-fonts/readex-pro",
-          message: "Import one weight; this ships all of them.",
-        },
+        ...["@expo/vector-icons", "@expo/vector-icons/Ionicons"].map(
+          (name) => ({ name, message: "Use Icon; this ships unused glyphs." })
+        ),
+        ...[
+          "zod",
+          "@hookform/resolvers/zod",
+          "async-mutex",
+          "d3-array",
+          "d3-shape",
+        ].map((name) => ({
+          name,
+          message: "Import it from @gharsa/libraries; this ships all of it.",
+        })),
         {
           name: "@gharsa/content",
           message:
@@ -120,6 +125,11 @@ module.exports = defineConfig([
         {
           name: "firebase/firestore",
           message: "Use firebase/firestore/lite, which fails when offline.",
+        },
+        {
+          name: "firebase/auth",
+          importNames: ["getAuth"],
+          message: "It forgets the user at a restart. Use initializeAuth.",
         },
       ],
       "no-restricted-properties": [
@@ -134,6 +144,16 @@ module.exports = defineConfig([
           "toRelativeCalendar",
           "formatToParts",
         ].map((property) => ({ property, message: MISSING_IN_HERMES })),
+        ...["withTransactionAsync", "withExclusiveTransactionAsync"].map(
+          (property) => ({
+            property,
+            message: "Transactions share one connection, behind a mutex.",
+          })
+        ),
+        {
+          property: "geocodeAsync",
+          message: "It throws on Android without the location permission.",
+        },
       ],
       "no-restricted-syntax": [
         "error",

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "@gharsa/libraries/zod";
 
 const environmentSchema = z.object({
   EXPO_PUBLIC_FIREBASE_API_KEY: z.string().trim().min(1),

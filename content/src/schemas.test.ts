@@ -1,11 +1,10 @@
-import { z } from "zod";
-
 import {
   catalogPlantSchema,
   dailyTipSchema,
   gardeningTopicSchema,
   plantProblemSchema,
 } from "@gharsa/domain";
+import * as z from "@gharsa/libraries/zod";
 
 import { gardeningTopics, plantProblems } from "./assistantFiles";
 import { dailyTips, plantFiles, plantPairs } from "./contentFiles";

@@ -1,10 +1,9 @@
-import { z } from "zod";
-
 import {
   catalogIdSchema,
   catalogPlantSchema,
   pairReasonSchema,
 } from "@gharsa/domain";
+import * as z from "@gharsa/libraries/zod";
 
 /** One file of `content/plants/`. */
 export const plantFileSchema = catalogPlantSchema.omit({

@@ -48,7 +48,7 @@ export function DevMenu(props: Omit<DevSectionProps, "runCommand">): ReactNode {
         onPress={() => setIsOpen(true)}
         style={styles.handle}
       >
-        <Icon name="ellipsis-vertical" size={12} color="onHero" />
+        <Icon name="options-outline" size={12} color="onHero" />
       </AppPressable>
       {isOpen && (
         <BottomSheet title="Dev menu" onClose={closeMenu}>

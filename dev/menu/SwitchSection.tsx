@@ -27,7 +27,7 @@ const SWITCH_ROWS: {
   {
     name: "isMediaInMemory",
     title: "In-memory MediaStore",
-    icon: "hardware-chip-outline",
+    icon: "sparkles-outline",
   },
 ];
 

@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from "react";
-import { z } from "zod";
 
 import { readSetting, writeSetting } from "@/helpers/settings/storage";
 import { createObservableValue } from "@/helpers/state/createObservableValue";
+import * as z from "@gharsa/libraries/zod";
 
 const STORAGE_KEY = "devSwitches";
 

@@ -8,12 +8,12 @@ import notifee, {
   TriggerType,
 } from "@notifee/react-native";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { Mutex } from "async-mutex";
 import { Platform } from "react-native";
 import escapeHtml from "validator/lib/escape";
 
 import { LIGHT_PALETTE } from "@/theme/colors";
 import { getReminderInstant } from "@gharsa/domain";
+import { Mutex } from "@gharsa/libraries/asyncMutex";
 
 import type { DueReminder, PushService } from "./types";
 

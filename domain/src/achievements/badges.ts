@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "@gharsa/libraries/zod";
 
 import { instantSchema } from "../calendar/schemas";
 import { catalogIdSchema } from "../catalog/schemas";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "@gharsa/libraries/zod";
 
 import { addDays } from "../calendar/dates";
 import { calendarDateSchema } from "../calendar/schemas";

@@ -1,5 +1,6 @@
 import { Info } from "luxon";
-import { z } from "zod";
+
+import * as z from "@gharsa/libraries/zod";
 
 import { instantSchema } from "../calendar/schemas";
 import { catalogIdSchema } from "../catalog/schemas";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "@gharsa/libraries/zod";
 
 import { catalogIdSchema, PLANT_CATEGORIES } from "../catalog/schemas";
 

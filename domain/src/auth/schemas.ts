@@ -1,5 +1,6 @@
 import isEmail from "validator/lib/isEmail";
-import { z } from "zod";
+
+import * as z from "@gharsa/libraries/zod";
 
 import { cleanText } from "../text/cleanText";
 import { normalizeDigits } from "../text/normalizeDigits";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "@gharsa/libraries/zod";
 
 import { badgeSchema, MAX_BADGE_TITLE_LENGTH } from "../achievements/badges";
 import {

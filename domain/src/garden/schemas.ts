@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "@gharsa/libraries/zod";
 
 import { calendarDateSchema, instantSchema } from "../calendar/schemas";
 import { baseWaterDaysSchema, catalogIdSchema } from "../catalog/schemas";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "@gharsa/libraries/zod";
 
 export const MAX_PHOTO_SIDE_PIXELS = 1600;
 export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "@gharsa/libraries/zod";
 
 import { cleanText } from "../text/cleanText";
 import { limitTextLength } from "../text/textSchemas";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "@gharsa/libraries/zod";
 
 import { CLIMATES } from "../catalog/schemas";
 import { mediaUrlSchema } from "../media/schemas";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "@gharsa/libraries/zod";
 
 import { MAX_LINE_QUANTITY, MAX_ORDER_LINES } from "./orderSchemas";
 import { type Product, productSchema } from "./productSchemas";

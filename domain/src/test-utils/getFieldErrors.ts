@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import type * as z from "@gharsa/libraries/zod";
 
 /** The validation message of each invalid field of `input`. */
 export function getFieldErrors(

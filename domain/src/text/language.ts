@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "@gharsa/libraries/zod";
 
 export const LANGUAGES = ["ar", "en"] as const;
 export const languageSchema = z.enum(LANGUAGES);

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "@gharsa/libraries/zod";
 
 import { HOUR_MS } from "../calendar/dates";
 import { instantSchema } from "../calendar/schemas";

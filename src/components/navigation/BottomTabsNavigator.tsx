@@ -13,11 +13,36 @@ import type { TabRoutes } from "./types";
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const TABS = [
-  { area: "garden", routeName: "Garden", icon: "leaf" },
-  { area: "catalog", routeName: "Catalog", icon: "book" },
-  { area: "assistant", routeName: "Assistant", icon: "chatbubble-ellipses" },
-  { area: "shop", routeName: "Shop", icon: "bag-handle" },
-  { area: "community", routeName: "Community", icon: "people" },
+  {
+    area: "garden",
+    routeName: "Garden",
+    icon: "leaf-outline",
+    focusedIcon: "leaf",
+  },
+  {
+    area: "catalog",
+    routeName: "Catalog",
+    icon: "book-outline",
+    focusedIcon: "book",
+  },
+  {
+    area: "assistant",
+    routeName: "Assistant",
+    icon: "chatbubble-ellipses-outline",
+    focusedIcon: "chatbubble-ellipses",
+  },
+  {
+    area: "shop",
+    routeName: "Shop",
+    icon: "bag-handle-outline",
+    focusedIcon: "bag-handle",
+  },
+  {
+    area: "community",
+    routeName: "Community",
+    icon: "people-outline",
+    focusedIcon: "people",
+  },
 ] as const;
 
 export function BottomTabsNavigator(): ReactNode {
@@ -43,7 +68,7 @@ export function BottomTabsNavigator(): ReactNode {
         ),
       }}
     >
-      {TABS.map(({ area, routeName, icon }) => (
+      {TABS.map(({ area, routeName, icon, focusedIcon }) => (
         <Tabs.Screen
           key={area}
           name={`${routeName}Tab`}
@@ -52,7 +77,7 @@ export function BottomTabsNavigator(): ReactNode {
             tabBarAccessibilityLabel: t(`common.tabs.${area}`),
             tabBarIcon: ({ focused }) => (
               <TabIcon
-                name={focused ? icon : `${icon}-outline`}
+                name={focused ? focusedIcon : icon}
                 isFocused={focused}
               />
             ),

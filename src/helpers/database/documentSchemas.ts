@@ -1,5 +1,3 @@
-import type { z } from "zod";
-
 import {
   careLogSchema,
   careLogTombstoneSchema,
@@ -11,6 +9,7 @@ import {
   userPlantSchema,
   userProfileSchema,
 } from "@gharsa/domain";
+import type * as z from "@gharsa/libraries/zod";
 
 import type { SyncedCollection } from "./types";
 

@@ -1,7 +1,6 @@
-import { Mutex } from "async-mutex";
-
 import { DatabaseClosedError } from "@/helpers/errors/DatabaseClosedError";
 import type { OpenSqlConnection, SqlConnection } from "@/services/types";
+import { Mutex } from "@gharsa/libraries/asyncMutex";
 
 import { mergeChanges } from "./changes";
 import { MIGRATIONS } from "./migrations";

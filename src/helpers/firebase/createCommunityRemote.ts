@@ -15,7 +15,6 @@ import {
   startAfter,
   where,
 } from "firebase/firestore/lite";
-import { z } from "zod";
 
 import {
   COLLECTION_PATHS,
@@ -33,6 +32,7 @@ import {
   publicProfileSchema,
   suspensionSchema,
 } from "@gharsa/domain";
+import * as z from "@gharsa/libraries/zod";
 
 import type {
   CommunityRemote,

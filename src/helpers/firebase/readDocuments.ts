@@ -6,7 +6,8 @@ import {
   getDocs,
   type Query,
 } from "firebase/firestore/lite";
-import type { z } from "zod";
+
+import type * as z from "@gharsa/libraries/zod";
 
 import { sendRequest } from "./sendRequest";
 

@@ -1,11 +1,11 @@
 import pTimeout from "p-timeout";
-import { z } from "zod";
 
 import {
   BackendError,
   type BackendErrorDetails,
 } from "@/helpers/errors/BackendError";
 import { callableErrorDetailsSchema } from "@gharsa/domain";
+import * as z from "@gharsa/libraries/zod";
 
 const REQUEST_TIMEOUT_MS = 15_000;
 

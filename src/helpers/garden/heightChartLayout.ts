@@ -1,7 +1,5 @@
-import { scaleLinear } from "d3-scale";
-import { area, curveMonotoneX } from "d3-shape";
-
 import { getEpochDay } from "@gharsa/domain";
+import { area, curveMonotoneX, nice, ticks } from "@gharsa/libraries/d3";
 
 import type { Point, Size } from "../photos/types";
 
@@ -22,6 +20,10 @@ export interface HeightChartLayout {
   areaPath: string;
 }
 
+function getPlotOffset(fraction: number, length: number): number {
+  return PLOT_PADDING + fraction * (length - 2 * PLOT_PADDING);
+}
+
 /** `measurements` has one height a day. Time runs in the reading direction. */
 export function computeHeightChartLayout(
   measurements: HeightMeasurement[],
@@ -30,14 +32,23 @@ export function computeHeightChartLayout(
 ): HeightChartLayout {
   const epochDays = measurements.map(({ date }) => getEpochDay(date));
   const heightsCm = measurements.map(({ heightCm }) => heightCm);
-  const [minX, maxX] = [PLOT_PADDING, width - PLOT_PADDING];
-  const getX = scaleLinear()
-    .domain([Math.min(...epochDays), Math.max(...epochDays)])
-    .range(isRtl ? [maxX, minX] : [minX, maxX]);
-  const getY = scaleLinear()
-    .domain([0, Math.max(0, ...heightsCm) + AXIS_MARGIN_CM])
-    .range([height - PLOT_PADDING, PLOT_PADDING])
-    .nice(APPROXIMATE_TICK_COUNT);
+  const firstEpochDay = Math.min(...epochDays);
+  const dayCount = Math.max(...epochDays) - firstEpochDay;
+  const [, maxHeightCm] = nice(
+    0,
+    Math.max(0, ...heightsCm) + AXIS_MARGIN_CM,
+    APPROXIMATE_TICK_COUNT
+  );
+
+  function getX(epochDay: number): number {
+    const fraction =
+      dayCount === 0 ? 0.5 : (epochDay - firstEpochDay) / dayCount;
+    return getPlotOffset(isRtl ? 1 - fraction : fraction, width);
+  }
+
+  function getY(heightCm: number): number {
+    return getPlotOffset(1 - heightCm / maxHeightCm, height);
+  }
 
   const points = measurements.map((measurement) => ({
     ...measurement,
@@ -54,9 +65,10 @@ export function computeHeightChartLayout(
 
   return {
     points,
-    ticks: getY
-      .ticks(APPROXIMATE_TICK_COUNT)
-      .map((heightCm) => ({ heightCm, y: getY(heightCm) })),
+    ticks: ticks(0, maxHeightCm, APPROXIMATE_TICK_COUNT).map((heightCm) => ({
+      heightCm,
+      y: getY(heightCm),
+    })),
     linePath: traceLine(points) ?? "",
     areaPath: traceArea(points) ?? "",
   };

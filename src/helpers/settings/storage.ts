@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import type { z } from "zod";
+
+import type * as z from "@gharsa/libraries/zod";
 
 /** `schema` receives undefined for a key that was never written. */
 export async function readSetting<Value>(

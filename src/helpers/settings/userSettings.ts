@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { z } from "zod";
 
 import { calendarDateSchema } from "@gharsa/domain";
+import * as z from "@gharsa/libraries/zod";
 
 import { readSetting, writeSetting } from "./storage";
 

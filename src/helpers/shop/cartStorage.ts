@@ -1,6 +1,5 @@
-import { z } from "zod";
-
 import { cartLineSchema } from "@gharsa/domain";
+import * as z from "@gharsa/libraries/zod";
 
 import { readSetting, writeSetting } from "../settings/storage";
 

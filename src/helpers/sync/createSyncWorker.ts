@@ -1,10 +1,10 @@
-import { Mutex } from "async-mutex";
 import isEqual from "fast-deep-equal";
 
 import { loadRestoreState } from "@/helpers/database/keyValues";
 import { BackendError } from "@/helpers/errors/BackendError";
 import { createObservableValue } from "@/helpers/state/createObservableValue";
 import { SECOND_MS } from "@gharsa/domain";
+import { Mutex } from "@gharsa/libraries/asyncMutex";
 
 import {
   createRequestGate,

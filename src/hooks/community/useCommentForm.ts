@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { type Control, useForm } from "react-hook-form";
 import { Keyboard } from "react-native";
@@ -6,6 +5,7 @@ import { Keyboard } from "react-native";
 import { hasErrorCode } from "@/helpers/errors/hasErrorCode";
 import { createComment } from "@/store/community/postThunks";
 import { commentFormSchema } from "@gharsa/domain";
+import { zodResolver } from "@gharsa/libraries/zodResolver";
 
 import { useAsyncAction } from "../ui/useAsyncAction";
 import { useAppDispatch } from "../useAppStore";

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { type Control, useForm, type UseFormReturn } from "react-hook-form";
 
 import { selectToday } from "@/store/device/deviceSlice";
@@ -7,6 +6,7 @@ import {
   type PlantFormInput,
   type PlantFormValues,
 } from "@gharsa/domain";
+import { zodResolver } from "@gharsa/libraries/zodResolver";
 
 import { useAppSelector } from "../useAppStore";
 

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { useAppSelector } from "@/hooks/useAppStore";
@@ -7,6 +6,7 @@ import {
   displayNameFormSchema,
   type DisplayNameFormValues,
 } from "@gharsa/domain";
+import { zodResolver } from "@gharsa/libraries/zodResolver";
 
 export function useNameForm(): UseFormReturn<DisplayNameFormValues> {
   const { displayName = "" } = useAppSelector(selectProfile);

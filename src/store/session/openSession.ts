@@ -1,5 +1,3 @@
-import { Mutex } from "async-mutex";
-
 import {
   commitMutations,
   installBundledCatalog,
@@ -16,6 +14,7 @@ import {
   CONTENT_VERSION,
   dailyTips,
 } from "@gharsa/content/catalog";
+import { Mutex } from "@gharsa/libraries/asyncMutex";
 
 import { api } from "../api";
 import { loadCatalog } from "../catalog/catalogThunks";

@@ -14,13 +14,13 @@ import {
 } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
-import type { z } from "zod";
 
 import { FormScreen } from "@/components/navigation/FormScreen";
 import { OfflineSaveNotice } from "@/components/staff/OfflineSaveNotice";
 import { Notice } from "@/components/ui";
 import { type EditOverlap, mergeEdits } from "@/helpers/editor/mergeEdits";
 import { BackendError } from "@/helpers/errors/BackendError";
+import type * as z from "@gharsa/libraries/zod";
 
 import { ConflictSheet } from "./ConflictSheet";
 

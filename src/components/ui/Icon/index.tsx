@@ -1,8 +1,8 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactNode } from "react";
 
 import { useLayoutDirection } from "@/hooks/ui/useLayoutDirection";
 import { type ColorToken, usePalette } from "@/theme";
+import { Ionicons } from "@/theme/ionicons";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

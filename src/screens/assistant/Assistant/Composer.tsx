@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -17,6 +16,7 @@ import {
   MAX_QUESTION_LENGTH,
   questionFormSchema,
 } from "@gharsa/domain";
+import { zodResolver } from "@gharsa/libraries/zodResolver";
 
 import { ComposerNotice } from "./ComposerNotice";
 import { SymptomPickerHint, UnavailableHint } from "./hints";

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -12,6 +11,7 @@ import { requestSignInCode } from "@/helpers/auth/requestSignInCode";
 import { useAsyncAction } from "@/hooks/ui/useAsyncAction";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import { callableRequestSchemas } from "@gharsa/domain";
+import { zodResolver } from "@gharsa/libraries/zodResolver";
 
 import type { SignInScreenProps } from "../types";
 

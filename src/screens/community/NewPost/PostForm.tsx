@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { Controller, useForm } from "react-hook-form";
@@ -17,6 +16,7 @@ import {
   type PostDraft,
   postFormSchema,
 } from "@gharsa/domain";
+import { zodResolver } from "@gharsa/libraries/zodResolver";
 
 import { PhotosField } from "./PhotosField";
 import { RewardTag } from "./RewardTag";

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -27,6 +26,7 @@ import {
   HARVEST_UNITS,
   MAX_NOTE_LENGTH,
 } from "@gharsa/domain";
+import { zodResolver } from "@gharsa/libraries/zodResolver";
 
 import { CareTimeField } from "./CareTimeField";
 import { styles } from "./styles";

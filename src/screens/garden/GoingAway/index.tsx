@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useEffect, useMemo, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -28,6 +27,7 @@ import { LANGUAGE_OPTIONS } from "@/i18n/languageOptions";
 import { selectToday } from "@/store/device/deviceSlice";
 import { selectActivePlants } from "@/store/garden/gardenSelectors";
 import { absenceFormSchema, addDays } from "@gharsa/domain";
+import { zodResolver } from "@gharsa/libraries/zodResolver";
 
 import { PlanPreview } from "./PlanPreview";
 import { useStyles } from "./styles";

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useState } from "react";
 import {
   useForm,
@@ -6,7 +5,6 @@ import {
   useFormState,
   useWatch,
 } from "react-hook-form";
-import { z } from "zod";
 
 import { useServices } from "@/context/ServicesContext";
 import type { StoredGrowthEntry } from "@/helpers/database";
@@ -24,6 +22,8 @@ import {
   type GrowthEntryFormInput,
   type GrowthEntryFormValues,
 } from "@gharsa/domain";
+import * as z from "@gharsa/libraries/zod";
+import { zodResolver } from "@gharsa/libraries/zodResolver";
 
 // A form field, so that replacing one photo with another makes the form dirty.
 const photoFieldSchema = z.object({ photoChange: z.custom<PhotoChange>() });

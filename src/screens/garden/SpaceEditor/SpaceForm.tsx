@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -29,6 +28,7 @@ import {
   spaceFormSchema,
   type SpaceType,
 } from "@gharsa/domain";
+import { zodResolver } from "@gharsa/libraries/zodResolver";
 
 interface SpaceFormProps {
   /** Undefined for a new space. */

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useEffect } from "react";
 import { useForm, useWatch } from "react-hook-form";
@@ -15,6 +14,7 @@ import {
   type DeliveryCity,
   type Order,
 } from "@gharsa/domain";
+import { zodResolver } from "@gharsa/libraries/zodResolver";
 
 import { CheckoutFooter } from "./CheckoutFooter";
 import { DeliveryFields } from "./DeliveryFields";

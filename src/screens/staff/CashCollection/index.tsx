@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -13,6 +12,7 @@ import { formatMoney } from "@/helpers/shop/formatShop";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { callOperatorFunction } from "@/store/shop/operatorThunks";
 import { cashFormSchema, formatAmount, parseAmount } from "@gharsa/domain";
+import { zodResolver } from "@gharsa/libraries/zodResolver";
 
 export function CashCollectionScreen({
   navigation,

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -17,6 +16,7 @@ import {
   deliveryCitySchema,
   getDeliveryCityFormInput,
 } from "@gharsa/domain";
+import { zodResolver } from "@gharsa/libraries/zodResolver";
 
 import { CoverageCard } from "./CoverageCard";
 

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -14,6 +13,7 @@ import {
   productFieldsSchema,
   productFormSchema,
 } from "@gharsa/domain";
+import { zodResolver } from "@gharsa/libraries/zodResolver";
 
 import { ProductFieldCards } from "./ProductFieldCards";
 import { SaleCard } from "./SaleCard";

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
 import { useController, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -19,6 +18,7 @@ import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { callOperatorFunction } from "@/store/shop/operatorThunks";
 import { getLocalizedField, stockFormSchema } from "@gharsa/domain";
+import { zodResolver } from "@gharsa/libraries/zodResolver";
 
 import { StockPreview } from "./StockPreview";
 

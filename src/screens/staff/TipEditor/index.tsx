@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -9,6 +8,7 @@ import { useServices } from "@/context/ServicesContext";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { saveContent } from "@/store/editor/editorThunks";
 import { dailyTipSchema, getTipFormInput, tipFormSchema } from "@gharsa/domain";
+import { zodResolver } from "@gharsa/libraries/zodResolver";
 
 import { ScheduleFields } from "./ScheduleFields";
 import { TipTextCard } from "./TipTextCard";

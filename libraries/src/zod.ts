@@ -1,0 +1,21 @@
+export type * from "zod";
+export {
+  array,
+  boolean,
+  custom,
+  discriminatedUnion,
+  enum,
+  int,
+  iso,
+  literal,
+  NEVER,
+  number,
+  object,
+  partialRecord,
+  record,
+  refine,
+  strictObject,
+  string,
+  unknown,
+  uuid,
+} from "zod";
