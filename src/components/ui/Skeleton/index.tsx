@@ -1,15 +1,10 @@
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import type { DimensionValue } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 
 import { RADII, usePalette } from "@/theme";
 
-const PULSE_DURATION_MS = 800;
+import { usePulseStyle } from "./usePulseStyle";
 
 interface SkeletonProps {
   height: number;
@@ -23,14 +18,7 @@ export function Skeleton({
   radius = RADII.md,
 }: SkeletonProps): ReactNode {
   const palette = usePalette();
-  const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  useEffect(() => {
-    opacity.set(
-      withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true)
-    );
-  }, [opacity]);
+  const pulseStyle = usePulseStyle();
 
   return (
     <Animated.View

@@ -1,31 +1,34 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import Animated from "react-native-reanimated";
 
 import { SPACING } from "@/theme";
 
-import { Skeleton } from "../Skeleton";
+import { usePulseStyle } from "../Skeleton/usePulseStyle";
+
+import { SkeletonCard } from "./SkeletonCard";
 
 const LIST_STYLE = { gap: SPACING.md };
 
 interface SkeletonListProps {
-  /** The height of each block of the content that is loading. */
+  /** The height of each card of the content that is loading. */
   heights: number[];
 }
 
 export function SkeletonList({ heights }: SkeletonListProps): ReactNode {
   const { t } = useTranslation();
+  const pulseStyle = usePulseStyle();
 
   return (
-    <View
+    <Animated.View
       accessible
       role="progressbar"
       aria-label={t("common.loading")}
-      style={LIST_STYLE}
+      style={[LIST_STYLE, pulseStyle]}
     >
       {heights.map((height, index) => (
-        <Skeleton key={index} height={height} />
+        <SkeletonCard key={index} height={height} />
       ))}
-    </View>
+    </Animated.View>
   );
 }

@@ -16,7 +16,7 @@ import { syncWithBackend } from "@/store/sync/syncThunks";
 import { OutboxSection } from "./OutboxSection";
 import { RetryFooter } from "./RetryFooter";
 
-const SKELETON_HEIGHTS = [40, 176];
+const SKELETON_HEIGHTS = [64, 64, 64];
 
 export function SyncStatusScreen(): ReactNode {
   const { t } = useTranslation();
