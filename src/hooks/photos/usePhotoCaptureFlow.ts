@@ -21,6 +21,7 @@ export interface PhotoCaptureFlow {
   recoveredUris: string[];
   isRunning: boolean;
   errorMessage: string | undefined;
+  showSourceChoice: () => void;
   openCamera: () => Promise<void>;
   requestCamera: () => Promise<void>;
   openGallery: () => Promise<void>;
@@ -89,6 +90,7 @@ export function usePhotoCaptureFlow({
     recoveredUris,
     isRunning,
     errorMessage,
+    showSourceChoice: () => setStep("source"),
     openCamera: () =>
       runAction(() => photoCapture.getCameraPermission().then(showCameraStep)),
     requestCamera: () =>

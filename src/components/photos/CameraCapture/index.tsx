@@ -14,6 +14,9 @@ import { type CameraSettings, Viewfinder } from "./Viewfinder";
 interface CameraCaptureProps {
   flow: PhotoCaptureFlow;
   initialFacing: CameraSettings["facing"];
+  /** The photo under review; null shows the viewfinder. */
+  photoUri: string | null;
+  onPhotoChange: (photoUri: string | null) => void;
   onClose: () => void;
 }
 
@@ -21,11 +24,12 @@ interface CameraCaptureProps {
 export function CameraCapture({
   flow,
   initialFacing,
+  photoUri,
+  onPhotoChange,
   onClose,
 }: CameraCaptureProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [photoUri, setPhotoUri] = useState<string | null>(null);
   const [settings, setSettings] = useState<CameraSettings>({
     facing: initialFacing,
     flash: "off",
@@ -38,7 +42,7 @@ export function CameraCapture({
         key={settings.facing}
         settings={settings}
         onSettingsChange={setSettings}
-        onCapture={setPhotoUri}
+        onCapture={onPhotoChange}
         onOpenGallery={flow.openGallery}
         onClose={onClose}
       />
@@ -58,7 +62,7 @@ export function CameraCapture({
               variant="onDark"
               label={t("photos.camera.retake")}
               isDisabled={flow.isRunning}
-              onPress={() => setPhotoUri(null)}
+              onPress={() => onPhotoChange(null)}
               style={styles.reviewAction}
             />
             <Button

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import { pressControl, runExternalEvent } from "@/test-utils";
+import { pressBackInSheet, pressControl, runExternalEvent } from "@/test-utils";
 import { renderGrowthTab } from "@/test-utils/growthFixtures";
 
 jest.mock("expo-camera", () => {
@@ -86,6 +86,38 @@ describe("the camera", () => {
     fireEvent(screen.getByTestId("camera"), "mountError");
 
     expect(screen.getByText(/The camera could not start/)).toBeOnTheScreen();
+  });
+});
+
+describe("Android back", () => {
+  it("returns from the photo's review to the viewfinder", async () => {
+    await openSheet();
+    await takePhoto();
+
+    await pressBackInSheet();
+
+    expect(screen.getByTestId("camera")).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["the viewfinder", {}],
+    ["the permission rationale", CAMERA_UNDETERMINED],
+    ["a denied permission", CAMERA_DENIED],
+  ])("returns from %s to the source choice", async (_step, overrides) => {
+    await openSheet(overrides);
+    await pressControl("Take a photo");
+
+    await pressBackInSheet();
+
+    expect(getButton("Take a photo")).toBeOnTheScreen();
+  });
+
+  it("closes the source choice", async () => {
+    await openSheet();
+
+    await pressBackInSheet();
+
+    expect(screen.queryByText("Take a photo")).not.toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,5 @@
 import type { CameraType } from "expo-camera";
-import { type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { BottomSheet, Button, Notice, StatusView } from "@/components/ui";
@@ -45,6 +45,14 @@ export function PhotoCaptureSheet({
       onClose();
     },
   });
+  const [cameraPhotoUri, setCameraPhotoUri] = useState<string | null>(null);
+
+  function goBack(): void {
+    // Only closing cancels a capture that is already running.
+    if (flow.step === "source" || flow.isRunning) onClose();
+    else if (cameraPhotoUri) setCameraPhotoUri(null);
+    else flow.showSourceChoice();
+  }
 
   function renderStep(): ReactNode {
     switch (flow.step) {
@@ -82,11 +90,14 @@ export function PhotoCaptureSheet({
     <BottomSheet
       title={title}
       onClose={onClose}
+      onBack={goBack}
       fullScreenContent={
         flow.step === "camera" && (
           <CameraCapture
             flow={flow}
             initialFacing={initialFacing}
+            photoUri={cameraPhotoUri}
+            onPhotoChange={setCameraPhotoUri}
             onClose={onClose}
           />
         )

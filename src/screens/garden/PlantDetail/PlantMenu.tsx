@@ -32,6 +32,10 @@ export function PlantMenu({ plant, onClose }: PlantMenuProps): ReactNode {
   const { moveToSpace, archivePlant } = usePlantActions(plant);
   const [step, setStep] = useState<"menu" | "move" | "delete">("menu");
 
+  function showMenu(): void {
+    setStep("menu");
+  }
+
   function closeAndRun(action: () => void): void {
     onClose();
     action();
@@ -50,7 +54,11 @@ export function PlantMenu({ plant, onClose }: PlantMenuProps): ReactNode {
 
   if (step === "delete") {
     return (
-      <BottomSheet title={t("plant.delete.title", { name })} onClose={onClose}>
+      <BottomSheet
+        title={t("plant.delete.title", { name })}
+        onClose={onClose}
+        onBack={showMenu}
+      >
         <Confirmation
           message={t("plant.delete.message")}
           confirmLabel={t("common.delete")}
@@ -63,7 +71,11 @@ export function PlantMenu({ plant, onClose }: PlantMenuProps): ReactNode {
 
   if (step === "move") {
     return (
-      <BottomSheet title={t("plant.move.action")} onClose={onClose}>
+      <BottomSheet
+        title={t("plant.move.action")}
+        onClose={onClose}
+        onBack={showMenu}
+      >
         <Card isList>
           {otherSpaces.map((space) => (
             <ListRow

@@ -5,6 +5,7 @@ import {
   buildCareLogCreation,
   buildSpaceWithPlants,
   fillField,
+  pressBackInSheet,
   pressControl,
   renderApp,
   TEST_ACCOUNT,
@@ -98,6 +99,21 @@ describe("Plant detail", () => {
     expect(screen.getByText("Kitchen")).toBeOnTheScreen();
     expect(screen.queryByText("Balcony")).not.toBeOnTheScreen();
   });
+
+  it.each(["Move to another space", "Delete plant"])(
+    'returns to the menu from "%s" on Android back',
+    async (stepName) => {
+      await openBasilMenu([
+        ...buildSpaceWithPlants([{}]),
+        ...buildSpaceWithPlants([], { name: "Kitchen" }),
+      ]);
+      await pressControl(stepName);
+
+      await pressBackInSheet();
+
+      expect(screen.getByText("Diagnose a problem")).toBeOnTheScreen();
+    }
+  );
 
   it("keeps the harvests of an archived plant, which is never due", async () => {
     const [space, plant] = buildSpaceWithPlants([{ wateredDaysAgo: 9 }]);
