@@ -10,6 +10,7 @@ export * from "./catalog/chooseDailyTip";
 export * from "./catalog/climate";
 export * from "./catalog/filterCatalog";
 export * from "./catalog/findNeighbors";
+export * from "./catalog/getInlinePlantName";
 export * from "./catalog/schemas";
 export * from "./catalog/search";
 export * from "./garden/formSchemas";

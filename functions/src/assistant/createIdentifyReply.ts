@@ -1,4 +1,4 @@
-import { type AssistantRequest, getLocalizedField } from "@gharsa/domain";
+import { type AssistantRequest, getInlinePlantName } from "@gharsa/domain";
 
 import { answerOptionalText, isEmergencyReply } from "./answerFromRetrieval";
 import { chooseLanguage } from "./builtIn";
@@ -38,7 +38,7 @@ export async function createIdentifyReply(
     source: "model",
     language,
     text: bestPlant
-      ? texts.formatMatch(getLocalizedField(bestPlant, "name", language))
+      ? texts.formatMatch(getInlinePlantName(bestPlant, language))
       : texts.photoNotSure,
     subject: {
       plantIds: bestPlant ? [bestPlant.id] : [],

@@ -72,7 +72,7 @@ describe("identifyPlant", () => {
     ]);
 
     expect(await gardener.identifyPhoto()).toMatchObject({
-      text: "This looks like Basil",
+      text: "This looks like basil",
       matches: [{ plantId: "basil", confidence: 0.4 }],
     });
   });

@@ -5,12 +5,11 @@ import { View } from "react-native";
 
 import { PhotoThumbnail } from "@/components/photos/PhotoThumbnail";
 import { DirectionalText, AppText, Tag } from "@/components/ui";
-import { getInlinePlantName } from "@/helpers/assistant/getInlinePlantName";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectCatalogPlantsById } from "@/store/catalog/catalogSlice";
 import { SYMPTOM_PICTURES } from "@assets/symptoms";
-import type { SymptomSelection } from "@gharsa/domain";
+import { getInlinePlantName, type SymptomSelection } from "@gharsa/domain";
 
 import { useStyles } from "./styles";
 

@@ -3,12 +3,15 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ChipGroup, IconButton } from "@/components/ui";
-import { getInlinePlantName } from "@/helpers/assistant/getInlinePlantName";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectCatalogPlantsById } from "@/store/catalog/catalogSlice";
 import { selectActivePlants } from "@/store/garden/gardenSelectors";
-import { type AssistantMessage, getLocalizedField } from "@gharsa/domain";
+import {
+  type AssistantMessage,
+  getInlinePlantName,
+  getLocalizedField,
+} from "@gharsa/domain";
 
 import { LinkChip } from "../LinkChip";
 

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Card, ListRow } from "@/components/ui";
-import { getInlinePlantName } from "@/helpers/assistant/getInlinePlantName";
 import { useLanguage } from "@/hooks/ui/useLanguage";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectGrownCatalogPlants } from "@/store/assistant/assistantSelectors";
+import { getInlinePlantName } from "@gharsa/domain";
 
 const GENERAL_SUGGESTIONS = [
   { key: "sowing", icon: "calendar-outline", tone: "primary" },

@@ -4,9 +4,8 @@ import { View } from "react-native";
 
 import { PlantPicture } from "@/components/catalog/PlantPicture";
 import { AppText, IconButton } from "@/components/ui";
-import { getInlinePlantName } from "@/helpers/assistant/getInlinePlantName";
 import { useLanguage } from "@/hooks/ui/useLanguage";
-import type { CatalogPlant } from "@gharsa/domain";
+import { type CatalogPlant, getInlinePlantName } from "@gharsa/domain";
 
 import { useStyles } from "./styles";
 

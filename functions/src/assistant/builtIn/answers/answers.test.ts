@@ -54,16 +54,28 @@ describe("a plant answer", () => {
     ]);
   });
 
+  it("capitalizes a name that starts a sentence", () => {
+    expect(askQuestion("What temperature suits basil?").text).toMatch(
+      /^Basil grows best/
+    );
+  });
+
+  it("keeps a proper adjective's capital inside a sentence", () => {
+    expect(askQuestion("How often should I water swiss chard?").text).toMatch(
+      /^Water Swiss chard/
+    );
+  });
+
   it("gives the reason for a pair", () => {
     expect(askQuestion("Can I grow basil with tomatoes?").text).toBe(
-      `Basil and Tomato make good neighbours. ${basil.pairReasons.tomato!.reasonEn}`
+      `Basil and tomato make good neighbours. ${basil.pairReasons.tomato!.reasonEn}`
     );
   });
 
   it("offers the other half of a double question first", () => {
     expect(
       askQuestion("How do I prune and feed basil?").relatedQuestions[0]
-    ).toBe("How do I feed Basil?");
+    ).toBe("How do I feed basil?");
   });
 });
 
@@ -80,7 +92,7 @@ describe("a changed catalogue", () => {
   }
 
   it("answers about an added plant", () => {
-    expect(askAboutBlueberry(true).text).toMatch(/^Water Blueberry/);
+    expect(askAboutBlueberry(true).text).toMatch(/^Water blueberry/);
   });
 
   it("does not know an unpublished plant", () => {

@@ -1,7 +1,7 @@
 import { vocabulary } from "@gharsa/content";
 import {
   type CatalogPlant,
-  getLocalizedField,
+  getInlinePlantName,
   type Language,
 } from "@gharsa/domain";
 
@@ -27,6 +27,16 @@ export function formatPhrase(
   return fillTemplate(vocabulary.phrases[language].sentences[key], values);
 }
 
+/** Capitalizes the phrase, whose template may start with a plant's name. */
+export function formatSentence(
+  language: Language,
+  key: PhraseKey,
+  values: PhraseValues
+): string {
+  const phrase = formatPhrase(language, key, values);
+  return phrase.charAt(0).toUpperCase() + phrase.slice(1);
+}
+
 /** Arabic forms are genitive, so a sentence uses them after a preposition. */
 export function formatCount(
   language: Language,
@@ -48,7 +58,7 @@ export function formatPlantNames(
 ): string {
   return formatList(
     language,
-    plants.map((plant) => getLocalizedField(plant, "name", language))
+    plants.map((plant) => getInlinePlantName(plant, language))
   );
 }
 
@@ -63,7 +73,7 @@ export function formatPlantQuestion(
   plant: CatalogPlant
 ): string {
   return fillTemplate(vocabulary.phrases[language].plantQuestions[aspect], {
-    plant: getLocalizedField(plant, "name", language),
+    plant: getInlinePlantName(plant, language),
   });
 }
 

@@ -1,6 +1,7 @@
 import {
   type CatalogPlant,
   CLIMATES,
+  getInlinePlantName,
   getLocalizedField,
   getSowingMonths,
   type Language,
@@ -16,6 +17,7 @@ import {
   formatMonth,
   formatPhrase,
   formatPlantNames,
+  formatSentence,
   type PhraseKey,
   type PlantAspect,
 } from "./phrases";
@@ -31,9 +33,9 @@ function formatFact(
   plant: CatalogPlant,
   key: PhraseKey
 ): string {
-  return formatPhrase(language, key, {
+  return formatSentence(language, key, {
     ...getLocalizedField(plant, "guide", language),
-    plant: getLocalizedField(plant, "name", language),
+    plant: getInlinePlantName(plant, language),
     interval: formatCount(language, "interval", plant.baseWaterDays),
     harvestDays: formatCount(language, "days", plant.daysToHarvest ?? 0),
     litres: formatCount(language, "litres", plant.minPotLitres),
@@ -52,7 +54,7 @@ export function describeToxicity(
     language,
     isSameForBoth ? "toxicity.same" : "toxicity.mixed",
     {
-      plant: getLocalizedField(plant, "name", language),
+      plant: getInlinePlantName(plant, language),
       human: formatPhrase(language, `toxicity.${plant.humanToxicity}`),
       pet: formatPhrase(language, `toxicity.${plant.petToxicity}`),
     }
@@ -92,7 +94,7 @@ function describeNeighbors(
     return neighbors.length === 0
       ? []
       : formatPhrase(language, kind, {
-          plant: getLocalizedField(plant, "name", language),
+          plant: getInlinePlantName(plant, language),
           plants: formatPlantNames(language, neighbors),
         });
   });
@@ -108,8 +110,8 @@ function describePair(
 ): string[] {
   const { language } = context;
   const names = {
-    first: getLocalizedField(first, "name", language),
-    second: getLocalizedField(second, "name", language),
+    first: getInlinePlantName(first, language),
+    second: getInlinePlantName(second, language),
   };
   const pairReason = first.pairReasons[second.id];
   if (pairReason === undefined) {
@@ -120,7 +122,7 @@ function describePair(
   }
   const key = first.companions.includes(second.id) ? "pair.good" : "pair.bad";
   return [
-    formatPhrase(language, key, names),
+    formatSentence(language, key, names),
     getLocalizedField(pairReason, "reason", language),
   ];
 }
