@@ -25,6 +25,7 @@ import {
   deleteSharedDocuments,
 } from "./userDocuments";
 
+export const DELETION_TIMEOUT_SECONDS = 540;
 /** Exceeds every callable's timeout, so no earlier request is still writing. */
 const SWEEP_DELAY_MS = 10 * MINUTE_MS;
 

@@ -12,13 +12,12 @@ import type { FunctionDependencies } from "../dependencies";
 import { SCHEDULED_FUNCTION_OPTIONS } from "../runtimeOptions";
 
 import {
+  DELETION_TIMEOUT_SECONDS,
   eraseAccount,
   sweepDeletedAccounts,
   writeDeletionMarker,
 } from "./accountDeletion";
 import { isAccountDeleted } from "./deletionMarker";
-
-const DELETION_TIMEOUT_SECONDS = 540;
 
 interface AccountFunctions {
   deleteUserAccount: Callable<"deleteUserAccount">;

@@ -1,3 +1,5 @@
+import { createHash } from "node:crypto";
+
 import {
   type HttpsFunction,
   onRequest,
@@ -8,17 +10,16 @@ import { type Language, languageSchema } from "@gharsa/domain";
 
 import type { FunctionDependencies } from "../../dependencies";
 import { MAX_FUNCTION_INSTANCES } from "../../runtimeOptions";
+import { DELETION_TIMEOUT_SECONDS } from "../accountDeletion";
 
-import { type PageState, renderPage } from "./renderPage";
+import { PAGE_SCRIPT, type PageState, renderPage } from "./renderPage";
 import { submitForm } from "./submitForm";
 
-/** As for `deleteUserAccount`: a request must end before the sweep is due. */
-const TIMEOUT_SECONDS = 540;
+const SCRIPT_HASH = createHash("sha256").update(PAGE_SCRIPT).digest("base64");
 const INITIAL_STATE: PageState = { step: "email", email: "" };
 const PAGE_HEADERS = {
   "Cache-Control": "no-store",
-  "Content-Security-Policy":
-    "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'",
+  "Content-Security-Policy": `default-src 'none'; script-src 'sha256-${SCRIPT_HASH}'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'`,
 };
 
 function getPageLanguage(request: Request): Language {
@@ -32,7 +33,10 @@ export function defineDeletionPage(
   dependencies: FunctionDependencies
 ): HttpsFunction {
   return onRequest(
-    { maxInstances: MAX_FUNCTION_INSTANCES, timeoutSeconds: TIMEOUT_SECONDS },
+    {
+      maxInstances: MAX_FUNCTION_INSTANCES,
+      timeoutSeconds: DELETION_TIMEOUT_SECONDS,
+    },
     async (request, response) => {
       const language = getPageLanguage(request);
       const state =

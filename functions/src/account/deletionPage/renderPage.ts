@@ -19,9 +19,16 @@ a { padding: 10px; color: #1B5E3F; font-weight: 600; text-align: center }
 input, button { width: 100%; min-height: 52px; padding: 0 16px; font: inherit }
 input { margin-top: 4px; border: 1.5px solid #8A968D; border-radius: 16px }
 button { border: 0; border-radius: 26px; background: #1B5E3F; color: #FFFFFF; font-weight: 600 }
+button:disabled { opacity: 0.5 }
 .destructive { background: #B23E2A }
 [role=alert] { padding: 10px 12px; border-radius: 12px; background: #FBE3D6; color: #B23E2A }
 `;
+
+/**
+ * A deletion takes seconds. A second press would find the code used, and its
+ * error would replace the confirmation. The form also works without scripts.
+ */
+export const PAGE_SCRIPT = `addEventListener("submit", () => { document.querySelector("button").disabled = true; });`;
 
 export interface PageState {
   step: keyof PageText["headings"];
@@ -68,6 +75,7 @@ export function renderPage(language: Language, state: PageState): string {
 <meta name="viewport" content="width=device-width,initial-scale=1">
 <title>${text.headings[step]}</title>
 <style>${STYLE_SHEET}</style>
+<script>${PAGE_SCRIPT}</script>
 </head>
 <body>
 <header><b>${text.appName}</b><a href="?language=${otherLanguage}" lang="${otherLanguage}">${PAGE_TEXT[otherLanguage].languageName}</a></header>

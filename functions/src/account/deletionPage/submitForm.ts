@@ -13,6 +13,7 @@ import {
 } from "@gharsa/domain";
 
 import { createAuthFunctions } from "../../auth/createAuthFunctions";
+import { findUser } from "../../auth/findUser";
 import type { FunctionDependencies } from "../../dependencies";
 import { eraseAccount, writeDeletionMarker } from "../accountDeletion";
 
@@ -44,7 +45,7 @@ async function deleteVerifiedAccount(
 ): Promise<"deleted" | "noAccount"> {
   const { auth } = dependencies;
   const { email } = request.data;
-  const hadAccount = (await auth.getUsers([{ email }])).users.length > 0;
+  const hadAccount = (await findUser(auth, { email })) !== undefined;
 
   // `verifyCode` creates the account of a new address, which is erased too.
   await createAuthFunctions(dependencies).verifyCode.run(request);
