@@ -1,13 +1,8 @@
 import { connectAdmin } from "../../dev/seed/connectAdmin";
 import { captureLoadStates } from "../support/captureLoadStates";
 import { openCommunity } from "../support/communitySteps";
+import { scrollToTop } from "../support/listSteps";
 import { expect, test } from "../support/test";
-
-function scrollToTop(locator) {
-  return locator.evaluate((element) =>
-    element.scrollIntoView({ block: "start" })
-  );
-}
 
 test("achievements and the leaderboard", async ({ app, t, page, language }) => {
   await app.openSignedIn({ hasGarden: true });

@@ -20,8 +20,11 @@ async function openAbout() {
 describe("About", () => {
   beforeEach(openAbout);
 
-  it("shows the version and the community rules", () => {
+  it("shows the version", () => {
     expect(screen.getByText("Version 1.2.3")).toBeOnTheScreen();
+  });
+
+  it("shows the community rules", () => {
     expect(
       screen.getByRole("heading", { name: "Community rules" })
     ).toBeOnTheScreen();
@@ -41,16 +44,22 @@ describe("About", () => {
     }
   });
 
-  it("lists every catalogue photo, and renders only the first ones", async () => {
-    const countPhotos = (plants) =>
-      plants.flatMap(({ photos }) => photos).length;
+  function countPhotos(plants) {
+    return plants.flatMap(({ photos }) => photos).length;
+  }
 
+  it("lists every catalogue photo", async () => {
     await pressControl(/Credits/);
 
     const [list] = screen.UNSAFE_root.findAll(
       ({ props }) => props.data?.[0]?.photos
     );
     expect(countPhotos(list.props.data)).toBe(countPhotos(catalogPlants));
+  });
+
+  it("renders only the first photo credits", async () => {
+    await pressControl(/Credits/);
+
     expect(screen.getAllByText(/ · CC/).length).toBeLessThan(
       countPhotos(catalogPlants) / 2
     );

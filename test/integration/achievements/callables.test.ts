@@ -158,21 +158,35 @@ describe("deleteChallenge", () => {
   });
 });
 
-it("records who saved a challenge with which points, and who deleted it", async () => {
-  const key = await createChallenge({ points: 500 });
-  scoring.now += 1;
-  await callAs(moderatorUid, "deleteChallenge", key);
+describe("the audit log", () => {
+  async function readActions({ challengeId }: { challengeId: string }) {
+    const { docs } = await scoring.server.firestore
+      .collection("moderationActions")
+      .where("challengeId", "==", challengeId)
+      .orderBy("createdAt")
+      .get();
+    return docs.map((action) => action.data());
+  }
 
-  const { docs } = await scoring.server.firestore
-    .collection("moderationActions")
-    .where("challengeId", "==", key.challengeId)
-    .orderBy("createdAt")
-    .get();
+  it("records who saved a challenge with which points", async () => {
+    const key = await createChallenge({ points: 500 });
 
-  expect(docs.map((action) => action.data())).toMatchObject([
-    { action: "saveChallenge", points: 500, moderatorId: moderatorUid },
-    { action: "deleteChallenge", moderatorId: moderatorUid },
-  ]);
+    expect(await readActions(key)).toMatchObject([
+      { action: "saveChallenge", points: 500, moderatorId: moderatorUid },
+    ]);
+  });
+
+  it("records who deleted a challenge", async () => {
+    const key = await createChallenge();
+    scoring.now += 1;
+
+    await callAs(moderatorUid, "deleteChallenge", key);
+
+    expect((await readActions(key)).at(-1)).toMatchObject({
+      action: "deleteChallenge",
+      moderatorId: moderatorUid,
+    });
+  });
 });
 
 describe("markBadgeCelebrated", () => {

@@ -8,12 +8,16 @@ import type { CareDates } from "@/hooks/garden/useRecentCare";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectToday } from "@/store/device/deviceSlice";
 import { COMPACT_MAX_FONT_SCALE, usePalette } from "@/theme";
-import { addDays, type CalendarDate, getDateParts } from "@gharsa/domain";
+import {
+  addDays,
+  type CalendarDate,
+  DAYS_PER_WEEK,
+  getDateParts,
+} from "@gharsa/domain";
 
 import { CARE_ICONS } from "./careIcons";
 import { useStyles } from "./styles";
 
-const DAYS_PER_WEEK = 7;
 export const CALENDAR_DAY_COUNT = 2 * DAYS_PER_WEEK;
 
 /** The first kind that a day has gives the day its colour. */
