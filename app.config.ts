@@ -3,7 +3,7 @@ import type { ExpoConfig } from "expo/config";
 const APPLICATION_ID = "app.gharsa.mobile";
 const BRAND_COLOR = "#1B5E3F";
 /** Both stores require a higher number for each upload. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 /** Expo's template and the libraries' manifests would add these. */
 const UNUSED_ANDROID_PERMISSIONS = [
@@ -22,7 +22,7 @@ const config: ExpoConfig = {
   name: "Gharsa",
   slug: "gharsa",
   scheme: "gharsa",
-  version: "0.1.0",
+  version: "0.2.0",
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
