@@ -2,10 +2,9 @@ import { Image, type ImageProps } from "expo-image";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { AppPressable, AppText, Icon } from "@/components/ui";
-import { COMPACT_MAX_FONT_SCALE } from "@/theme";
+import { Icon, PictureTile } from "@/components/ui";
 
-import { useStyles } from "./styles";
+import { styles } from "./styles";
 
 interface PictureGridProps {
   role: "button" | "checkbox" | "radio";
@@ -19,33 +18,24 @@ interface PictureGridProps {
 }
 
 export function PictureGrid({ role, options }: PictureGridProps): ReactNode {
-  const styles = useStyles();
-
   return (
     <View style={styles.grid}>
       {options.map(({ id, picture, label, isSelected, onPress }) => (
         <View key={id} style={styles.cell}>
-          <AppPressable
+          <PictureTile
             role={role}
-            aria-label={label}
-            aria-checked={role === "button" ? undefined : isSelected}
+            label={label}
+            isSelected={isSelected}
             onPress={onPress}
-            style={[styles.tile, isSelected && styles.selected]}
+            style={styles.tile}
           >
             <Image aria-hidden source={picture} style={styles.picture} />
-            <AppText
-              variant="caption"
-              isCentered
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            >
-              {label}
-            </AppText>
             {isSelected && (
               <View style={styles.checkMark}>
                 <Icon name="checkmark-circle" color="primary" />
               </View>
             )}
-          </AppPressable>
+          </PictureTile>
         </View>
       ))}
     </View>

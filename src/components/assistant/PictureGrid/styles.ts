@@ -1,23 +1,12 @@
-import { createStylesHook, RADII, SPACING } from "@/theme";
+import { StyleSheet } from "react-native";
 
-export const useStyles = createStylesHook((palette) => ({
+import { SPACING } from "@/theme";
+
+export const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -SPACING.xs },
-  cell: { width: "33.3%", padding: SPACING.xs },
-  tile: {
-    flexGrow: 1,
-    alignItems: "center",
-    gap: SPACING.xs,
-    paddingVertical: 10,
-    paddingHorizontal: SPACING.xs,
-    borderWidth: 1.5,
-    borderColor: palette.border,
-    borderRadius: RADII.md,
-    backgroundColor: palette.surface,
-  },
-  selected: {
-    borderColor: palette.primary,
-    backgroundColor: palette.primaryContainer,
-  },
+  // A fixed width keeps the tiles of a short last row from stretching.
+  cell: { width: "33.3%", flexDirection: "row", padding: SPACING.xs },
+  tile: { paddingHorizontal: SPACING.xs },
   picture: { width: 72, height: 72 },
   checkMark: { position: "absolute", top: 6, end: 6 },
-}));
+});

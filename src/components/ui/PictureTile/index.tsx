@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
 
 import { COMPACT_MAX_FONT_SCALE } from "@/theme";
 
@@ -10,12 +11,13 @@ import { useStyles } from "./styles";
 export const MAX_SINGLE_ROW_TILES = 4;
 
 interface PictureTileProps extends PropsWithChildren {
-  role: "checkbox" | "radio";
+  role: "button" | "checkbox" | "radio";
   label: string;
   isSelected: boolean;
   /** Takes a third of a wrapping row, instead of a share of a single row. */
-  isWrapped: boolean;
+  isWrapped?: boolean;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** One option of a choice. `children` are its picture. */
@@ -23,8 +25,9 @@ export function PictureTile({
   role,
   label,
   isSelected,
-  isWrapped,
+  isWrapped = false,
   onPress,
+  style,
   children,
 }: PictureTileProps): ReactNode {
   const styles = useStyles();
@@ -33,12 +36,13 @@ export function PictureTile({
     <AppPressable
       role={role}
       aria-label={label}
-      aria-checked={isSelected}
+      aria-checked={role === "button" ? undefined : isSelected}
       onPress={onPress}
       style={[
         styles.tile,
         isWrapped && styles.wrapped,
         isSelected && styles.selected,
+        style,
       ]}
     >
       {children}

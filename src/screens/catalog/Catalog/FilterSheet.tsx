@@ -78,7 +78,6 @@ export function FilterSheet({
             <PictureTile
               key={sun}
               role="checkbox"
-              isWrapped={false}
               label={t(`plant.sun.${sun}`)}
               isSelected={filters.sun === sun}
               onPress={() =>
