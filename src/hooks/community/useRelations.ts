@@ -18,6 +18,14 @@ export function useFollowedIds({ skip = false } = {}): UidListQuery {
   return useGetFollowedIdsQuery(undefined, { ...CACHE_OPTIONS, skip });
 }
 
+/** Undefined until the list has loaded. Other follows cause no render. */
+export function useIsFollowed(uid: string): boolean | undefined {
+  return useGetFollowedIdsQuery(undefined, {
+    ...CACHE_OPTIONS,
+    selectFromResult: ({ data }) => ({ isFollowed: data?.includes(uid) }),
+  }).isFollowed;
+}
+
 export function useBlockedIds(): UidListQuery {
   return useGetBlockedIdsQuery(undefined, CACHE_OPTIONS);
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui";
 import { getGardenerName } from "@/helpers/community/getGardenerName";
 import type { Gardener } from "@/helpers/community/types";
-import { useBlockedIds, useFollowedIds } from "@/hooks/community/useRelations";
+import { useBlockedIds, useIsFollowed } from "@/hooks/community/useRelations";
 import { useToastAction } from "@/hooks/community/useToastAction";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { setFollow } from "@/store/community/relationThunks";
@@ -25,9 +25,8 @@ export function FollowButton({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { uid } = useAppSelector(selectAccount);
-  const { data: followedIds } = useFollowedIds();
+  const isFollowed = useIsFollowed(gardener.id);
   const { data: blockedIds } = useBlockedIds();
-  const isFollowed = followedIds?.includes(gardener.id) ?? false;
   const { runAction, isRunning } = useToastAction(
     () => dispatch(setFollow(gardener.id, !isFollowed)),
     t("community.gardener.followRefused")
@@ -52,7 +51,7 @@ export function FollowButton({
           ? t("community.gardener.unfollowName", { name })
           : t("community.gardener.followName", { name })
       }
-      isDisabled={!followedIds}
+      isDisabled={isFollowed === undefined}
       isLoading={isRunning}
       onPress={runAction}
     />

@@ -1,54 +1,29 @@
 import type { ReactNode } from "react";
-import { useController, useFormContext, useWatch } from "react-hook-form";
+import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { BadgeArtwork } from "@/components/achievements/BadgeArtwork";
 import { NumberField } from "@/components/editor/NumberField";
 import { BilingualFields } from "@/components/staff/BilingualFields";
-import {
-  Card,
-  ChoiceField,
-  FieldCard,
-  ListRow,
-  PictureChoice,
-} from "@/components/ui";
-import { formatBadgeGoal } from "@/helpers/achievements/formatAchievements";
-import { useLanguage } from "@/hooks/ui/useLanguage";
+import { ChoiceField, FieldCard, PictureChoice } from "@/components/ui";
 import {
   BADGE_ARTWORKS,
   BADGE_RULES,
   type BadgeFormInput,
-  badgeFormSchema,
-  getLocalizedField,
   MAX_BADGE_TITLE_LENGTH,
 } from "@gharsa/domain";
+
+import { BadgePreview } from "./BadgePreview";
 
 export function BadgeFields(): ReactNode {
   const { t } = useTranslation();
   const { control } = useFormContext<BadgeFormInput>();
   const { field: rule } = useController({ control, name: "rule" });
   const { field: artwork } = useController({ control, name: "artwork" });
-  const [titleAr, titleEn, thresholdText] = useWatch({
-    control,
-    name: ["titleAr", "titleEn", "threshold"],
-  });
-  const title = getLocalizedField({ titleAr, titleEn }, "title", useLanguage());
-  const threshold =
-    badgeFormSchema.shape.threshold.safeParse(thresholdText).data;
 
   return (
     <>
-      <Card isList>
-        <ListRow
-          leading={<BadgeArtwork artwork={artwork.value} size={72} />}
-          title={title || t("editor.untitled")}
-          subtitle={
-            threshold
-              ? formatBadgeGoal(t, { rule: rule.value, threshold })
-              : undefined
-          }
-        />
-      </Card>
+      <BadgePreview />
       <FieldCard
         icon="ribbon-outline"
         title={t("editor.badges.sections.titles")}
