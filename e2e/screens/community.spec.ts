@@ -175,6 +175,7 @@ test("a new post", async ({ app, page, t, language }) => {
     .where("userId", "==", uid)
     .get();
   await docs[0].ref.update({ hidden: true });
+  await expect(page.getByTestId("toast")).toBeHidden();
   await app.pressControl(t("community.gardener.ownTitle"));
   await app.getText(t("community.post.hidden")).scrollIntoViewIfNeeded();
   await app.saveScreenshot("gardener-profile.hidden-post");

@@ -130,6 +130,13 @@ test("console products and cities", async ({ app, page, shop, t }) => {
   await app.pressControl(t("common.close"));
 
   await page.route(FIRESTORE_QUERY, (route) => route.fulfill({ json: [] }));
+  await page.route(/:runAggregationQuery/, (route) =>
+    route.fulfill({
+      json: [
+        { result: { aggregateFields: { aggregate_0: { integerValue: "0" } } } },
+      ],
+    })
+  );
   await app.pressControl(t("shop.console.sections.orders"), "tab");
   await shop.captureScreen(
     "shop-console.no-orders",

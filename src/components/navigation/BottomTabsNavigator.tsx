@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui";
+import { useFooterRegistration } from "@/hooks/ui/useFooterOffset";
 import { TAB_BAR_HEIGHT } from "@/theme";
 
 import { TabIcon } from "./TabIcon";
@@ -47,14 +48,15 @@ const TABS = [
 
 export function BottomTabsNavigator(): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const tabBarHeight = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
+  useFooterRegistration(tabBarHeight);
 
   return (
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: "below-icon",
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarStyle: { height: tabBarHeight },
         tabBarIconStyle: { marginVertical: 2 },
         tabBarLabel: ({ focused, children }) => (
           <AppText

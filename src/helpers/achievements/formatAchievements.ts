@@ -4,6 +4,7 @@ import {
   type Badge,
   type CalendarDate,
   type Challenge,
+  getDateParts,
   getChallengePhase,
   HOUR_MS,
   MINUTE_MS,
@@ -51,9 +52,14 @@ export function formatChallengeDates(
   { firstDate, lastDate }: DateRange,
   today: CalendarDate
 ): string {
+  const isWithinOneYear =
+    getDateParts(firstDate).year === getDateParts(lastDate).year;
   return t("achievements.challenges.dates", {
     first: formatDate(t, firstDate, today).replace(" ", NO_BREAK_SPACE),
-    last: formatDate(t, lastDate, today).replace(" ", NO_BREAK_SPACE),
+    last: formatDate(t, lastDate, isWithinOneYear ? today : firstDate).replace(
+      " ",
+      NO_BREAK_SPACE
+    ),
   });
 }
 

@@ -42,7 +42,7 @@ export function formatSowingMonths(t: TFunction, months: number[]): string {
             last: formatMonth(t, end),
           });
     })
-    .join(t("common.listSeparator"));
+    .join(t("catalog.sowing.rangeSeparator"));
 }
 
 export function formatClimate(

@@ -55,10 +55,10 @@ export function buildAbsencePlanDays({
   });
 
   return days.map(({ date, plantIds }) => {
-    const duePlants = plantIds.flatMap((id) => plantsById.get(id) ?? []);
-    const spaces = [...new Set(duePlants.map((plant) => plant.space))].sort(
-      (first, second) => first.addedAt - second.addedAt
-    );
+    const duePlants = plantIds
+      .flatMap((id) => plantsById.get(id) ?? [])
+      .sort((first, second) => first.space.addedAt - second.space.addedAt);
+    const spaces = [...new Set(duePlants.map((plant) => plant.space))];
     const lines = spaces.map((space) => {
       const names = duePlants
         .filter((plant) => plant.space === space)

@@ -130,7 +130,8 @@ export const achievements: ArabicResource<typeof english> = {
       active: "لا يوجد تحدٍّ جارٍ",
       upcoming: "لا تحديات قادمة بعد",
       finished: "لم ينتهِ أي تحدٍّ بعد",
-      message: "إلى ذلك الحين، تمنحك العناية بنباتاتك نقاطًا كل يوم.",
+      message:
+        "إلى أن يبدأ التحدي القادم، تمنحك العناية بنباتاتك نقاطًا كل يوم.",
     },
     join: "انضم",
     joinNamed: "انضم إلى {{title}}",
@@ -147,7 +148,7 @@ export const achievements: ArabicResource<typeof english> = {
     participants_one: "مشارك واحد",
     participants_two: "مشاركان",
     participants_few: "{{count}} مشاركين",
-    participants_many: "{{count}} مشاركًا",
+    participants_many: "{{count}} مشاركاً",
     participants_other: "{{count}} مشارك",
     progress: "تقدّمك",
     steps: {

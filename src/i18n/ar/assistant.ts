@@ -12,7 +12,7 @@ export const assistant: ArabicResource<typeof english> = {
   remaining_other: "بقي لك اليوم {{count}} سؤال",
   limitReset: "يمكنك السؤال من جديد {{day}} عند {{time}}.",
   offline: "أنت غير متصل. يحتاج ريحان إلى الإنترنت ليجيبك.",
-  thinking: "ريحان يفكّر",
+  thinking: "ريحان يفكر",
   menu: "الاقتراحات والإعدادات",
   conversation: "المحادثة",
   send: "إرسال",

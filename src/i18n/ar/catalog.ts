@@ -100,6 +100,7 @@ export const catalog: ArabicResource<typeof english> = {
     nextMonth: "زراعتها القادمة في {{month}}",
     allYear: "طوال العام",
     never: "لا تُزرع عادةً في هذا المناخ",
+    rangeSeparator: "، و",
     monthRange: "من {{first}} إلى {{last}}",
     climate: "مناخ {{name}}",
     southernClimate: "{{climate}}، نصف الكرة الجنوبي",

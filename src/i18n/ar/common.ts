@@ -14,7 +14,7 @@ export const common: ArabicResource<typeof english> = {
   undo: "تراجع",
   retry: "أعد المحاولة",
   loading: "جارٍ التحميل",
-  offline: "لا يوجد اتصال. قد لا يكون هذا أحدث المحتوى.",
+  offline: "لا يوجد اتصال. قد لا يكون المحتوى محدّثًا.",
   optional: "اختياري",
   clearSearch: "امسح البحث",
   openSettings: "افتح الإعدادات",

@@ -175,7 +175,7 @@ export const editor: ArabicResource<typeof english> = {
       dated: "في يوم محدد",
     },
     scheduleHints: {
-      rotation: "تتناوب مع بقية النصائح. لا تختر شيئًا أدناه لتظهر للجميع.",
+      rotation: "تتناوب مع بقية النصائح. إن لم تختر شيئًا أدناه ظهرت للجميع.",
       dated: "يراها الجميع في ذلك اليوم فقط. لإيقافها اختر تاريخًا مضى.",
     },
     seasons: {

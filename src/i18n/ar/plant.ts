@@ -7,7 +7,7 @@ export const plant: ArabicResource<typeof english> = {
   added: "تمت إضافة «{{name}}» إلى حديقتك",
   needsSpace: "لكل نبتة مكان تعيش فيه. أضف مساحة أولًا ثم نكمل من هنا.",
   addGrowthEntry: "أضف صورة أو قياس طول",
-  editTitle: "تعديل النبتة",
+  editTitle: "عدّل النبتة",
   diagnose: "شخّص مشكلة",
   options: "خيارات النبتة",
   space: "المساحة",
@@ -71,7 +71,7 @@ export const plant: ArabicResource<typeof english> = {
     confirmation: "تم نقل «{{name}}» إلى «{{space}}»",
   },
   archive: {
-    action: "أرشفة",
+    action: "أرشِف النبتة",
     hint: "يبقى سجلها وتتوقف تذكيراتها",
     confirmation: "تمت أرشفة «{{name}}»",
     notice: "نبتة مؤرشفة: سجلها محفوظ وتذكيراتها متوقفة.",
@@ -79,7 +79,7 @@ export const plant: ArabicResource<typeof english> = {
   restore: {
     action: "استعادة",
     actionForPlant: "استعادة «{{name}}»",
-    confirmation: "تمت إعادة «{{name}}» إلى «{{space}}»",
+    confirmation: "عادت «{{name}}» إلى {{space}}",
   },
   delete: {
     action: "احذف النبتة",

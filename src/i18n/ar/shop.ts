@@ -116,7 +116,8 @@ export const shop: ArabicResource<typeof english> = {
     totalChanged: "أصبح الإجمالي {{total}}، لذا لم يُرسل طلبك بعد.",
     orderIdUsed:
       "وصلتنا محاولة سابقة، ورقم طلبها {{number}}. إن أردت هذا الطلب أيضًا فأرسله مرة أخرى.",
-    shortage: "كمية «{{name}}» لا تكفي: المطلوب {{qty}} والمتوفر {{stock}}.",
+    shortage:
+      "كمية «{{name}}» لا تكفي: المطلوب\u00A0{{qty}} والمتوفر\u00A0{{stock}}.",
   },
   receipt: {
     title: "المنتجات",

@@ -40,9 +40,9 @@ export const shopConsole: ArabicResource<typeof english> = {
       cancelled: "أُلغي الطلب",
     },
     actions: {
-      confirmed: "أكّد الطلب",
+      confirmed: "أكد الطلب",
       out_for_delivery: "أرسله للتوصيل",
-      delivered: "أكّد التسليم",
+      delivered: "أكد التسليم",
       refused: "رُفض عند الاستلام",
       cancelled: "ألغِ الطلب",
     },

@@ -82,12 +82,12 @@ export const watering: ArabicResource<typeof english> = {
     title: "هل التربة ما تزال رطبة؟",
     message:
       "اغرس إصبعك 2 سم في التربة. إن وجدتها ندية فيمكن تأجيل ري «{{name}}».",
-    option_zero: "ذكّرني اليوم",
-    option_one: "ذكّرني غدًا",
-    option_two: "ذكّرني بعد يومين",
-    option_few: "ذكّرني بعد {{count}} أيام",
-    option_many: "ذكّرني بعد {{count}} يومًا",
-    option_other: "ذكّرني بعد {{count}} يوم",
+    option_zero: "ذكرني اليوم",
+    option_one: "ذكرني غدًا",
+    option_two: "ذكرني بعد يومين",
+    option_few: "ذكرني بعد {{count}} أيام",
+    option_many: "ذكرني بعد {{count}} يومًا",
+    option_other: "ذكرني بعد {{count}} يوم",
     confirmation: "تأجل ري «{{name}}» إلى {{date}}",
   },
   reminder: {

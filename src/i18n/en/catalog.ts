@@ -80,6 +80,7 @@ export const catalog = {
     nextMonth: "Next sowing in {{month}}",
     allYear: "All year round",
     never: "Not usually grown in this climate",
+    rangeSeparator: ", ",
     monthRange: "{{first}} to {{last}}",
     climate: "{{name}} climate",
     southernClimate: "{{climate}}, southern hemisphere",

@@ -140,6 +140,15 @@ describe("a product page", () => {
     expect(screen.getByText("2 in your cart")).toBeOnTheScreen();
   });
 
+  it("offers no more than the stock less the cart's quantity", async () => {
+    await renderShop({ products: [{ ...TOMATO_SEEDS, stock: 2 }] });
+    await pressControl("Tomato seeds");
+
+    await pressControl("Add to cart");
+
+    expect(queryButton("Increase")).toBeDisabled();
+  });
+
   it("lowers the chosen quantity to a reduced stock", async () => {
     const { data } = await renderShop();
     await pressControl("Tomato seeds");

@@ -5,23 +5,27 @@ import type { Language } from "@gharsa/domain";
 import { PAGE_TEXT, type PageErrorCode, type PageText } from "./pageText";
 
 const STYLE_SHEET = `
+:root { color-scheme: light dark; --background: #F8F5EC; --surface: #FFFFFF; --text: #17281F; --text-secondary: #59685E; --primary: #1B5E3F; --error: #B23E2A; --error-container: #FBE3D6 }
+@media (prefers-color-scheme: dark) {
+:root { --background: #0F1713; --surface: #18231D; --text: #E9F0E8; --text-secondary: #9FB0A4; --primary: #8FD0A0; --error: #F2907C; --error-container: #43302A }
+}
 * { box-sizing: border-box; margin: 0 }
-body { max-width: 472px; margin: auto; padding: 16px; background: #F8F5EC; color: #17281F; font: 1rem/1.6 "Readex Pro", system-ui, sans-serif }
+body { max-width: 472px; margin: auto; padding: 16px; background: var(--background); color: var(--text); font: 1rem/1.6 system-ui, sans-serif }
 header { display: flex; align-items: center; justify-content: space-between; padding-bottom: 16px }
-header b { color: #1B5E3F; font-size: 1.25rem }
+header b { color: var(--primary); font-size: 1.25rem }
 main, form, aside { display: grid; gap: 12px }
-main { padding: 24px; border-radius: 24px; background: #FFFFFF; overflow-wrap: anywhere }
+main { padding: 24px; border-radius: 24px; background: var(--surface); overflow-wrap: anywhere }
 aside { padding: 24px; font-size: 0.875rem }
 h1 { font-size: 1.5rem; line-height: 1.35 }
 h2 { font-size: 1rem }
-p { color: #59685E }
-a { padding: 10px; color: #1B5E3F; font-weight: 600; text-align: center }
+p { color: var(--text-secondary) }
+a { padding: 10px; color: var(--primary); font-weight: 600; text-align: center }
 input, button { width: 100%; min-height: 52px; padding: 0 16px; font: inherit }
-input { margin-top: 4px; border: 1.5px solid #8A968D; border-radius: 16px }
-button { border: 0; border-radius: 26px; background: #1B5E3F; color: #FFFFFF; font-weight: 600 }
+input { margin-top: 4px; background: none; border: 1.5px solid #8A968D; border-radius: 16px }
+button { border: 0; border-radius: 26px; background: var(--primary); color: var(--surface); font-weight: 600 }
 button:disabled { opacity: 0.5 }
-.destructive { background: #B23E2A }
-[role=alert] { padding: 10px 12px; border-radius: 12px; background: #FBE3D6; color: #B23E2A }
+.destructive { background: var(--error) }
+[role=alert] { padding: 10px 12px; border-radius: 12px; background: var(--error-container); color: var(--error) }
 `;
 
 /**

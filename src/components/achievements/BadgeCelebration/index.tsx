@@ -8,7 +8,7 @@ import { useStore } from "react-redux";
 
 import { useServices } from "@/context/ServicesContext";
 import { useBadgeToCelebrate } from "@/hooks/achievements/useBadgeToCelebrate";
-import { useIsModalOpen } from "@/hooks/ui/useOpenModals";
+import { useIsOverlayOpen } from "@/hooks/ui/useOpenOverlays";
 import { finishCelebration } from "@/store/achievements/celebrationThunks";
 import { watchAchievements } from "@/store/achievements/watchAchievements";
 import type { SessionStore } from "@/store/createSessionStore";
@@ -28,8 +28,8 @@ function AfterDismissal({ children }: PropsWithChildren): ReactNode {
   return isDismissed && children;
 }
 
-function WithoutOpenModal({ children }: PropsWithChildren): ReactNode {
-  return !useIsModalOpen() && <AfterDismissal>{children}</AfterDismissal>;
+function WithoutOpenOverlay({ children }: PropsWithChildren): ReactNode {
+  return !useIsOverlayOpen() && <AfterDismissal>{children}</AfterDismissal>;
 }
 
 /** Celebrates each new badge in turn. Mount it once in a session. */
@@ -42,11 +42,11 @@ export function BadgeCelebration(): ReactNode {
   if (!badge) return null;
 
   return (
-    <WithoutOpenModal>
+    <WithoutOpenOverlay>
       <CelebrationDialog
         badge={badge}
         onDismiss={() => store.dispatch(finishCelebration(badge.id))}
       />
-    </WithoutOpenModal>
+    </WithoutOpenOverlay>
   );
 }

@@ -7,6 +7,7 @@ import {
   formatRelativeDate,
   formatShortWeekday,
 } from "@/helpers/calendar/formatDate";
+import { useIsNarrowWindow } from "@/hooks/ui/useIsNarrowWindow";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectToday } from "@/store/device/deviceSlice";
 import { selectWeekOutlook } from "@/store/garden/listSelectors";
@@ -17,6 +18,8 @@ import { useStyles } from "./styles";
 export function WeekStrip(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  // A narrow window has room for a long name only beside a short one.
+  const isNarrowWindow = useIsNarrowWindow();
   const today = useAppSelector(selectToday);
   const outlook = useAppSelector(selectWeekOutlook);
 
@@ -37,7 +40,11 @@ export function WeekStrip(): ReactNode {
             key={date}
             accessible
             aria-label={`${formatRelativeDate(t, date, today)}: ${t("garden.plantCount", { count: plantCount })}`}
-            style={[styles.day, isToday && styles.today]}
+            style={[
+              styles.day,
+              !isNarrowWindow && styles.equalWidth,
+              isToday && styles.today,
+            ]}
           >
             <AppText variant="micro" {...textProps}>
               {formatShortWeekday(t, date)}

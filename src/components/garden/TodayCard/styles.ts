@@ -26,5 +26,6 @@ export const useStyles = createStylesHook((palette) => ({
     borderRadius: RADII.sm,
     backgroundColor: palette.heroSurface,
   },
+  equalWidth: { flexBasis: 0 },
   today: { backgroundColor: palette.heroHighlight },
 }));

@@ -39,18 +39,20 @@ export function WateringCard({ plant }: { plant: GardenPlant }): ReactNode {
               ),
             })}
           </AppText>
-          {daysLeft < 0 && (
-            <Tag
-              tone="error"
-              label={t("watering.overdue", { count: -daysLeft })}
-            />
-          )}
-          {daysLeft > 1 && (
-            <Tag
-              tone="water"
-              label={t("watering.inDays", { count: daysLeft })}
-            />
-          )}
+          <View>
+            {daysLeft < 0 && (
+              <Tag
+                tone="error"
+                label={t("watering.overdue", { count: -daysLeft })}
+              />
+            )}
+            {daysLeft > 1 && (
+              <Tag
+                tone="water"
+                label={t("watering.inDays", { count: daysLeft })}
+              />
+            )}
+          </View>
         </View>
         <AppText variant="bodySmall" color="textSecondary">
           {formatWateringReason(t, schedule, today)}

@@ -11,6 +11,8 @@ import {
 } from "@/theme";
 
 const ARABIC_LETTER_PATTERN = /[\u0600-\u06FF]/;
+/** Truncated text clips at its box, and the bowl of ع reaches below the line. */
+const DESCENDER_STYLE = { paddingBottom: 2, marginBottom: -2 };
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -28,7 +30,7 @@ export function AppText({
   const palette = usePalette();
   const { direction, textStartAlign } = useLayoutDirection();
   const font = TEXT_VARIANTS[variant];
-  const { children } = textProps;
+  const { children, numberOfLines } = textProps;
   // A name can be Arabic while the app is in English.
   const hasArabic =
     typeof children === "string" && ARABIC_LETTER_PATTERN.test(children);
@@ -44,6 +46,7 @@ export function AppText({
           textAlign: isCentered ? "center" : textStartAlign,
           writingDirection: direction,
         },
+        hasArabic && numberOfLines !== undefined && DESCENDER_STYLE,
         style,
       ]}
       {...textProps}

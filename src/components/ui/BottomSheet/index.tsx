@@ -4,7 +4,7 @@ import { Keyboard, Modal, Pressable, ScrollView, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useModalRegistration } from "@/hooks/ui/useOpenModals";
+import { useOverlayRegistration } from "@/hooks/ui/useOpenOverlays";
 
 import { AppText } from "../AppText";
 import { IconButton } from "../IconButton";
@@ -38,7 +38,7 @@ export function BottomSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useModalRegistration();
+  useOverlayRegistration();
   // No sheet has a text field, and the keyboard would cover its actions.
   useEffect(() => Keyboard.dismiss(), []);
 

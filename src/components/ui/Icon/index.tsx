@@ -7,7 +7,7 @@ import { Ionicons } from "@/theme/ionicons";
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 const DIRECTIONAL_ICON_PATTERN =
-  /^(chevron|arrow)-(back|forward|undo)|^log-out/;
+  /^(chevron|arrow)-(back|forward|undo)|^log-out|^bicycle/;
 const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
 
 interface IconProps {

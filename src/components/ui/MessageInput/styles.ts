@@ -21,7 +21,7 @@ export const useStyles = createStylesHook((palette) => ({
     alignSelf: "center",
     alignContent: "center",
     marginVertical: 2,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
   },
   progress: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET },
   footnote: {

@@ -12,7 +12,7 @@ export const useStyles = createStylesHook((palette) => ({
     borderRadius: RADII.md,
     backgroundColor: palette.surface,
   },
-  wrapped: { flexBasis: "30%" },
+  wrapped: { flexBasis: "30%", paddingHorizontal: SPACING.xs },
   selected: {
     borderColor: palette.primary,
     backgroundColor: palette.primaryContainer,

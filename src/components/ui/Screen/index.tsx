@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useModalRegistration } from "@/hooks/ui/useOpenModals";
+import { useOverlayRegistration } from "@/hooks/ui/useOpenOverlays";
 import { SPACING, usePalette } from "@/theme";
 
 interface ScreenProps extends PropsWithChildren {
@@ -15,7 +15,7 @@ export function Screen({ isModal = false, children }: ScreenProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const paddingTop = isModal && Platform.OS === "ios" ? SPACING.sm : insets.top;
-  useModalRegistration(isModal);
+  useOverlayRegistration(isModal);
 
   return (
     <View style={{ flex: 1, paddingTop, backgroundColor: palette.background }}>

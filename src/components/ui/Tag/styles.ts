@@ -11,6 +11,11 @@ export const styles = StyleSheet.create({
     borderRadius: RADII.md,
   },
   small: { gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingVertical: 1 },
-  large: { gap: 6, paddingHorizontal: SPACING.md, paddingVertical: 6 },
+  large: {
+    minHeight: 33,
+    gap: 6,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+  },
   label: { flexShrink: 1 },
 });

@@ -6,7 +6,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 import { useFooterOffset } from "@/hooks/ui/useFooterOffset";
-import { SPACING, TAB_BAR_HEIGHT } from "@/theme";
+import { useOverlayRegistration } from "@/hooks/ui/useOpenOverlays";
+import { SPACING } from "@/theme";
 
 import { AppPressable } from "../AppPressable";
 import { AppText } from "../AppText";
@@ -29,11 +30,9 @@ export function ToastBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const bottomOffset = Math.max(
-    useFooterOffset(),
-    insets.bottom + TAB_BAR_HEIGHT
-  );
+  const bottomOffset = Math.max(useFooterOffset(), insets.bottom);
   useAnnouncement(message);
+  useOverlayRegistration(action !== undefined);
 
   return (
     <Animated.View

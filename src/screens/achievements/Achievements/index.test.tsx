@@ -150,8 +150,18 @@ describe("the badge celebration", () => {
     await launchAndAward("logs-1");
 
     await pressControl("Water Basil now");
+    await pressControl("Dismiss");
 
     expect(await screen.findByText("First drop")).toBeOnTheScreen();
+  });
+
+  it("does not cover Undo", async () => {
+    await launchAndAward("logs-1");
+    await pressControl("Water Basil now");
+
+    await reopenApp();
+
+    expect(screen.queryByText("First drop")).not.toBeOnTheScreen();
   });
 
   it("shows several badges one after another", async () => {

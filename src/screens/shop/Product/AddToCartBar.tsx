@@ -22,7 +22,8 @@ export function AddToCartBar({ product }: { product: Product }): ReactNode {
   );
   const [chosenQuantity, setChosenQuantity] = useState(1);
   const maxQuantity = getMaxQuantity(product);
-  const qty = Math.min(chosenQuantity, maxQuantity);
+  const maxAddedQuantity = Math.max(1, maxQuantity - cartQuantity);
+  const qty = Math.min(chosenQuantity, maxAddedQuantity);
 
   if (maxQuantity === 0) {
     const reason = product.active ? "soldOut" : "unavailable";
@@ -41,7 +42,7 @@ export function AddToCartBar({ product }: { product: Product }): ReactNode {
           }}
         />
       )}
-      {qty >= maxQuantity && (
+      {qty === maxAddedQuantity && (
         <AppText variant="caption" color="warning">
           {formatCartLimit(t, getQuantityLimit(product), product)}
         </AppText>
@@ -51,11 +52,12 @@ export function AddToCartBar({ product }: { product: Product }): ReactNode {
           value={qty}
           valueText={String(qty)}
           minimum={1}
-          maximum={maxQuantity}
+          maximum={maxAddedQuantity}
           onChange={setChosenQuantity}
         />
         <Button
           label={t("shop.product.add")}
+          isDisabled={cartQuantity >= maxQuantity}
           onPress={() => addProduct({ product, qty })}
           style={styles.addButton}
         />
