@@ -113,6 +113,7 @@ test.describe(() => {
       .firestore.doc(`users/${uid}/badges/streak-7`)
       .update({ isCelebrated: false });
     await app.pressControl(t("garden.waterAll"));
+    await app.pressControl(t("common.dismiss"));
     await expect(
       app.getText(t("achievements.celebration.title"))
     ).toBeVisible();
@@ -124,7 +125,6 @@ test.describe(() => {
     await expect(
       app.getText(new RegExp(`^${t("achievements.leaderboard.you")}$`))
     ).toBeVisible();
-    await app.pressControl(t("common.dismiss"));
     await app.saveScreenshot("leaderboard.default");
   });
 });

@@ -40,7 +40,6 @@ test("browsing", async ({ app, page, shop, t }) => {
   await shop.captureScreen("shop.category", t("shop.soldOut"));
   await app.pressControl(await shop.readProductName("lavender-plant"));
   await app.pressControl(t("common.increase"));
-  await app.pressControl(t("common.increase"));
   await shop.captureScreen("product.low-stock", t("shop.product.viewCart"));
   await shop.goBack();
   await app.pressControl(await shop.readProductName("snake-plant-plant"));
