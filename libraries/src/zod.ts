@@ -1,4 +1,13 @@
-export type * from "zod";
+export type {
+  core,
+  infer,
+  input,
+  output,
+  RefinementCtx,
+  ZodObject,
+  ZodString,
+  ZodType,
+} from "zod";
 export {
   array,
   boolean,

@@ -20,7 +20,7 @@ export const shopConsole: ArabicResource<typeof english> = {
   orders: {
     search: "رقم الطلب أو الهاتف",
     emptyTitle: "لا طلبات هنا",
-    emptyMessage: "تظهر هنا الطلبات التي في هذه الحالة، الأقدم أولًا.",
+    emptyMessage: "تظهر هنا الطلبات التي في هذه الحالة.",
     noResultsMessage:
       "اكتب رقم الطلب كاملًا، أو رقم الهاتف كاملًا، أو آخر أربعة أرقام منه.",
   },

@@ -17,7 +17,7 @@ export const shopConsole = {
   orders: {
     search: "Order number or phone",
     emptyTitle: "No orders here",
-    emptyMessage: "Orders with this status will appear here, oldest first.",
+    emptyMessage: "Orders with this status will appear here.",
     noResultsMessage:
       "Type the whole order number, the whole phone number, or its last four digits.",
   },
