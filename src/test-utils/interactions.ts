@@ -1,4 +1,4 @@
-import { setImmediate as waitForNextTick } from "node:timers/promises";
+import { setTimeout as waitForTimeout } from "node:timers/promises";
 
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AppState, Modal, Platform, RefreshControl } from "react-native";
@@ -14,7 +14,8 @@ const FLUSH_PASS_COUNT = 4;
  */
 export async function flushPendingWork(): Promise<void> {
   for (let pass = 0; pass < FLUSH_PASS_COUNT; pass += 1) {
-    await act(() => waitForNextTick());
+    // A timer, because the store batches its notifications on one.
+    await act(() => waitForTimeout(0));
   }
   expect(findUnlabelledControls([screen.toJSON()].flat())).toEqual([]);
 }
