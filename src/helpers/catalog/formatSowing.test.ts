@@ -19,9 +19,9 @@ describe("formatSowingMonths", () => {
     expect(formatSowingMonths(i18n.getFixedT("en"), months)).toBe(expected);
   });
 
-  it("joins Arabic ranges with an Arabic comma", () => {
+  it("joins Arabic ranges with an Arabic comma and a conjunction", () => {
     expect(formatSowingMonths(i18n.getFixedT("ar"), [2, 3, 9])).toBe(
-      "من فبراير إلى مارس، سبتمبر"
+      "من فبراير إلى مارس، وسبتمبر"
     );
   });
 });

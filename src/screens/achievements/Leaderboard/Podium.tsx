@@ -37,7 +37,7 @@ function PodiumStep({ score }: { score: RankedScore }): ReactNode {
         variant="labelStrong"
         color="onHero"
         isCentered
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={styles.podiumText}
       >
