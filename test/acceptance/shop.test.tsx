@@ -132,7 +132,7 @@ it("lists finished orders newest first for the operator", async () => {
       expectedTotalMinor: product.priceMinor + CAIRO_DELIVERY.feeMinor,
       expectedCurrency: product.currency,
     });
-    await callFunction("cancelOrder", { orderId });
+    await callFunction("cancelOrder", { orderId, expectedStatus: "placed" });
   }
 
   const orders = await shopRemote.fetchOrderPage({ status: "cancelled" }, null);

@@ -139,7 +139,12 @@ describe("saveDeliveryCity", () => {
   });
 
   it("refuses a second city with another spelling of a name", async () => {
-    const city = { ...giza, nameAr: "قاهره" };
+    const city = {
+      ...CAIRO_DELIVERY,
+      id: "qahira",
+      nameAr: "قاهره",
+      nameEn: "Qahira",
+    };
 
     expect(
       await getErrorDetails(shop.callAsOperator("saveDeliveryCity", city))
