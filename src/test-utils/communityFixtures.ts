@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { BackendError } from "@/helpers/errors/BackendError";
 import {
   HOUR_MS,
+  type ModerationCase,
   type Post,
   type PostComment,
   publicProfileSchema,
@@ -41,6 +42,22 @@ export function buildPost(fields: Partial<Post> = {}): Post {
     hidden: false,
     createdAt: TEST_NOW - 2 * HOUR_MS,
     ...fields,
+  };
+}
+
+export function buildOpenCase(postId: string): ModerationCase {
+  return {
+    id: `case-${postId}`,
+    target: { type: "post", postId },
+    userId: "nour",
+    text: "Cheap seeds",
+    questionText: null,
+    photos: [],
+    hidden: false,
+    status: "open",
+    reasonCounts: { spam: 2 },
+    moderatorId: null,
+    createdAt: TEST_NOW,
   };
 }
 

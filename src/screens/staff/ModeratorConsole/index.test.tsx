@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { bringAppToForeground, pressControl, TEST_NOW } from "@/test-utils";
 import {
+  buildOpenCase,
   createCommunityServices,
   NO_CONNECTION_MESSAGE,
   rejectAsUnreachable,
@@ -9,19 +10,7 @@ import {
 } from "@/test-utils/communityFixtures";
 import { applyResolution } from "@gharsa/domain";
 
-const OPEN_CASE = {
-  id: "case",
-  target: { type: "post", postId: "post" },
-  userId: "nour",
-  text: "Cheap seeds",
-  questionText: null,
-  photos: [],
-  hidden: false,
-  status: "open",
-  reasonCounts: { spam: 2 },
-  moderatorId: null,
-  createdAt: TEST_NOW,
-};
+const OPEN_CASE = { ...buildOpenCase("post"), id: "case" };
 
 async function openConsole(caseFields = {}) {
   const services = createCommunityServices({
